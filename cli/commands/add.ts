@@ -1,0 +1,61 @@
+import { isBlank, textProblem, UserError, type Core } from '@notesort/core';
+import * as z from 'zod/mini';
+import type { SharedOptions } from '../options';
+import { printNotes, reportFailure } from '../output';
+import { inputLines } from './input-lines';
+
+export interface AddOptions extends SharedOptions {
+  readonly jsonl?: boolean;
+}
+
+const jsonLine = z.object({ text: z.string() });
+
+function textOfJsonLine(line: string): string {
+  try {
+    return jsonLine.parse(JSON.parse(line)).text;
+  } catch (cause) {
+    throw new UserError('bad-input', 'Expected JSON such as {"text": "buy milk"}.', { cause });
+  }
+}
+
+function textOf(line: string, { jsonl }: AddOptions): string {
+  const text = jsonl ? textOfJsonLine(line) : line;
+  const problem = textProblem(text);
+  if (problem) throw problem;
+  return text;
+}
+
+/** A printed note is on disk, sorted, and has its preview. */
+async function save(core: Core, texts: readonly string[], options: AddOptions): Promise<void> {
+  if (texts.length === 0) return;
+  const ids = await core.notes.captureMany(texts);
+  await core.settled();
+  await printNotes(await core.notes.getMany(ids), options);
+}
+
+/** A bad line is reported by its number, and the others are still saved. */
+async function addLines(core: Core, options: AddOptions): Promise<void> {
+  if (process.stdin.isTTY) process.stderr.write('Type one note a line, then Ctrl-D.\n');
+  let number = 0;
+  let anyLine = false;
+  for await (const lines of inputLines(process.stdin)) {
+    const texts: string[] = [];
+    for (const line of lines) {
+      number++;
+      if (isBlank(line)) continue;
+      anyLine = true;
+      try {
+        texts.push(textOf(line, options));
+      } catch (problem) {
+        reportFailure(`Line ${number} was not saved. ${(problem as Error).message}`);
+      }
+    }
+    await save(core, texts, options);
+  }
+  if (!anyLine) throw new UserError('blank-text', 'Nothing to save: the input is blank.');
+}
+
+export function add(core: Core, words: readonly string[], options: AddOptions): Promise<void> {
+  if (words.length === 0) return addLines(core, options);
+  return save(core, [textOf(words.join(' '), options)], options);
+}

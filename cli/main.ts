@@ -1,0 +1,89 @@
+import { Command, Option } from 'commander';
+import envPaths from 'env-paths';
+import { version } from '../package.json';
+import { add, type AddOptions } from './commands/add';
+import { changeNote } from './commands/change-note';
+import { done } from './commands/done';
+import { printPages, type ListOptions } from './commands/print-pages';
+import type { ServeOptions } from './commands/serve';
+import { parseCategory, parseLocalTime, wholeNumber } from './options';
+import { reportFailure } from './output';
+import { DEFAULT_PORT } from './server/web-server';
+import { withCore } from './with-core';
+
+const ABOUT = `Write anything. It is saved at once and sorted on this machine.
+
+With no command, notesort serves the web app. The command line and the browser
+are two devices: each keeps its own notes.`;
+
+const limit = (): Option =>
+  new Option('--limit <n>', 'print at most this many').argParser(wholeNumber(0, 1e9));
+
+const program = new Command('notesort')
+  .description(ABOUT)
+  .version(version)
+  .configureHelp({ showGlobalOptions: true })
+  .option('--data <dir>', 'the folder for notes', envPaths('notesort', { suffix: '' }).data)
+  .option('--offline', 'use no network at all')
+  .option('--now <time>', 'act at this local time, such as 2027-01-06T10:00', parseLocalTime)
+  .option('--json', 'print one JSON object a line');
+
+/** A command whose action gets its arguments, and its own options with the shared ones. */
+function command<Options>(
+  usage: string,
+  about: string,
+  action: (args: string[], options: Options & ListOptions) => Promise<void>,
+): Command {
+  const added = program.command(usage, { isDefault: usage === 'serve' }).description(about);
+  return added.action(() => action(added.processedArgs.flat(), added.optsWithGlobals()));
+}
+
+command<ServeOptions>('serve', 'serve the web app on this machine', async (_, options) =>
+  (await import('./commands/serve')).serve(options),
+)
+  .option('--port <n>', 'the port to listen on', wholeNumber(0, 65535), DEFAULT_PORT)
+  .option('--no-open', 'do not open a browser');
+
+command<AddOptions>(
+  'add [text...]',
+  'save a note, or one for each line of input',
+  (words, options) => withCore(options, (core) => add(core, words, options)),
+).option('--jsonl', 'read one {"text": …} object a line');
+
+command('list', 'print every note, newest first', (_, options) =>
+  withCore(options, (core) => printPages((page) => core.notes.list({}, page), options)),
+).addOption(limit());
+
+command('search <words...>', 'print the notes that hold every word', (words, options) =>
+  withCore(options, (core) =>
+    printPages((page) => core.search.find(words.join(' '), page), options),
+  ),
+).addOption(limit());
+
+command('done <id>', 'tick a task', ([id = ''], options) =>
+  withCore(options, (core) => changeNote(core, id, options, (note) => done(core, note))),
+);
+
+command('delete <id>', 'delete a note', ([id = ''], options) =>
+  withCore(options, (core) =>
+    changeNote(core, id, options, (note) => core.notes.remove([note.id])),
+  ),
+);
+
+command(
+  'file <id> <category>',
+  'choose the category of a note',
+  ([id = '', typed = ''], options) => {
+    const category = parseCategory(typed);
+    return withCore(options, (core) =>
+      changeNote(core, id, options, (note) => core.notes.file([note.id], category)),
+    );
+  },
+);
+
+// `notesort list | head` is no failure, and `add` must go on saving when nobody reads its output.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') reportFailure(error);
+});
+
+await program.parseAsync().catch(reportFailure);

@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { UserError } from '@notesort/core';
+import sirv from 'sirv';
+
+// Browser storage belongs to an origin. At another host name or port the notes would seem gone.
+const HOST = '127.0.0.1';
+export const DEFAULT_PORT = 4680;
+
+export interface WebServerOptions {
+  readonly port: number;
+  /** The folder that holds the built web app. */
+  readonly root: string;
+}
+
+export function addressOf(server: Server): URL {
+  return new URL(`http://${HOST}:${(server.address() as AddressInfo).port}/`);
+}
+
+function isForUs(request: IncomingMessage, address: URL): boolean {
+  return request.headers.host === address.host;
+}
+
+/** Serves the web app on loopback. Any other name for this machine is sent to the one origin. */
+export async function startWebServer({ port, root }: WebServerOptions): Promise<Server> {
+  const files = sirv(root, {
+    single: true,
+    etag: true,
+    dotfiles: true,
+    setHeaders: (response) => response.setHeader('Cache-Control', 'no-cache'),
+  });
+  const server = createServer((request, response) => {
+    const address = addressOf(server);
+    response.setHeader('X-Content-Type-Options', 'nosniff');
+    response.setHeader('Content-Security-Policy', "frame-ancestors 'none'");
+    response.setHeader('Referrer-Policy', 'no-referrer');
+    if (isForUs(request, address)) files(request, response);
+    else response.writeHead(307, { Location: address.href }).end();
+  });
+  try {
+    await once(server.listen(port, HOST), 'listening');
+  } catch (cause) {
+    if ((cause as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw cause;
+    throw new UserError(
+      'bad-input',
+      `Port ${port} is taken. If notesort is already running, open http://${HOST}:${port}/. ` +
+        'Otherwise stop the other program. Another --port works too, but the browser keeps ' +
+        'separate notes for each port.',
+      { cause },
+    );
+  }
+  return server;
+}

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import { createCore, explainStorageError, systemClock, UserError, type Core } from '@notesort/core';
+import { openNodeSql } from './adapters/node-sql';
+import { shiftedClock } from './adapters/shifted-clock';
+import type { SharedOptions } from './options';
+import { reportFailure } from './output';
+
+async function openCore({ data, now }: SharedOptions): Promise<Core> {
+  const file = join(data, 'notes.db');
+  try {
+    mkdirSync(data, { recursive: true, mode: 0o700 });
+    return await createCore({
+      sql: openNodeSql(file),
+      clock: now ? shiftedClock(now) : systemClock,
+      newId: randomUUID,
+      pause: () => setImmediate(),
+      systemSorter: null,
+      loadWeights: () => readFile(new URL('weights.bin', import.meta.url)),
+    });
+  } catch (failure) {
+    const error = explainStorageError(failure);
+    if (!(error instanceof UserError)) throw error;
+    throw new UserError(error.code, `${error.message} (${file})`, { cause: error });
+  }
+}
+
+/** Runs a command on the notes, after finishing whatever an interrupted one left undone. */
+export async function withCore(
+  options: SharedOptions,
+  command: (core: Core) => Promise<void>,
+): Promise<void> {
+  const core = await openCore(options);
+  try {
+    core.onProblem(reportFailure);
+    core.start();
+    await core.settled();
+    await command(core);
+  } finally {
+    await core.close();
+  }
+}

@@ -1,0 +1,81 @@
+import type { Job, WakeReason } from './jobs/job';
+import { createRunner } from './jobs/runner';
+import { watchClock } from './jobs/watch-clock';
+import { createDraft, type Draft } from './notes/draft';
+import { finishAbandonedEdits } from './notes/edit-text';
+import { createNotes, type Notes } from './notes/notes';
+import type { Ports } from './ports';
+import { createSearch, type Search } from './search/search';
+import { updateSearchIndex } from './search/update-index';
+import { createSettings, type SettingsApi } from './settings/settings';
+import { createSorting, type Sorting } from './sorting/sorting';
+import type { Context } from './store/context';
+import { openStore } from './store/store';
+import { createTags, type Tags } from './tags/tags';
+import { createTasks, type Tasks } from './tasks/tasks';
+
+export interface Core {
+  readonly notes: Notes;
+  readonly draft: Draft;
+  readonly tags: Tags;
+  readonly tasks: Tasks;
+  readonly search: Search;
+  readonly sorting: Sorting;
+  readonly settings: SettingsApi;
+
+  /** Starts the background jobs and loads the model. Call it after the first screen has drawn. */
+  start(): void;
+  /** Tells jobs and live queries of something that only the client can see. */
+  wake(reason: Extract<WakeReason, 'foreground' | 'permission' | 'network'>): void;
+  /**
+   * A live query: runs `refresh` now, and again after every commit, new day or wake. Runs never
+   * overlap, and changes during one lead to exactly one more. Returns a function that stops it.
+   */
+  watch(refresh: () => Promise<unknown>): () => void;
+  /** Hears of failures in the background. The work is tried again by itself. */
+  onProblem(listener: (problem: unknown) => void): () => void;
+  /** Resolves when no job has anything left to do. */
+  settled(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Opens the notes. If they cannot be opened it rejects with a `UserError` and changes nothing. */
+export async function createCore(ports: Ports): Promise<Core> {
+  const { clock, newId, pause } = ports;
+  const store = await openStore(ports.sql, updateSearchIndex);
+  const context: Context = { store, clock, newId };
+
+  const listeners = new Set<(problem: unknown) => void>();
+  const report = (problem: unknown): void => listeners.forEach((listener) => listener(problem));
+  const runner = createRunner({ clock, pause, report });
+  store.onCommit(() => runner.wake('commit'));
+
+  const { sorting, job: sortJob } = createSorting(context, { ...ports, report });
+  const unstarted: Job[] = [watchClock(clock, runner.wake), finishAbandonedEdits(context), sortJob];
+
+  return {
+    notes: createNotes(context),
+    draft: createDraft(context),
+    tags: createTags(context),
+    tasks: createTasks(context),
+    search: createSearch(context),
+    sorting,
+    settings: createSettings(context),
+
+    start: () => unstarted.splice(0).forEach(runner.add),
+    wake: runner.wake,
+    watch: (refresh) =>
+      runner.add(async () => {
+        await refresh();
+      }),
+    onProblem(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    settled: runner.settled,
+    async close() {
+      await runner.stop();
+      await store.close();
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import type { LocalDate, LocalTime, TimeOfDay } from './time';
+
+export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
+
+export interface RepeatRule {
+  readonly freq: (typeof FREQUENCIES)[number];
+  /** Ascending, with Sunday as 0. Empty unless the rule is weekly. */
+  readonly weekdays: readonly number[];
+  readonly interval: number;
+  /** The day that occurrences are counted from, so that the 31st survives February. */
+  readonly anchor: LocalDate;
+}
+
+export interface Due {
+  readonly dueDate: LocalDate;
+  readonly dueTime: TimeOfDay | null;
+  readonly repeat: RepeatRule | null;
+}
+
+/** A date found in a note's text. */
+export interface DueReading extends Due {
+  /** The words that gave the date. While they stay in the text, the date stays too. */
+  readonly phrase: string;
+  /** When the phrase was written. */
+  readonly writtenAt: LocalTime;
+}

@@ -1,0 +1,26 @@
+import type { Category } from './category';
+import type { NoteFields, NotePatch } from './note';
+
+/** Puts a note in the sorting queue. It keeps its category until the answer comes. */
+export const AWAITING_SORT = { classifyState: 'pending', sortFailures: 0 } as const;
+
+/** Only a task can be done, so a note that leaves task is open again. It keeps its date. */
+function moveTo(note: NoteFields, category: Category): NotePatch {
+  return note.done && category !== 'task' ? { category, done: false, doneAt: null } : { category };
+}
+
+/** The user's choice, which no model replaces. */
+export function fileAs(note: NoteFields, category: Category): NotePatch {
+  return {
+    ...moveTo(note, category),
+    categorySource: 'user',
+    classifyState: 'done',
+    confidence: null,
+    guesses: null,
+  };
+}
+
+/** A model's or a rule's choice, which never moves a dated task out of task. */
+export function suggest(note: NoteFields, category: Category): NotePatch {
+  return note.category === 'task' && note.dueDate !== null ? {} : moveTo(note, category);
+}

@@ -1,0 +1,73 @@
+import type { Category } from './category';
+import type { DueReading, RepeatRule } from './due';
+import type { Photo } from './photo';
+import type { Tag } from './tag';
+import type { Instant, LocalDate, LocalTime, TimeOfDay } from './time';
+
+export const PRIORITIES = ['high', 'medium', 'low'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+/** Where a note is listed. It follows from `deletedAt`, `archivedAt` and `done`, in that order. */
+export type Shelf = 'inbox' | 'done' | 'archived' | 'deleted';
+
+/** What is stored of a note, apart from its tags and photos. */
+export interface NoteFields {
+  readonly id: string;
+  readonly text: string;
+  /** The text as it was when an edit began. Null once the user has left the editor. */
+  readonly editedFrom: string | null;
+  /** Only what was captured on this device gets dates and previews without a tap. */
+  readonly origin: 'capture' | 'import' | 'sync';
+  readonly createdAt: Instant;
+  /** The day it was written, as it was where it was written. */
+  readonly createdOn: LocalDate;
+  /** Moved by the user's actions alone, and only forwards. */
+  readonly updatedAt: Instant;
+  readonly deletedAt: Instant | null;
+  readonly archivedAt: Instant | null;
+  readonly pinned: boolean;
+
+  /** Null until the note has been sorted for the first time. */
+  readonly category: Category | null;
+  readonly categorySource: 'model' | 'user' | 'none';
+  readonly classifyState: 'pending' | 'done' | 'unavailable' | 'failed';
+  readonly confidence: number | null;
+  /** Calls to a model that failed for this text. */
+  readonly sortFailures: number;
+  /** The two likeliest categories of a note that the model was unsure about. */
+  readonly guesses: readonly Category[] | null;
+
+  readonly priority: Priority | null;
+  readonly done: boolean;
+  readonly doneAt: Instant | null;
+
+  readonly dueDate: LocalDate | null;
+  readonly dueTime: TimeOfDay | null;
+  readonly repeat: RepeatRule | null;
+  /** `user` once the user has set or removed the date: the text then no longer decides it. */
+  readonly dueSource: 'none' | 'text' | 'user';
+  readonly dueReading: DueReading | null;
+  /** When the text was written, for as long as it has not been searched for a date. */
+  readonly dueUnreadAt: LocalTime | null;
+  /** The day on which a postponed occurrence of a repeat first fell. */
+  readonly postponedFrom: LocalDate | null;
+  readonly snoozedUntil: Instant | null;
+
+  readonly url: string | null;
+  readonly linkTitle: string | null;
+  /** A title that the user wrote is left alone by later fetches. */
+  readonly linkTitleEdited: boolean;
+  readonly linkThumbUrl: string | null;
+  /** The downloaded thumbnail, relative to the app's media folder. */
+  readonly linkThumbPath: string | null;
+  readonly linkState: 'none' | 'fetching' | 'ok' | 'failed';
+  readonly linkFailures: number;
+}
+
+export interface Note extends NoteFields {
+  readonly shelf: Shelf;
+  readonly tags: readonly Tag[];
+  readonly photos: readonly Photo[];
+}
+
+export type NotePatch = Partial<Omit<NoteFields, 'id'>>;

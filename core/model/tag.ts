@@ -1,0 +1,23 @@
+import { UserError } from './user-error';
+
+export const MAX_TAG_LENGTH = 40;
+
+export interface Tag {
+  readonly id: string;
+  readonly name: string;
+}
+
+/** Two names with the same key are the same tag. */
+export function tagKey(name: string): string {
+  return name.trim().normalize('NFC').toUpperCase().toLowerCase();
+}
+
+/** A tag's name from what the user typed, with or without the `#`. */
+export function parseTagName(typed: string): string {
+  const name = typed.trim().replace(/^#\s*/, '').replace(/\s+/g, ' ');
+  if (name === '') throw new UserError('bad-input', 'Type a name for the tag.');
+  if ([...name].length > MAX_TAG_LENGTH) {
+    throw new UserError('bad-input', `A tag can have up to ${MAX_TAG_LENGTH} characters.`);
+  }
+  return name;
+}

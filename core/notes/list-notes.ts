@@ -1,0 +1,70 @@
+import { eq, sql } from 'drizzle-orm';
+import { CATEGORIES, type Category } from '../model/category';
+import type { Note, Shelf } from '../model/note';
+import type { Context } from '../store/context';
+import {
+  matchesFilter,
+  NEWEST_FIRST,
+  PAGE_SIZE,
+  PINNED_FIRST,
+  toPage,
+  type NoteFilter,
+  type NotePage,
+  type PageRequest,
+} from '../store/note-pages';
+import { notesById, selectNotes } from '../store/read-notes';
+import { noteCounts } from '../store/schema';
+
+/** `all` also counts the notes that are still waiting for a category. */
+export type NoteCounts = Readonly<Record<Category | 'all', number>>;
+
+export interface NoteLists {
+  /** Null if there is no such note. A deleted one is still returned. */
+  get(id: string): Promise<Note | null>;
+  getMany(ids: readonly string[]): Promise<Note[]>;
+  /** Up to two notes, not deleted, whose ids start like this: enough to tell if it is unique. */
+  withIdStart(start: string): Promise<Note[]>;
+  /** Newest first. On a shelf, pinned notes come before the others. */
+  list(filter?: NoteFilter, page?: PageRequest): Promise<NotePage>;
+  /** Of one shelf or, without one, of every note that is not deleted. */
+  counts(shelf?: Shelf): Promise<NoteCounts>;
+}
+
+export function createNoteLists({ store }: Context): NoteLists {
+  const getMany: NoteLists['getMany'] = (ids) => store.read((db) => notesById(db, ids));
+  return {
+    getMany,
+    get: async (id) => (await getMany([id]))[0] ?? null,
+    withIdStart: (start) =>
+      store.read((db) =>
+        selectNotes(
+          db,
+          sql`WHERE id >= ${start} AND id < ${start + '\u{10ffff}'} AND deletedAt IS NULL
+            ORDER BY id LIMIT 2`,
+        ),
+      ),
+    async list(filter = {}, { after, limit = PAGE_SIZE } = {}) {
+      const order = filter.shelf ? PINNED_FIRST : NEWEST_FIRST;
+      const clauses = sql`WHERE ${matchesFilter(filter)} AND ${order.after(after)}
+        ${order.by} LIMIT ${limit + 1}`;
+      return toPage(await store.read((db) => selectNotes(db, clauses)), limit);
+    },
+    async counts(shelf) {
+      const rows = await store.read((db) =>
+        db
+          .select()
+          .from(noteCounts)
+          .where(shelf ? eq(noteCounts.shelf, shelf) : sql`shelf <> 'deleted'`),
+      );
+      const counts = Object.fromEntries(['all', ...CATEGORIES].map((key) => [key, 0])) as Record<
+        keyof NoteCounts,
+        number
+      >;
+      for (const { category, count } of rows) {
+        counts.all += count;
+        if (category !== '') counts[category] += count;
+      }
+      return counts;
+    },
+  };
+}

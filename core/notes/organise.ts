@@ -1,0 +1,30 @@
+import type { Category } from '../model/category';
+import { fileAs } from '../model/filing';
+import type { Priority } from '../model/note';
+import type { Context } from '../store/context';
+import { editNotes, type Undo } from '../store/edit-notes';
+import { sortingFor } from './from-text';
+
+/** Each takes any number of notes, and is one transaction with one undo. */
+export interface Organising {
+  /** Sets the category as the user's choice. */
+  file(ids: readonly string[], category: Category): Promise<Undo>;
+  /** Hands notes back to the model. */
+  sortAutomatically(ids: readonly string[]): Promise<Undo>;
+  setPriority(ids: readonly string[], priority: Priority | null): Promise<Undo>;
+  remove(ids: readonly string[]): Promise<Undo>;
+}
+
+export function createOrganising(context: Context): Organising {
+  return {
+    file: (ids, category) => editNotes(context, ids, (note) => fileAs(note, category)),
+    sortAutomatically: (ids) =>
+      editNotes(context, ids, (note) => ({
+        categorySource: 'none',
+        ...sortingFor({ ...note, categorySource: 'none' }),
+      })),
+    setPriority: (ids, priority) => editNotes(context, ids, () => ({ priority })),
+    remove: (ids) =>
+      editNotes(context, ids, (note, now) => ({ deletedAt: note.deletedAt ?? now.toISOString() })),
+  };
+}

@@ -1,0 +1,13 @@
+import type { SortingPorts } from './sorting/sorting';
+import type { Sql } from './store/sql';
+import type { Clock } from './time/clock';
+
+/** What a client gives the core. Each capability declares its own part. */
+export interface Ports extends Omit<SortingPorts, 'report'> {
+  readonly sql: Sql;
+  readonly clock: Clock;
+  /** A random UUID. */
+  readonly newId: () => string;
+  /** Resolves once the interface has had a chance to draw and take input. */
+  readonly pause: () => Promise<void>;
+}

@@ -1,0 +1,94 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Note } from '../model/note';
+import { UserError } from '../model/user-error';
+import type { Context } from '../store/context';
+import {
+  matchesFilter,
+  NEWEST_FIRST,
+  PAGE_SIZE,
+  toPage,
+  type NoteFilter,
+  type NotePage,
+  type PageRequest,
+} from '../store/note-pages';
+import { listOf, selectNotes } from '../store/read-notes';
+import type { Db } from '../store/store';
+import { queryWords } from './fold';
+
+const MAX_QUERY_LENGTH = 1000;
+
+/** A common word fills a page from the newest notes sooner than the index can list its matches. */
+const SCANNED_FIRST = 1000;
+
+export interface SearchOptions extends NoteFilter, PageRequest {
+  /** True by default. */
+  readonly includeDone?: boolean;
+}
+
+export interface Search {
+  /** Notes, newest first, in whose text, link or tags every word of the query occurs. */
+  find(query: string, options?: SearchOptions): Promise<NotePage>;
+}
+
+function isIndexed(word: string): boolean {
+  return [...word].length >= 3;
+}
+
+function containsAll(words: readonly string[]): SQL {
+  const folded = sql`coalesce((SELECT folded FROM search_folds WHERE seq = notes.seq), lower(text))`;
+  return sql.join([sql`1`, ...words.map((word) => sql`instr(${folded}, ${word})`)], sql` AND `);
+}
+
+/** The notes that hold all the longer words or, if there are none, the longest short one. */
+function candidates(words: readonly string[]): SQL {
+  const phrases = words.filter(isIndexed).map((word) => `"${word.replaceAll('"', '""')}"`);
+  if (phrases.length > 0) {
+    return sql`SELECT rowid FROM search_index WHERE search_index MATCH ${phrases.join(' ')}`;
+  }
+  const word = words.reduce((best, next) => (next.length >= best.length ? next : best));
+  return sql`SELECT doc FROM search_trigrams
+    WHERE term >= ${word} AND term <= ${word + '\u{10ffff}\u{10ffff}'}`;
+}
+
+async function findNotes(
+  db: Db,
+  words: readonly string[],
+  { after, includeDone = true, ...filter }: SearchOptions,
+  count: number,
+): Promise<Note[]> {
+  const listed = sql`deletedAt IS NULL AND ${NEWEST_FIRST.after(after)}`;
+  const wanted = sql`${matchesFilter(filter)} AND ${includeDone ? sql`1` : sql`NOT done`}`;
+  const firstPage = sql`${NEWEST_FIRST.by} LIMIT ${count}`;
+  const byAge = sql`notes INDEXED BY notes_by_age`;
+
+  const [edge] = await db.values<[string, number]>(
+    sql`SELECT createdAt, seq FROM ${byAge} WHERE ${listed}
+      ${NEWEST_FIRST.by} LIMIT 1 OFFSET ${SCANNED_FIRST}`,
+  );
+  const scanned = edge ? sql`(createdAt, seq) > (${edge[0]}, ${edge[1]})` : sql`1`;
+  let found = await db.values<[number]>(
+    sql`SELECT seq FROM ${byAge}
+      WHERE ${listed} AND ${scanned} AND ${wanted} AND ${containsAll(words)} ${firstPage}`,
+  );
+  if (edge && found.length < count) {
+    const short = words.filter((word) => !isIndexed(word));
+    found = await db.values<[number]>(
+      sql`SELECT seq FROM notes NOT INDEXED WHERE seq IN (${candidates(words)})
+        AND ${listed} AND ${wanted} AND ${containsAll(short)} ${firstPage}`,
+    );
+  }
+  return selectNotes(db, sql`WHERE seq IN ${listOf(found.flat())} ${NEWEST_FIRST.by}`);
+}
+
+export function createSearch({ store }: Context): Search {
+  return {
+    async find(query, { limit = PAGE_SIZE, ...options } = {}) {
+      if (query.length > MAX_QUERY_LENGTH) {
+        throw new UserError('bad-input', 'A search can have up to 1,000 characters.');
+      }
+      const words = queryWords(query);
+      if (words.length === 0) return toPage([], limit);
+      return toPage(await store.read((db) => findNotes(db, words, options, limit + 1)), limit);
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import type { SqlValue } from '../store/sql';
+import type { Db } from '../store/store';
+import { fold, isPlainAscii } from './fold';
+
+/** Notes indexed at a time, which bounds memory when a large import commits. */
+const BATCH = 500;
+
+/** With two more characters at its end, every one- or two-character substring starts a trigram. */
+const PADDING = '  ';
+
+// A tag is indexed as `#name`, so that both `work` and `#work` find it.
+const STALE_NOTES = `
+  SELECT search_stale.seq, text, linkTitle, iif(instr(text, url), NULL, url),
+    (SELECT group_concat('#' || name, ' ') FROM note_tags JOIN tags ON tags.id = tagId
+     WHERE noteId = notes.id)
+  FROM search_stale LEFT JOIN notes USING (seq) ORDER BY search_stale.seq LIMIT ${BATCH}`;
+
+async function indexBatch({ driver }: Db, stale: readonly SqlValue[][]): Promise<void> {
+  const indexed: SqlValue[][] = [];
+  const folds: SqlValue[][] = [];
+  for (const [seq = null, text, ...others] of stale) {
+    if (typeof text !== 'string') {
+      await driver.query('DELETE FROM search_index WHERE rowid = ?', [seq]);
+      continue;
+    }
+    const words = [text, ...others.filter((field) => field !== null)].join('\n');
+    const folded = fold(words);
+    indexed.push([seq, folded + PADDING]);
+    // Most notes need no folded copy: a scan applies `lower()` to their text.
+    if (words !== text || !isPlainAscii(text)) folds.push([seq, folded]);
+  }
+  const last = [stale[stale.length - 1]?.[0] ?? null];
+  await driver.query(
+    'DELETE FROM search_folds WHERE seq IN (SELECT seq FROM search_stale WHERE seq <= ?)',
+    last,
+  );
+  await driver.query('DELETE FROM search_stale WHERE seq <= ?', last);
+  await driver.runEach('INSERT INTO search_folds VALUES (?, ?)', folds);
+  await driver.runEach('REPLACE INTO search_index (rowid, folded) VALUES (?, ?)', indexed);
+}
+
+/** Indexes the notes whose words this transaction changed. */
+export async function updateSearchIndex(tx: Db): Promise<void> {
+  for (;;) {
+    const stale = await tx.driver.query(STALE_NOTES, []);
+    if (stale.length > 0) await indexBatch(tx, stale);
+    if (stale.length < BATCH) return;
+  }
+}

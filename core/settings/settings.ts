@@ -1,0 +1,42 @@
+import * as z from 'zod/mini';
+import type { Context } from '../store/context';
+import { readDeviceValue, writeDeviceValue } from '../store/device-values';
+import type { Db } from '../store/store';
+
+export const THEMES = ['coral', 'green', 'blue', 'purple'] as const;
+export const LAYOUTS = ['list', 'grid', 'board'] as const;
+export const SORTING_CHOICES = ['automatic', 'built-in', 'off'] as const;
+
+// A value that is missing or unknown takes its default, so settings never keep the app from opening.
+const settingsSchema = z.object({
+  theme: z.catch(z.enum(THEMES), 'coral'),
+  layout: z.catch(z.enum(LAYOUTS), 'list'),
+  sorting: z.catch(z.enum(SORTING_CHOICES), 'automatic'),
+  linkPreviews: z.catch(z.boolean(), true),
+  calendarOverlay: z.catch(z.boolean(), false),
+  /** Null shows every calendar of the device. */
+  selectedCalendarIds: z.catch(z.nullable(z.array(z.string())), null),
+});
+
+export type Settings = Readonly<z.infer<typeof settingsSchema>>;
+
+const KEY = 'settings';
+
+export async function readSettings(db: Db): Promise<Settings> {
+  return settingsSchema.parse((await readDeviceValue(db, KEY)) ?? {});
+}
+
+export interface SettingsApi {
+  get(): Promise<Settings>;
+  update(changes: Partial<Settings>): Promise<void>;
+}
+
+export function createSettings({ store }: Context): SettingsApi {
+  return {
+    get: () => store.read(readSettings),
+    update: (changes) =>
+      store.write(async (tx) =>
+        writeDeviceValue(tx, KEY, { ...(await readSettings(tx)), ...changes }),
+      ),
+  };
+}

@@ -1,0 +1,43 @@
+import type { Category } from '../model/category';
+import { suggest } from '../model/filing';
+import type { NoteFields, NotePatch } from '../model/note';
+import type { Answer } from './sorter';
+
+/** An answer with exactly this confidence passes. */
+export const CONFIDENCE_THRESHOLD = 0.6;
+
+export type Outcome =
+  | {
+      readonly kind: 'answered';
+      /** Null for a reply that did not parse. */
+      readonly answer: Answer | null;
+      readonly likeliest: readonly Category[];
+    }
+  | { readonly kind: 'failed' }
+  | { readonly kind: 'unavailable' };
+
+export function categoryOf(answer: Answer | null): Category {
+  return answer && answer.confidence >= CONFIDENCE_THRESHOLD ? answer.category : 'unclassified';
+}
+
+/** What an attempt at sorting changes in a note. */
+export function decide(note: NoteFields, outcome: Outcome): NotePatch {
+  const category = note.category ?? 'unclassified';
+  switch (outcome.kind) {
+    case 'unavailable':
+      return { category, classifyState: 'unavailable', categorySource: 'none', confidence: null };
+    case 'failed':
+      return { category, classifyState: 'failed', sortFailures: note.sortFailures + 1 };
+    case 'answered': {
+      const filed = suggest(note, categoryOf(outcome.answer));
+      const guesses = outcome.likeliest.filter((guess) => guess !== 'unclassified').slice(0, 2);
+      return {
+        ...filed,
+        classifyState: 'done',
+        categorySource: 'model',
+        confidence: outcome.answer?.confidence ?? null,
+        guesses: filed.category === 'unclassified' && guesses.length > 0 ? guesses : null,
+      };
+    }
+  }
+}

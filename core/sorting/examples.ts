@@ -1,0 +1,56 @@
+import { desc, eq, sql } from 'drizzle-orm';
+import { notes, sortExamples } from '../store/schema';
+import type { Db, Store } from '../store/store';
+import { answerOf } from './built-in-model';
+import type { BuiltInModel } from './built-in/model';
+import { categoryOf } from './decide';
+import { MAX_EXAMPLES, type Example } from './learning/follow-owner';
+
+// What the sorter learns from is derived from the notes that the user filed, and goes with them.
+
+const BATCH = 8;
+
+/** Corrections come first, so that a run of ticked tasks never crowds them out. */
+export async function readExamples(db: Db, model: BuiltInModel): Promise<Example[]> {
+  const rows = await db.values<[Example['category'], Uint8Array, Example['predicted']]>(
+    sql`SELECT category, vector, predicted FROM sort_examples WHERE model = ${model.version}
+      ORDER BY predicted <> category DESC, seq DESC LIMIT ${MAX_EXAMPLES}`,
+  );
+  return rows.map(([category, bytes, predicted]) => ({
+    category,
+    vector: new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length),
+    predicted,
+  }));
+}
+
+/** Has the model read a few of the filed notes that it has not read yet, newest first. */
+export async function studyExamples(store: Store, model: BuiltInModel): Promise<void> {
+  const unread = await store.read((db) =>
+    db
+      .select({ noteId: notes.id, text: notes.text })
+      .from(sortExamples)
+      .innerJoin(notes, eq(notes.id, sortExamples.noteId))
+      .where(
+        sql`${sortExamples.seq} IN (
+          SELECT * FROM (SELECT seq FROM sort_examples WHERE model IS NULL
+            ORDER BY predicted <> category DESC, seq DESC LIMIT ${BATCH})
+          UNION ALL SELECT * FROM (SELECT seq FROM sort_examples
+            WHERE model < ${model.version} OR model > ${model.version} LIMIT ${BATCH}))`,
+      )
+      .orderBy(desc(sortExamples.seq)),
+  );
+  if (unread.length === 0) return;
+  const studied: (string | Uint8Array)[][] = [];
+  for (const { noteId, text } of unread) {
+    const reading = await model.read(text);
+    const predicted = categoryOf(answerOf(reading));
+    studied.push([model.version, new Uint8Array(reading.vector), predicted, noteId, text]);
+  }
+  await store.write((tx) =>
+    tx.driver.runEach(
+      `UPDATE sort_examples SET model = ?, vector = ?, predicted = ?
+       WHERE noteId = ? AND (SELECT text FROM notes WHERE id = noteId) = ?`,
+      studied,
+    ),
+  );
+}

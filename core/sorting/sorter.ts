@@ -1,0 +1,26 @@
+import * as z from 'zod/mini';
+import { CATEGORIES } from '../model/category';
+
+const answerSchema = z.object({
+  category: z.enum(CATEGORIES),
+  confidence: z.number().check(z.gte(0), z.lte(1)),
+});
+
+export type Answer = Readonly<z.infer<typeof answerSchema>>;
+
+/** A model on this device. Nothing is sent anywhere. */
+export interface Sorter {
+  isAvailable(): Promise<boolean>;
+  /** Resolves to an `Answer`, if the model keeps to its form. Rejects if it refuses or fails. */
+  classify(text: string): Promise<unknown>;
+}
+
+/** The system is holding the model back for now. This is no fault of the note's. */
+export class SorterBusyError extends Error {
+  override readonly name = 'SorterBusyError';
+}
+
+/** Null for a reply that does not parse. */
+export function parseAnswer(reply: unknown): Answer | null {
+  return answerSchema.safeParse(reply).data ?? null;
+}

@@ -1,0 +1,92 @@
+import { wokenBy, type Job } from '../jobs/job';
+import { readSettings } from '../settings/settings';
+import type { Context } from '../store/context';
+import { ask, type Chain } from './ask';
+import { createModelLoader, type BuiltInPorts } from './built-in-model';
+import { readExamples, studyExamples } from './examples';
+import {
+  applyAttempts,
+  nextInQueue,
+  PENDING,
+  requeueFailed,
+  UNAVAILABLE,
+  type Attempt,
+} from './queue';
+import { SorterBusyError, type Sorter } from './sorter';
+
+/** The built-in model answers one note at a time, and this many answers share a commit. */
+const BUILT_IN_BATCH = 16;
+const BUSY_WAIT_MS = 30_000;
+
+export interface SortingPorts extends BuiltInPorts {
+  /** The operating system's own language model, where there is one. */
+  readonly systemSorter: Sorter | null;
+}
+
+/** Who sorts: the system's model, ours, or the user because sorting is off or no model loads. */
+export type SortingStatus = 'system' | 'built-in' | 'off' | 'unavailable';
+
+export interface Sorting {
+  /** Loads the built-in model if that has not happened yet. */
+  status(): Promise<SortingStatus>;
+}
+
+export function createSorting(
+  { store, clock }: Context,
+  ports: SortingPorts,
+): { sorting: Sorting; job: Job } {
+  const model = createModelLoader(ports);
+  let busyUntil = 0;
+
+  /** Null when sorting is off. */
+  async function currentChain(): Promise<Chain | null> {
+    const { sorting } = await store.read(readSettings);
+    if (sorting === 'off') return null;
+    const useSystem = sorting === 'automatic' && (await ports.systemSorter?.isAvailable());
+    return { system: useSystem ? ports.systemSorter : null, builtIn: await model.get() };
+  }
+
+  async function sortNext(chain: Chain): Promise<void> {
+    const { system, builtIn } = chain;
+    const limit = system ? 1 : BUILT_IN_BATCH;
+    const batch = await store.read(async (db) => {
+      const pending = await nextInQueue(db, PENDING, limit);
+      const anyModel = system !== null || builtIn !== null;
+      return pending.length === 0 && anyModel ? nextInQueue(db, UNAVAILABLE, limit) : pending;
+    });
+    if (batch.length === 0) return;
+    const examples = builtIn ? await store.read((db) => readExamples(db, builtIn)) : [];
+    const attempts: Attempt[] = [];
+    for (const asked of batch) {
+      attempts.push({ asked, outcome: await ask(chain, asked, examples, clock) });
+    }
+    await store.write((tx) => applyAttempts(tx, attempts));
+  }
+
+  const job: Job = async (run) => {
+    if (wokenBy(run, 'launch', 'foreground')) {
+      busyUntil = 0;
+      model.forgetFailure();
+      await requeueFailed(store);
+    }
+    const chain = (await currentChain()) ?? { system: null, builtIn: null };
+    if (chain.system && clock.now().getTime() < busyUntil && !wokenBy(run, 'timer')) return;
+    if (chain.builtIn) await studyExamples(store, chain.builtIn);
+    try {
+      await sortNext(chain);
+    } catch (problem) {
+      if (!(problem instanceof SorterBusyError)) throw problem;
+      busyUntil = clock.now().getTime() + BUSY_WAIT_MS;
+      run.again(BUSY_WAIT_MS);
+    }
+  };
+
+  async function status(): Promise<SortingStatus> {
+    const chain = await currentChain();
+    if (!chain) return 'off';
+    if (chain.system) return 'system';
+    return chain.builtIn ? 'built-in' : 'unavailable';
+  }
+
+  return { sorting: { status }, job };
+}

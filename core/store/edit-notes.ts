@@ -1,0 +1,58 @@
+import type { Note, NotePatch } from '../model/note';
+import type { Instant } from '../model/time';
+import { UserError } from '../model/user-error';
+import type { Context } from './context';
+import { notesById } from './read-notes';
+import type { Db } from './store';
+import { changedFields, updateNotes, type NoteChange } from './write-notes';
+
+/** Takes an action back, in one transaction. */
+export type Undo = () => Promise<void>;
+
+/** Now, or just after the last change if the clock has been set back. */
+function nextUpdatedAt(note: Note, now: Date): Instant {
+  return new Date(Math.max(now.getTime(), Date.parse(note.updatedAt) + 1)).toISOString();
+}
+
+export async function requireNotes(db: Db, ids: readonly string[]): Promise<Note[]> {
+  const found = await notesById(db, ids);
+  if (found.length < new Set(ids).size) {
+    throw new UserError('no-such-note', 'That note no longer exists.');
+  }
+  return found;
+}
+
+/** Writes changes as the user's own, which moves `updatedAt` even if the patch is empty. */
+export function writeUserChanges(tx: Db, changes: readonly NoteChange[], now: Date): Promise<void> {
+  return updateNotes(
+    tx,
+    changes.map(({ note, patch }) => ({
+      note,
+      patch: { ...patch, updatedAt: nextUpdatedAt(note, now) },
+    })),
+  );
+}
+
+function inverseOf(change: NoteChange): NotePatch {
+  return Object.fromEntries(changedFields(change).map((field) => [field, change.note[field]]));
+}
+
+/** A user's action on any number of notes: one transaction, and one undo of the fields it set. */
+export async function editNotes(
+  context: Context,
+  ids: readonly string[],
+  decide: (note: Note, now: Date) => NotePatch,
+): Promise<Undo> {
+  const changes = await context.store.write(async (tx) => {
+    const now = context.clock.now();
+    const decided = (await requireNotes(tx, ids))
+      .map((note) => ({ note, patch: decide(note, now) }))
+      .filter((change) => changedFields(change).length > 0);
+    await writeUserChanges(tx, decided, now);
+    return decided;
+  });
+  const inverses = new Map(changes.map((change) => [change.note.id, inverseOf(change)]));
+  return async () => {
+    await editNotes(context, [...inverses.keys()], (note) => inverses.get(note.id) ?? {});
+  };
+}

@@ -1,0 +1,152 @@
+// The long columns of a note come last, so that reading the others never follows overflow pages.
+const TABLES = `
+CREATE TABLE notes (
+  seq INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE,
+  change INTEGER NOT NULL,
+  origin TEXT NOT NULL,
+  createdAt TEXT NOT NULL,
+  createdOn TEXT NOT NULL,
+  updatedAt TEXT NOT NULL,
+  deletedAt TEXT,
+  archivedAt TEXT,
+  pinned INTEGER NOT NULL,
+  category TEXT,
+  categorySource TEXT NOT NULL,
+  classifyState TEXT NOT NULL,
+  confidence REAL,
+  sortFailures INTEGER NOT NULL,
+  guesses TEXT,
+  priority TEXT,
+  done INTEGER NOT NULL,
+  doneAt TEXT,
+  dueDate TEXT,
+  dueTime TEXT,
+  repeat TEXT,
+  dueSource TEXT NOT NULL,
+  dueReading TEXT,
+  dueUnreadAt TEXT,
+  postponedFrom TEXT,
+  snoozedUntil TEXT,
+  url TEXT,
+  linkTitle TEXT,
+  linkTitleEdited INTEGER NOT NULL,
+  linkThumbUrl TEXT,
+  linkThumbPath TEXT,
+  linkState TEXT NOT NULL,
+  linkFailures INTEGER NOT NULL,
+  editedFrom TEXT,
+  text TEXT NOT NULL,
+  shelf TEXT NOT NULL GENERATED ALWAYS AS (CASE
+    WHEN deletedAt IS NOT NULL THEN 'deleted'
+    WHEN archivedAt IS NOT NULL THEN 'archived'
+    WHEN done THEN 'done'
+    ELSE 'inbox' END)
+);
+CREATE INDEX notes_by_age ON notes (createdAt) WHERE deletedAt IS NULL;
+CREATE INDEX notes_by_shelf ON notes (shelf, pinned, createdAt);
+CREATE INDEX notes_by_category ON notes (shelf, category, pinned, createdAt);
+CREATE INDEX notes_by_change ON notes (change);
+CREATE INDEX notes_deleted ON notes (deletedAt) WHERE deletedAt IS NOT NULL;
+CREATE INDEX notes_in_edit ON notes (seq) WHERE editedFrom IS NOT NULL;
+CREATE INDEX notes_to_sort ON notes (classifyState, origin)
+  WHERE classifyState <> 'done' AND deletedAt IS NULL;
+
+CREATE TABLE tags (
+  id TEXT PRIMARY KEY NOT NULL,
+  name TEXT NOT NULL,
+  key TEXT NOT NULL UNIQUE,
+  createdAt TEXT NOT NULL,
+  updatedAt TEXT NOT NULL
+);
+CREATE TABLE note_tags (
+  noteId TEXT NOT NULL REFERENCES notes (id) ON DELETE CASCADE,
+  tagId TEXT NOT NULL REFERENCES tags (id) ON DELETE CASCADE,
+  UNIQUE (noteId, tagId)
+);
+CREATE INDEX note_tags_by_tag ON note_tags (tagId);
+
+CREATE TABLE photos (
+  id TEXT PRIMARY KEY NOT NULL,
+  noteId TEXT NOT NULL REFERENCES notes (id) ON DELETE CASCADE,
+  localPath TEXT NOT NULL,
+  width INTEGER NOT NULL,
+  height INTEGER NOT NULL,
+  createdAt TEXT NOT NULL
+);
+CREATE INDEX photos_by_note ON photos (noteId);
+
+CREATE TABLE completions (
+  noteId TEXT NOT NULL REFERENCES notes (id) ON DELETE CASCADE,
+  occurrence TEXT NOT NULL,
+  doneAt TEXT NOT NULL,
+  PRIMARY KEY (noteId, occurrence)
+) WITHOUT ROWID;
+
+CREATE TABLE tombstones (id TEXT PRIMARY KEY NOT NULL, kind TEXT NOT NULL, deletedAt TEXT NOT NULL);
+CREATE TABLE sync_bases (id TEXT PRIMARY KEY NOT NULL, version TEXT NOT NULL, record TEXT NOT NULL);
+CREATE TABLE device_values (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL) WITHOUT ROWID;
+CREATE TABLE change_counter (value INTEGER NOT NULL);
+INSERT INTO change_counter VALUES (0);
+`;
+
+const countIn = `INSERT INTO note_counts VALUES (new.shelf, coalesce(new.category, ''), 1)
+  ON CONFLICT DO UPDATE SET count = count + 1;`;
+const countOut = `UPDATE note_counts SET count = count - 1
+  WHERE shelf = old.shelf AND category = coalesce(old.category, '');`;
+
+const COUNTS = `
+CREATE TABLE note_counts (
+  shelf TEXT NOT NULL,
+  category TEXT NOT NULL,
+  count INTEGER NOT NULL,
+  PRIMARY KEY (shelf, category)
+) WITHOUT ROWID;
+CREATE TRIGGER count_new AFTER INSERT ON notes BEGIN ${countIn} END;
+CREATE TRIGGER count_erased AFTER DELETE ON notes BEGIN ${countOut} END;
+CREATE TRIGGER count_moved AFTER UPDATE OF category, done, archivedAt, deletedAt ON notes
+BEGIN ${countOut} ${countIn} END;
+`;
+
+const addExample = `INSERT INTO sort_examples (noteId, category) SELECT new.id, new.category
+  WHERE new.categorySource = 'user' AND new.deletedAt IS NULL;`;
+
+const EXAMPLES = `
+CREATE TABLE sort_examples (
+  seq INTEGER PRIMARY KEY,
+  noteId TEXT NOT NULL UNIQUE REFERENCES notes (id) ON DELETE CASCADE,
+  category TEXT NOT NULL,
+  model TEXT,
+  vector BLOB,
+  predicted TEXT
+);
+CREATE INDEX sort_examples_by_model ON sort_examples (model, predicted <> category);
+CREATE TRIGGER example_new AFTER INSERT ON notes WHEN new.categorySource = 'user'
+BEGIN ${addExample} END;
+CREATE TRIGGER example_changed AFTER UPDATE OF text, category, categorySource, deletedAt ON notes
+WHEN 'user' IN (old.categorySource, new.categorySource)
+BEGIN DELETE FROM sort_examples WHERE noteId = old.id; ${addExample} END;
+`;
+
+const markStale = (where: string): string =>
+  `INSERT INTO search_stale SELECT seq FROM notes WHERE ${where} ON CONFLICT DO NOTHING;`;
+
+// Triggers list the notes whose words changed, and the write path indexes them before it commits.
+const SEARCH = `
+CREATE VIRTUAL TABLE search_index USING fts5 (
+  folded, content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1'
+);
+CREATE VIRTUAL TABLE search_trigrams USING fts5vocab (search_index, instance);
+CREATE TABLE search_folds (seq INTEGER PRIMARY KEY, folded TEXT NOT NULL);
+CREATE TABLE search_stale (seq INTEGER PRIMARY KEY);
+CREATE TRIGGER search_new AFTER INSERT ON notes BEGIN ${markStale('seq = new.seq')} END;
+CREATE TRIGGER search_erased BEFORE DELETE ON notes BEGIN ${markStale('seq = old.seq')} END;
+CREATE TRIGGER search_changed AFTER UPDATE OF text, url, linkTitle ON notes
+BEGIN ${markStale('seq = new.seq')} END;
+CREATE TRIGGER search_tagged AFTER INSERT ON note_tags BEGIN ${markStale('id = new.noteId')} END;
+CREATE TRIGGER search_untagged AFTER DELETE ON note_tags BEGIN ${markStale('id = old.noteId')} END;
+CREATE TRIGGER search_tag_renamed AFTER UPDATE OF name ON tags
+BEGIN ${markStale('id IN (SELECT noteId FROM note_tags WHERE tagId = new.id)')} END;
+`;
+
+export const INITIAL_SCHEMA = TABLES + COUNTS + EXAMPLES + SEARCH;

@@ -1,0 +1,81 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Category } from '../model/category';
+import type { Note, Shelf } from '../model/note';
+import type { Instant } from '../model/time';
+
+export interface NoteFilter {
+  /** Without one, every note that is not deleted. */
+  readonly shelf?: Shelf;
+  readonly category?: Category;
+  readonly tagId?: string;
+  readonly has?: 'link' | 'photo';
+}
+
+/** The place in a list after which the next page starts. */
+export interface Cursor {
+  readonly id: string;
+  readonly createdAt: Instant;
+  readonly pinned: boolean;
+}
+
+export interface PageRequest {
+  readonly after?: Cursor | null;
+  readonly limit?: number;
+}
+
+export interface NotePage {
+  readonly notes: readonly Note[];
+  /** Null on the last page. */
+  readonly next: Cursor | null;
+}
+
+export const PAGE_SIZE = 50;
+
+export function matchesFilter({ shelf, category, tagId, has }: NoteFilter): SQL {
+  const conditions = [
+    shelf ? sql`shelf = ${shelf}` : sql`deletedAt IS NULL`,
+    category && sql`category = ${category}`,
+    tagId !== undefined && sql`notes.id IN (SELECT noteId FROM note_tags WHERE tagId = ${tagId})`,
+    has === 'link' && sql`url IS NOT NULL`,
+    has === 'photo' && sql`notes.id IN (SELECT noteId FROM photos)`,
+  ];
+  return sql.join(
+    conditions.filter((condition) => !!condition),
+    sql` AND `,
+  );
+}
+
+/** An order of notes, and the condition that selects those after a cursor in it. */
+export interface NoteOrder {
+  readonly by: SQL;
+  after(cursor: Cursor | null | undefined): SQL;
+}
+
+/** Notes saved in the same millisecond keep the order in which they were stored. */
+function seqOf({ id }: Cursor): SQL {
+  return sql`coalesce((SELECT seq FROM notes WHERE id = ${id}), ${Number.MAX_SAFE_INTEGER})`;
+}
+
+export const NEWEST_FIRST: NoteOrder = {
+  by: sql`ORDER BY createdAt DESC, notes.seq DESC`,
+  after: (cursor) =>
+    cursor ? sql`(createdAt, notes.seq) < (${cursor.createdAt}, ${seqOf(cursor)})` : sql`1`,
+};
+
+export const PINNED_FIRST: NoteOrder = {
+  by: sql`ORDER BY pinned DESC, createdAt DESC, notes.seq DESC`,
+  after: (cursor) =>
+    cursor
+      ? sql`(pinned, createdAt, notes.seq)
+          < (${Number(cursor.pinned)}, ${cursor.createdAt}, ${seqOf(cursor)})`
+      : sql`1`,
+};
+
+/** A page from up to `limit + 1` notes; the extra one only shows that more follow. */
+export function toPage(found: readonly Note[], limit: number): NotePage {
+  const last = found.length > limit ? found[limit - 1] : undefined;
+  return {
+    notes: found.slice(0, limit),
+    next: last ? { id: last.id, createdAt: last.createdAt, pinned: last.pinned } : null,
+  };
+}

@@ -1,0 +1,12 @@
+export type SqlValue = string | number | null | Uint8Array;
+
+/** One SQLite connection, with FTS5. The store never has two calls in flight. */
+export interface Sql {
+  /** Runs one statement and returns its rows, each as an array of column values. */
+  query(statement: string, params: readonly SqlValue[]): Promise<SqlValue[][]>;
+  /** Runs one statement that returns no rows, once for each list of parameters. */
+  runEach(statement: string, paramLists: readonly (readonly SqlValue[])[]): Promise<void>;
+  /** Runs several statements that take no parameters. */
+  exec(script: string): Promise<void>;
+  close(): Promise<void>;
+}

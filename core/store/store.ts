@@ -1,0 +1,75 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { migrate } from './migrations';
+import type { Sql } from './sql';
+import { explainStorageError } from './storage-error';
+import { inTransaction } from './transaction';
+
+/** Drizzle, with the driver at hand for statements that run once for each of many rows. */
+export type Db = SqliteRemoteDatabase & { readonly driver: Sql };
+
+/**
+ * The database. Reads and writes take turns on its one connection, so no read sees uncommitted
+ * rows. Work given to either must not wait for the store itself, a model or the network.
+ */
+export interface Store {
+  read<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** One transaction. `quiet` is for a value that no live query or job depends on. */
+  write<T>(work: (tx: Db) => Promise<T>, options?: { readonly quiet: boolean }): Promise<T>;
+  onCommit(listener: () => void): () => void;
+  close(): Promise<void>;
+}
+
+// The browser's file system has no WAL; SQLite keeps its rollback journal there.
+const PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = FAST;
+  PRAGMA cache_size = -16000;`;
+
+/** Opens and migrates the database. `beforeCommit` ends every transaction that is not quiet. */
+export async function openStore(sql: Sql, beforeCommit: (tx: Db) => Promise<void>): Promise<Store> {
+  const orm = drizzle(async (statement, params, method) => {
+    const rows = await sql.query(statement, params);
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+  const db: Db = Object.assign(orm, { driver: sql });
+  const listeners = new Set<() => void>();
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  function takeTurn<T>(work: () => Promise<T>): Promise<T> {
+    const turn = lastTurn.then(work).catch((error: unknown) => {
+      throw explainStorageError(error);
+    });
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  try {
+    await sql.exec(PRAGMAS);
+    await migrate(sql);
+  } catch (error) {
+    await sql.close();
+    throw explainStorageError(error);
+  }
+
+  return {
+    read: (work) => takeTurn(() => work(db)),
+    async write(work, { quiet } = { quiet: false }) {
+      const result = await takeTurn(() =>
+        inTransaction(sql, async () => {
+          const outcome = await work(db);
+          if (!quiet) await beforeCommit(db);
+          return outcome;
+        }),
+      );
+      if (!quiet) listeners.forEach((listener) => listener());
+      return result;
+    },
+    onCommit(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => takeTurn(() => sql.close()),
+  };
+}

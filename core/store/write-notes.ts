@@ -1,0 +1,64 @@
+import { getTableColumns } from 'drizzle-orm';
+import type { Note, NoteFields, NotePatch } from '../model/note';
+import { notes } from './schema';
+import type { SqlValue } from './sql';
+import type { Db } from './store';
+
+// The one write path for notes. Every write moves the change counter, and triggers do the rest.
+
+type Field = keyof NoteFields;
+
+export interface NoteChange {
+  readonly note: Note;
+  readonly patch: NotePatch;
+}
+
+const COLUMNS = getTableColumns(notes);
+const FIELDS = Object.keys(COLUMNS).filter(
+  (name): name is Field => !['seq', 'change', 'shelf'].includes(name),
+);
+const INSERT = `INSERT INTO notes (change, ${FIELDS.join(', ')})
+  VALUES (?${', ?'.repeat(FIELDS.length)})`;
+
+function toSql(field: Field, value: unknown): SqlValue {
+  return value === null ? null : (COLUMNS[field].mapToDriverValue(value) as SqlValue);
+}
+
+async function nextChange(tx: Db): Promise<number> {
+  const rows = await tx.driver.query(
+    'UPDATE change_counter SET value = value + 1 RETURNING value',
+    [],
+  );
+  return Number(rows[0]?.[0]);
+}
+
+export async function insertNotes(tx: Db, added: readonly NoteFields[]): Promise<void> {
+  const change = await nextChange(tx);
+  await tx.driver.runEach(
+    INSERT,
+    added.map((note) => [change, ...FIELDS.map((field) => toSql(field, note[field]))]),
+  );
+}
+
+/** The fields of a patch that differ from the note. */
+export function changedFields({ note, patch }: NoteChange): (keyof NotePatch)[] {
+  return (Object.keys(patch) as (keyof NotePatch)[]).filter(
+    (field) =>
+      patch[field] !== undefined && toSql(field, patch[field]) !== toSql(field, note[field]),
+  );
+}
+
+/** Writes what differs. It leaves `updatedAt` alone; the user's actions go through `editNotes`. */
+export async function updateNotes(tx: Db, changes: readonly NoteChange[]): Promise<void> {
+  const change = await nextChange(tx);
+  const byStatement = new Map<string, SqlValue[][]>();
+  for (const { note, patch } of changes) {
+    const fields = changedFields({ note, patch });
+    if (fields.length === 0) continue;
+    const statement = `UPDATE notes SET change = ?, ${fields.join(' = ?, ')} = ? WHERE id = ?`;
+    const rows = byStatement.get(statement) ?? [];
+    rows.push([change, ...fields.map((field) => toSql(field, patch[field])), note.id]);
+    byStatement.set(statement, rows);
+  }
+  for (const [statement, rows] of byStatement) await tx.driver.runEach(statement, rows);
+}

@@ -1,0 +1,15 @@
+import type { Clock } from './clock';
+
+const MINUTE_MS = 60_000;
+
+/** `Date` follows the device's zone on Hermes, in browsers and on Node, so one clock serves all. */
+export const systemClock: Clock = {
+  now: () => new Date(),
+  toLocal: (moment) =>
+    new Date(moment.getTime() - moment.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 16),
+  toMoment: (time) => new Date(time),
+  after(ms, callback) {
+    const timer = setTimeout(callback, ms);
+    return () => clearTimeout(timer);
+  },
+};
