@@ -1,0 +1,46 @@
+import type { LocalDate } from '../model/time';
+
+// Days are counted in UTC, where every one is 24 hours long, so no time zone can shift them.
+
+const DAY_MS = 86_400_000;
+
+const startOf = (day: LocalDate): number => Date.parse(`${day}T00:00:00Z`);
+const dayAt = (ms: number): LocalDate => new Date(ms).toISOString().slice(0, 10);
+const monthNumber = (day: LocalDate): number =>
+  Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
+
+export function addDays(day: LocalDate, days: number): LocalDate {
+  return dayAt(startOf(day) + days * DAY_MS);
+}
+
+/** A day that the new month lacks becomes its last: 31 January and one month give 28 February. */
+export function addMonths(day: LocalDate, months: number): LocalDate {
+  const year = Number(day.slice(0, 4));
+  const month = Number(day.slice(5, 7)) - 1 + months;
+  const sameDay = Date.UTC(year, month, Number(day.slice(8, 10)));
+  return dayAt(Math.min(sameDay, Date.UTC(year, month + 1, 0)));
+}
+
+/** Sunday is 0. */
+export function weekdayOf(day: LocalDate): number {
+  return new Date(startOf(day)).getUTCDay();
+}
+
+/** Negative when `to` is the earlier day. */
+export function daysBetween(from: LocalDate, to: LocalDate): number {
+  return (startOf(to) - startOf(from)) / DAY_MS;
+}
+
+/** How many times the month turns, whatever the days of the month. */
+export function monthsBetween(from: LocalDate, to: LocalDate): number {
+  return monthNumber(to) - monthNumber(from);
+}
+
+/** The first day of the week that holds `day`, where weeks begin on `firstWeekday`. */
+export function startOfWeek(day: LocalDate, firstWeekday: number): LocalDate {
+  return addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
+}
+
+export function startOfMonth(day: LocalDate): LocalDate {
+  return `${day.slice(0, 8)}01`;
+}
