@@ -1,0 +1,39 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.notesort';
+const PAPER = { light: '#F0F3EC', dark: '#111613' };
+
+const config: ExpoConfig = {
+  name: 'Notesort',
+  slug: 'notesort',
+  scheme: 'notesort',
+  version: '0.1.0',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: '#18211B',
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-sqlite',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 112,
+        backgroundColor: PAPER.light,
+        dark: { backgroundColor: PAPER.dark },
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,3 @@
+// Themes must be registered before any route creates a style sheet.
+import './src/ui/register-themes';
+import 'expo-router/entry';

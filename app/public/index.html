@@ -1,0 +1,48 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F0F3EC" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#111613" media="(prefers-color-scheme: dark)" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      /* The paper and ink tokens, for the moment before the app has loaded. */
+      html {
+        background: light-dark(#f0f3ec, #111613);
+        color: light-dark(#18211b, #e7ede6);
+        scrollbar-color: light-dark(#cdd6c9, #2f3a32) transparent;
+        -webkit-font-smoothing: antialiased;
+        -webkit-tap-highlight-color: transparent;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#18211b, #e7ede6);
+        outline-offset: -2px;
+      }
+      /* A text field shows focus with its caret and its frame. */
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Notesort needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,45 @@
+import { useFonts } from 'expo-font';
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+
+import { FailureScreen } from '../screens/shell/failure-screen';
+import { FONTS } from '../ui/fonts';
+import { RunningApp } from './running-app';
+import { useStartup } from './use-startup';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** The splash screen stays until the fonts and the database are ready, or have failed. */
+export function RootLayout(): ReactNode {
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const startup = useStartup();
+  if (startup.state === 'opening' || !(fontsLoaded || fontError)) return null;
+  return (
+    <Revealed>
+      {startup.state === 'open' ? (
+        <RunningApp core={startup.core} />
+      ) : (
+        <FailureScreen {...startup} />
+      )}
+    </Revealed>
+  );
+}
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <Revealed>
+      <FailureScreen error={error} retry={() => void retry()} />
+    </Revealed>
+  );
+}
+
+function Revealed({ children }: { children: ReactNode }): ReactNode {
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return (
+    <>
+      <StatusBar style="auto" />
+      {children}
+    </>
+  );
+}

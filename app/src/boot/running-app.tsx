@@ -1,0 +1,44 @@
+import type { Core } from '@notesort/core';
+import { useEffect, type ReactNode } from 'react';
+
+import { CoreProvider, useCore } from '../data/core-provider';
+import { problemMessage } from '../data/problem-message';
+import { useSettings } from '../data/use-settings';
+import { Shell } from '../screens/shell/shell';
+import { OverlayProvider, useOverlays } from '../ui/overlays';
+import { useAccent } from '../ui/use-accent';
+
+const FIRST_PAINT_MS = 50;
+
+export function RunningApp({ core }: { core: Core }): ReactNode {
+  return (
+    <CoreProvider core={core}>
+      <OverlayProvider>
+        <Shell />
+        <Background />
+      </OverlayProvider>
+    </CoreProvider>
+  );
+}
+
+/** What runs for as long as the app does, whichever screen is open. One hook each. */
+function Background(): null {
+  useAccent(useSettings()?.theme ?? 'coral');
+  useBackgroundJobs();
+  return null;
+}
+
+function useBackgroundJobs(): void {
+  const core = useCore();
+  const { showToast } = useOverlays();
+  useEffect(
+    () => core.onProblem((problem) => showToast({ message: problemMessage(problem) })),
+    [core, showToast],
+  );
+  useEffect(() => {
+    // Loading the model can wait until the first screen has painted. A timer, since a tab in the
+    // background gets no animation frames.
+    const timer = setTimeout(() => core.start(), FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [core]);
+}

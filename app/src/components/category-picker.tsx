@@ -1,0 +1,54 @@
+import { CATEGORIES, CATEGORY_MEANINGS, type Core, type Note } from '@notesort/core';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useCommands } from '../data/use-commands';
+import { useSortsByHand } from '../data/use-sorts-by-hand';
+import { useOverlays } from '../ui/overlays';
+import { ChoiceRow, Row } from '../ui/row';
+import { CATEGORY_LOOKS } from './category-look';
+
+/** Returns a function that opens the picker for one note or several. */
+export function useCategoryPicker(): (notes: readonly Note[]) => void {
+  const { openSheet } = useOverlays();
+  return (notes) => openSheet('File as', <CategoryPicker notes={notes} />);
+}
+
+function CategoryPicker({ notes }: { notes: readonly Note[] }): ReactNode {
+  const { closeSheet } = useOverlays();
+  const { run } = useCommands();
+  const byHand = useSortsByHand();
+  const ids = notes.map((note) => note.id);
+
+  function choose(command: (core: Core) => Promise<unknown>): void {
+    closeSheet();
+    run(command);
+  }
+
+  return (
+    <>
+      <View role="radiogroup" aria-label="Category">
+        {CATEGORIES.map((category) => (
+          <ChoiceRow
+            key={category}
+            label={CATEGORY_LOOKS[category].name}
+            detail={CATEGORY_MEANINGS[category]}
+            glyph={CATEGORY_LOOKS[category].glyph}
+            glyphColor={CATEGORY_LOOKS[category].color}
+            chosen={notes.every((note) => note.category === category)}
+            onPress={() => choose((core) => core.notes.file(ids, category))}
+          />
+        ))}
+      </View>
+      {!byHand && notes.some((note) => note.categorySource === 'user') && (
+        <Row
+          label="Sort automatically"
+          glyph={Sparkles}
+          glyphColor="accent"
+          onPress={() => choose((core) => core.notes.sortAutomatically(ids))}
+        />
+      )}
+    </>
+  );
+}

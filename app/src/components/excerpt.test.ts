@@ -1,0 +1,18 @@
+import { excerpt } from './excerpt';
+
+test('a card shows the start of a note, without its blank lines', () => {
+  expect(excerpt('\nPacking\n\n\npassport\n')).toBe('Packing\npassport');
+});
+
+test('an early match leaves the start in place', () => {
+  expect(excerpt('call the plumber about the boiler', 'boiler')).toMatch(/^call the plumber/);
+});
+
+test('a match deep in a note is brought into view, from the start of a word', () => {
+  const text = `${'filler words '.repeat(100)}the boiler code is 4417`;
+  expect(excerpt(text, 'boiler')).toBe('…words filler words the boiler code is 4417');
+});
+
+test('a match below the visible lines is brought into view', () => {
+  expect(excerpt('milk\neggs\nbread\ntea\nrice\nbrown sugar', 'sugar')).toBe('…brown sugar');
+});

@@ -1,0 +1,77 @@
+import type { Note } from '@notesort/core';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { radius, space } from '../ui/tokens';
+import { Touchable } from '../ui/touchable';
+import { CardMedia } from './card-media';
+import { CardTags } from './card-tags';
+import { CardText } from './card-text';
+import { CategoryBadge } from './category-badge';
+import { CategoryGuesses } from './category-guesses';
+import { DueChip } from './due-chip';
+import { PriorityDot } from './priority-dot';
+import { WrittenAt } from './written-at';
+
+interface Props {
+  note: Note;
+  /** The search whose words are marked. */
+  query?: string;
+  /** For a narrow column: smaller type, more lines, no time. */
+  compact?: boolean;
+}
+
+export function openNote(id: string): void {
+  router.navigate({ pathname: '/note/[id]', params: { id } });
+}
+
+/** Each part takes the note, and renders nothing where it has nothing to say. */
+export const NoteCard = memo(function NoteCard({ note, query, compact = false }: Props): ReactNode {
+  const open = (): void => openNote(note.id);
+  return (
+    // A tap anywhere opens the note, but the card is no button itself, as it holds buttons.
+    <Touchable
+      role="article"
+      testID="note-card"
+      accessible={false}
+      tabIndex={-1}
+      feedback="fill"
+      onPress={open}
+      style={styles.card(compact)}
+    >
+      <CardText note={note} query={query} compact={compact} onOpen={open} />
+      <CardMedia note={note} query={query} />
+      <View style={styles.footer}>
+        <View style={styles.facts}>
+          <CategoryBadge note={note} />
+          <CategoryGuesses note={note} />
+          <DueChip note={note} />
+          <PriorityDot note={note} />
+          <CardTags note={note} query={query} />
+        </View>
+        {!compact && (
+          <View style={styles.time}>
+            <WrittenAt note={note} />
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create((theme) => ({
+  card: (compact: boolean) => ({
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: compact ? space.md : space.md + 2,
+    borderRadius: radius.slip,
+    borderWidth: 1,
+    borderColor: theme.colors.rule,
+    backgroundColor: theme.colors.slip,
+  }),
+  footer: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  time: { paddingTop: space.xs },
+}));

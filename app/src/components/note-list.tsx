@@ -1,0 +1,83 @@
+import type { Note } from '@notesort/core';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { NotePages } from '../data/use-note-pages';
+import { FieldError } from '../ui/field-error';
+import { GridPaper } from '../ui/grid-paper';
+import { Appear } from '../ui/motion';
+import { Column } from '../ui/screen';
+import { space } from '../ui/tokens';
+import { usePane } from '../ui/use-pane';
+import { NoteCard } from './note-card';
+
+const GRID_COLUMN_WIDTH = 190;
+const HALF_GAP = space.xs;
+// A browser would blur the capture field on any scroll, also the one that follows a save.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+interface Props {
+  pages: NotePages;
+  layout?: 'list' | 'grid';
+  /** The search whose words are marked. */
+  query?: string;
+  /** The list goes back to its top when this changes. */
+  topic?: string;
+  /** The note that was just captured, whose card settles in. */
+  newNoteId?: string;
+  empty: ReactElement;
+}
+
+export function NoteList(props: Props): ReactNode {
+  const { pages, layout = 'list', query, topic, newNoteId, empty } = props;
+  const { gutter, measure } = usePane();
+  const grid = layout === 'grid';
+  const columns = grid ? Math.max(2, Math.floor(measure / GRID_COLUMN_WIDTH)) : 1;
+
+  const list = useRef<FlashListRef<Note>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
+  useEffect(() => {
+    if (newNoteId) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newNoteId]);
+
+  return (
+    <View style={[styles.list, grid && styles.ruled]}>
+      {grid && <GridPaper />}
+      <Column>
+        <FieldError message={pages.problem} />
+      </Column>
+      <FlashList
+        key={columns}
+        ref={list}
+        data={pages.notes}
+        masonry={grid}
+        numColumns={columns}
+        keyExtractor={(note) => note.id}
+        renderItem={({ item }) => (
+          <Appear animate={item.id === newNoteId} fromY={-space.lg} style={{ padding: HALF_GAP }}>
+            <NoteCard note={item} query={query} compact={grid} />
+          </Appear>
+        )}
+        ListEmptyComponent={pages.notes && !pages.stale ? empty : null}
+        onEndReached={pages.loadMore}
+        onEndReachedThreshold={1}
+        // Left on, it would scroll a note that is added at the top out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+        contentContainerStyle={{
+          paddingHorizontal: gutter - HALF_GAP,
+          paddingTop: grid ? space.md : 0,
+          paddingBottom: space.xl,
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginTop: space.xs },
+  ruled: { marginTop: space.sm },
+});

@@ -1,0 +1,84 @@
+import type { Note } from '@notesort/core';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, View, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { FieldError } from '../../ui/field-error';
+import { GrowingInput } from '../../ui/growing-input';
+import { Icon } from '../../ui/icon';
+import { radius, size, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { useCapture } from './use-capture';
+
+export function CaptureField({ onSaved }: { onSaved: (note: Note) => void }): ReactNode {
+  const capture = useCapture(onSaved);
+  const input = useRef<TextInput>(null);
+  const [focused, setFocused] = useState(false);
+
+  return (
+    <View style={styles.capture}>
+      <View style={styles.frame(focused)}>
+        <View style={styles.entry}>
+          <GrowingInput
+            ref={input}
+            label="New note"
+            placeholder="A task, a link, a thought…"
+            enterKeyHint="done"
+            // On a phone, the keyboard would hide the notes at every launch.
+            autoFocus={Platform.OS === 'web'}
+            value={capture.text}
+            onChangeText={capture.type}
+            onSubmit={capture.save}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            style={styles.input}
+          />
+        </View>
+        <SaveButton
+          ready={capture.text !== ''}
+          onPress={() => {
+            capture.save();
+            input.current?.focus();
+          }}
+        />
+      </View>
+      <FieldError message={capture.problem} />
+    </View>
+  );
+}
+
+function SaveButton({ ready, onPress }: { ready: boolean; onPress: () => void }): ReactNode {
+  return (
+    <Touchable aria-label="Save" onPress={onPress} style={styles.saveTarget}>
+      <View style={styles.save(ready)}>
+        <Icon glyph={ArrowUp} color={ready ? 'slip' : 'accent'} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme, rt) => ({
+  capture: { marginBottom: space.sm },
+  frame: (focused: boolean) => ({
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderRadius: radius.slip,
+    borderWidth: 1,
+    borderColor: focused ? theme.colors.ink : theme.colors.pencil,
+    backgroundColor: theme.colors.slip,
+  }),
+  entry: { flex: 1 },
+  input: {
+    maxHeight: Math.max(2 * size.touch, rt.screen.height / 4),
+    paddingHorizontal: space.md + 2,
+    paddingTop: 14,
+    paddingBottom: 15,
+  },
+  saveTarget: { padding: space.sm, borderRadius: radius.slip },
+  save: (ready: boolean) => ({
+    padding: space.sm,
+    borderRadius: radius.chip,
+    backgroundColor: ready ? theme.colors.accent : theme.washes.accent,
+  }),
+}));

@@ -1,0 +1,67 @@
+import { textProblem, type Note } from '@notesort/core';
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { useCore } from '../../data/core-provider';
+import { problemMessage } from '../../data/problem-message';
+
+export interface Capture {
+  text: string;
+  problem: string | undefined;
+  type: (text: string) => void;
+  save: () => void;
+}
+
+/** A save this soon after the last is the second half of a double tap. */
+const DOUBLE_TAP_MS = 600;
+
+function joinLines(...texts: string[]): string {
+  return texts.filter((text) => text !== '').join('\n');
+}
+
+/** The capture field's text: kept as a draft, cleared at once by a save, put back if that fails. */
+export function useCapture(onSaved: (note: Note) => void): Capture {
+  const core = useCore();
+  const [text, setText] = useState('');
+  const [problem, setProblem] = useState<string>();
+  // Events can come faster than renders, so they read the text from here.
+  const latest = useRef('');
+  const savedAt = useRef(-Infinity);
+
+  const show = useCallback((next: string) => {
+    latest.current = next;
+    setText(next);
+  }, []);
+  const report = useCallback((error: unknown) => setProblem(problemMessage(error)), []);
+
+  useEffect(() => {
+    let current = true;
+    core.draft.get().then((draft) => current && show(joinLines(draft, latest.current)), report);
+    return () => {
+      current = false;
+    };
+  }, [core, show, report]);
+
+  function type(next: string): void {
+    show(next);
+    const refusal = textProblem(next);
+    setProblem(refusal?.code === 'text-too-long' ? refusal.message : undefined);
+    core.draft.save(next).catch(report);
+  }
+
+  function save(): void {
+    const written = latest.current;
+    if (written === '' && performance.now() - savedAt.current < DOUBLE_TAP_MS) return;
+    const refusal = textProblem(written);
+    setProblem(refusal?.message);
+    if (refusal) return;
+
+    show('');
+    savedAt.current = performance.now();
+    core.notes.capture(written).then(onSaved, (error: unknown) => {
+      type(joinLines(written, latest.current));
+      report(error);
+    });
+  }
+
+  return { text, problem, type, save };
+}

@@ -1,0 +1,24 @@
+import type { Note } from '@notesort/core';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+
+import { useCommands } from '../../data/use-commands';
+import { IconButton } from '../../ui/button';
+import { goBack } from '../../ui/screen';
+
+export function DeleteButton({ note }: { note: Note }): ReactNode {
+  const { runUndoable } = useCommands();
+  return (
+    <IconButton
+      label="Delete note"
+      glyph={Trash2}
+      onPress={() =>
+        runUndoable('Note deleted', async (core) => {
+          const undo = await core.notes.remove([note.id]);
+          goBack();
+          return undo;
+        })
+      }
+    />
+  );
+}

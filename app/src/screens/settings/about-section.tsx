@@ -1,0 +1,18 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+
+import { Group } from '../../ui/group';
+import { Row } from '../../ui/row';
+import { Text } from '../../ui/text';
+
+export function AboutSection(): ReactNode {
+  return (
+    <Group title="About">
+      <Row label="Notesort" detail="No account. Your notes are kept on this device.">
+        <Text variant="annotation" color="pencil">
+          {Constants.expoConfig?.version}
+        </Text>
+      </Row>
+    </Group>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { ScrollColumn, TabScreen } from '../../ui/screen';
+import { AboutSection } from './about-section';
+import { AppearanceSection } from './appearance-section';
+import { ManualSortNotice } from './manual-sort-notice';
+import { SortingSection } from './sorting-section';
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <TabScreen title="Settings">
+      <ScrollColumn>
+        <AppearanceSection />
+        <SortingSection />
+        <ManualSortNotice />
+        <AboutSection />
+      </ScrollColumn>
+    </TabScreen>
+  );
+}

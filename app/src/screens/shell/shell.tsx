@@ -1,0 +1,30 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { usePane } from '../../ui/use-pane';
+import { Sidebar } from './sidebar';
+
+/** The stack of screens, beside the sidebar on a wide window. */
+export function Shell(): ReactNode {
+  const { wide } = usePane();
+  const { paper } = useUnistyles().theme.colors;
+  return (
+    <View style={styles.shell}>
+      {wide && <Sidebar />}
+      <View style={styles.pane}>
+        <ThemeProvider
+          value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }}
+        >
+          <Stack screenOptions={{ headerShown: false }} />
+        </ThemeProvider>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  shell: { flex: 1, flexDirection: 'row', backgroundColor: theme.colors.paper },
+  pane: { flex: 1 },
+}));

@@ -1,0 +1,19 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+
+import type { Glyph } from '../../ui/icon';
+
+export interface Tab {
+  /** The address of its file in `app/(tabs)`. */
+  path: string;
+  label: string;
+  glyph: Glyph;
+}
+
+/** The tab bar and the sidebar, in order. */
+export const TABS: readonly Tab[] = [
+  { path: '/', label: 'Inbox', glyph: Inbox },
+  { path: '/search', label: 'Search', glyph: Search },
+  { path: '/settings', label: 'Settings', glyph: Settings },
+];

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Text } from './text';
+import { radius, space } from './tokens';
+
+interface Props {
+  title?: string;
+  footer?: string;
+  children: ReactNode;
+}
+
+/** Rows on one slip. */
+export function Group({ title, footer, children }: Props): ReactNode {
+  return (
+    <View style={styles.group}>
+      {title && (
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="annotation"
+          color="pencil"
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      )}
+      <View style={styles.slip}>
+        <View style={styles.rows}>{children}</View>
+      </View>
+      {footer && (
+        <Text variant="secondary" color="pencil" style={styles.footer}>
+          {footer}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  group: { gap: space.sm },
+  title: { textTransform: 'uppercase', letterSpacing: 0.8, paddingHorizontal: space.xs },
+  footer: { paddingHorizontal: space.xs },
+  slip: {
+    overflow: 'hidden',
+    backgroundColor: theme.colors.slip,
+    borderRadius: radius.slip,
+    borderWidth: 1,
+    borderColor: theme.colors.rule,
+  },
+  // Every row rules its own top edge, so a row may render nothing; this hides the first rule.
+  rows: { marginTop: -1 },
+}));

@@ -1,0 +1,39 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { size, typeScale, type TypeVariant } from './tokens';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  variant?: TypeVariant;
+  ref?: Ref<TextInput>;
+}
+
+/** Bare text entry in the theme's colours. The caller draws the frame. */
+export function Input({ label, variant = 'body', style, ...props }: InputProps): ReactNode {
+  const { theme } = useUnistyles();
+  return (
+    <TextInput
+      aria-label={label}
+      autoComplete="off"
+      placeholderTextColor={theme.colors.pencil}
+      selectionColor={theme.colors.accent}
+      {...props}
+      style={[styles.input(variant, props.multiline === true), style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  input: (variant: TypeVariant, multiline: boolean) => ({
+    ...typeScale[variant],
+    // iOS sets a single line off centre when it has a line height.
+    lineHeight: multiline ? typeScale[variant].lineHeight : undefined,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingHorizontal: 0,
+    color: theme.colors.ink,
+    _web: { caretColor: theme.colors.accent },
+  }),
+}));

@@ -1,0 +1,52 @@
+import { createContext, use, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Sheet } from './sheet';
+import { Toast, ToastDock, type ToastContent } from './toast';
+
+export interface Overlays {
+  /** Shows a message for five seconds, in place of the one before. */
+  showToast: (toast: ToastContent) => void;
+  /** The content is drawn at the root, so a list may recycle the card that opened it. */
+  openSheet: (title: string, content: ReactNode) => void;
+  closeSheet: () => void;
+}
+
+const OverlayContext = createContext<Overlays | null>(null);
+
+export function useOverlays(): Overlays {
+  const overlays = use(OverlayContext);
+  if (!overlays) throw new Error('useOverlays needs an OverlayProvider above it');
+  return overlays;
+}
+
+export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<{ serial: number; content?: ToastContent }>({ serial: 0 });
+  const [sheet, setSheet] = useState<{ title: string; content: ReactNode }>();
+  const closeToast = useCallback(() => setToast(({ serial }) => ({ serial })), []);
+  const overlays = useMemo<Overlays>(
+    () => ({
+      showToast: (content) => setToast(({ serial }) => ({ serial: serial + 1, content })),
+      openSheet(title, content) {
+        Keyboard.dismiss();
+        setSheet({ title, content });
+      },
+      closeSheet: () => setSheet(undefined),
+    }),
+    [],
+  );
+
+  return (
+    <OverlayContext value={overlays}>
+      {children}
+      <ToastDock>
+        {toast.content && <Toast key={toast.serial} {...toast.content} onClose={closeToast} />}
+      </ToastDock>
+      {sheet && (
+        <Sheet title={sheet.title} onClose={overlays.closeSheet}>
+          {sheet.content}
+        </Sheet>
+      )}
+    </OverlayContext>
+  );
+}

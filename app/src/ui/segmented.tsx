@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Icon, type Glyph } from './icon';
+import { Text } from './text';
+import { radius, size, space } from './tokens';
+import { Touchable } from './touchable';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  glyph?: Glyph;
+}
+
+interface Props<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  iconsOnly?: boolean;
+}
+
+const INSET = 4;
+
+export function Segmented<Value>(props: Props<Value>): ReactNode {
+  const { label, segments, value, onChange, iconsOnly = false } = props;
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      <View style={styles.track} />
+      {segments.map((segment) => {
+        const chosen = segment.value === value;
+        const color = chosen ? 'ink' : 'pencil';
+        return (
+          <Touchable
+            key={segment.label}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={segment.label}
+            onPress={() => onChange(segment.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, chosen && styles.chosen]}>
+              {segment.glyph && <Icon glyph={segment.glyph} size={17} color={color} />}
+              {!iconsOnly && (
+                <Text variant="label" color={color}>
+                  {segment.label}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  group: { flexDirection: 'row', paddingHorizontal: 2 },
+  track: {
+    position: 'absolute',
+    top: INSET,
+    bottom: INSET,
+    left: 0,
+    right: 0,
+    borderRadius: radius.chip + 2,
+    backgroundColor: theme.colors.pressed,
+  },
+  target: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    paddingVertical: INSET + 2,
+    borderRadius: radius.chip,
+  },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm - 2,
+    paddingHorizontal: space.sm + 1,
+    borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  chosen: { backgroundColor: theme.colors.slip, borderColor: theme.colors.rule },
+}));

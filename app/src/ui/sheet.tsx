@@ -1,0 +1,83 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from './button';
+import { Appear } from './motion';
+import { Text } from './text';
+import { floatingShadow, radius, space } from './tokens';
+import { usePane } from './use-pane';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const DIALOG_WIDTH = 440;
+
+/** Rises from the bottom on a phone; a centred dialog on a wide window. Open while mounted. */
+export function Sheet({ title, onClose, children }: Props): ReactNode {
+  const { wide } = usePane();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={styles.stage(wide)}>
+        <Appear fromY={wide ? space.sm : 48} style={{ flexShrink: 1, zIndex: 1 }}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, wide ? styles.dialog : styles.sheet]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton label="Close" glyph={X} onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+          </View>
+        </Appear>
+        <Appear style={{ position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 }}>
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
+        </Appear>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create((theme, rt) => ({
+  stage: (wide: boolean) => ({
+    flex: 1,
+    justifyContent: wide ? 'center' : 'flex-end',
+    alignItems: wide ? 'center' : 'stretch',
+    paddingTop: rt.insets.top + space.xl,
+    paddingBottom: rt.insets.ime + (wide ? space.xl : 0),
+  }),
+  scrim: { flex: 1, backgroundColor: theme.colors.scrim, cursor: 'auto' },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: theme.colors.slip,
+    boxShadow: floatingShadow,
+  },
+  sheet: {
+    paddingBottom: rt.insets.bottom,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  dialog: {
+    width: DIALOG_WIDTH,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: theme.colors.rule,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  title: { flex: 1, paddingLeft: space.sm },
+}));

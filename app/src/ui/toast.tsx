@@ -1,0 +1,85 @@
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Appear } from './motion';
+import { Text } from './text';
+import { floatingShadow, radius, size, space } from './tokens';
+import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
+import { usePane } from './use-pane';
+
+const TOAST_MS = 5000;
+
+export interface ToastContent {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Toast(props: ToastContent & { onClose: () => void }): ReactNode {
+  const { message, action, onClose } = props;
+  useAnnouncement(message);
+  useEffect(() => {
+    const timer = setTimeout(onClose, TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [onClose]);
+
+  return (
+    <Appear fromY={space.md} style={{ width: '100%', maxWidth: 420 }}>
+      <View style={styles.toast}>
+        <Text variant="secondary" color="slip" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              onClose();
+              action.onPress();
+            }}
+          >
+            <Text variant="label" color="slip" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </Appear>
+  );
+}
+
+/** Where toasts show. It is always mounted, since a browser reads out only changes within it. */
+export function ToastDock({ children }: { children: ReactNode }): ReactNode {
+  const { wide } = usePane();
+  return (
+    <View role="status" pointerEvents="box-none" style={styles.dock(wide)}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, rt) => ({
+  dock: (wide: boolean) => ({
+    position: 'absolute',
+    left: space.lg + (wide ? size.sidebar : 0),
+    right: space.lg,
+    bottom: space.md + Math.max(rt.insets.ime, rt.insets.bottom + (wide ? space.md : size.tabBar)),
+    alignItems: 'center',
+  }),
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.slip,
+    backgroundColor: theme.colors.ink,
+    boxShadow: floatingShadow,
+  },
+  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md + 2 },
+  action: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.slip,
+    _web: { '_focus-visible': { outlineColor: theme.colors.slip } },
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

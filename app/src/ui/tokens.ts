@@ -1,0 +1,42 @@
+import { Platform } from 'react-native';
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { chip: 6, slip: 10, sheet: 16 } as const;
+
+export const size = {
+  /** The least height and width of anything that can be tapped. */
+  touch: 44,
+  tabBar: 56,
+  sidebar: 232,
+  /** The widest that a screen's content gets. */
+  measure: 800,
+  /** From this window width the tab bar is a sidebar and sheets are dialogs. */
+  wideWindow: 840,
+} as const;
+
+export const floatingShadow = '0 8px 28px rgba(8, 12, 9, 0.22)';
+
+/** A browser falls back to a serif face for scripts that Plex lacks, unless told otherwise. */
+function face(name: string): string {
+  return Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
+}
+
+const regular = face('IBMPlexSans_400Regular');
+const medium = face('IBMPlexSans_500Medium');
+const semibold = face('IBMPlexSans_600SemiBold');
+const mono = face('IBMPlexMono_500Medium');
+
+export const typeScale = {
+  title: { fontFamily: semibold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  heading: { fontFamily: semibold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
+  reading: { fontFamily: regular, fontSize: 19, lineHeight: 28 },
+  body: { fontFamily: regular, fontSize: 16, lineHeight: 23 },
+  strong: { fontFamily: medium, fontSize: 16, lineHeight: 23 },
+  secondary: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: medium, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
+  annotation: { fontFamily: mono, fontSize: 12, lineHeight: 16 },
+} as const;
+
+export type TypeVariant = keyof typeof typeScale;
