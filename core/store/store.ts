@@ -19,7 +19,7 @@ export interface Store {
   close(): Promise<void>;
 }
 
-// The browser's file system has no WAL; SQLite keeps its rollback journal there.
+// FULL puts each commit on the disk before it is acknowledged.
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;

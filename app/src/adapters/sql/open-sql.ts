@@ -1,0 +1,48 @@
+import { createStatementCache, type Sql, type SqlValue } from '@notesort/core';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+
+/** On iOS expo-sqlite binds text as a C string, so a NUL would cut off all that follows it. */
+function bindable(value: SqlValue): SqlValue {
+  return typeof value === 'string' ? value.replaceAll('\0', '\ufffd') : value;
+}
+
+/** SQLite on the phone. Every call is asynchronous, so none holds up the interface. */
+export async function openSql(): Promise<Sql> {
+  const database = await openDatabaseAsync('notes.db', {
+    useNewConnection: true,
+    // That sweep also finalizes the statements that FTS5 holds, which then frees them again.
+    finalizeUnusedStatementsBeforeClosing: false,
+  });
+  let releasing: Promise<unknown> = Promise.resolve();
+  const statements = createStatementCache<Promise<SQLiteStatement>>(
+    (statement) => database.prepareAsync(statement),
+    (prepared) => {
+      // Finalizing repeats the statement's last error, which its caller has already had.
+      releasing = Promise.allSettled([releasing, prepared.then((old) => old.finalizeAsync())]);
+    },
+  );
+
+  async function query(statement: string, params: readonly SqlValue[]): Promise<SqlValue[][]> {
+    const prepared = await statements.get(statement).catch((failure: unknown) => {
+      statements.clear();
+      throw failure;
+    });
+    const result = await prepared.executeForRawResultAsync<Record<string, SqlValue>>(
+      params.map(bindable),
+    );
+    return result.getAllAsync();
+  }
+
+  return {
+    query,
+    async runEach(statement, paramLists) {
+      for (const params of paramLists) await query(statement, params);
+    },
+    exec: (script) => database.execAsync(script),
+    async close() {
+      statements.clear();
+      await releasing;
+      await database.closeAsync();
+    },
+  };
+}

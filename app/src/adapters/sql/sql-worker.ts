@@ -1,0 +1,40 @@
+import type { Sql } from '@notesort/core';
+import initSqlite from '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js';
+import { expose, proxy } from 'comlink';
+import { wasmSql } from './wasm-sql';
+
+/** After a reload, the page before this one may take a moment to let go of the file. */
+const LOCK_WAIT_MS = 1500;
+
+/** Only one tab can hold the file. The lock is held for as long as this worker lives. */
+function takeLock(): Promise<boolean> {
+  return new Promise((resolve) => {
+    const hold = (): Promise<never> => new Promise(() => resolve(true));
+    navigator.locks
+      .request('notes.db', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, hold)
+      .catch(() => resolve(false));
+  });
+}
+
+// When SQLite's file pool fails to start, it deletes its folder with the database in it. Nothing
+// else in this worker removes a file, so removal is taken away.
+FileSystemDirectoryHandle.prototype.removeEntry = () => Promise.resolve();
+
+/** Null if another tab has the notes open. */
+async function open(wasmUrl: string): Promise<Sql | null> {
+  const [locked, sqlite] = await Promise.all([
+    takeLock(),
+    initSqlite({ locateFile: () => wasmUrl }),
+  ]);
+  if (!locked) return null;
+  const pool = await sqlite.installOpfsSAHPoolVfs({ directory: '/notesort' });
+  const database = new pool.OpfsSAHPoolDb('/notes.db');
+  // The pool never rolls back a journal left by a crash, so it is only safe with WAL, which it
+  // supports in this locking mode alone.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  return proxy(wasmSql(database));
+}
+
+export type OpenInWorker = typeof open;
+
+expose(open);

@@ -1,0 +1,32 @@
+import { createCore, explainStorageError, systemClock, type Core } from '@notesort/core';
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+import { pause } from '../adapters/pause/pause';
+import { openSql } from '../adapters/sql/open-sql';
+import { systemSorter } from '../adapters/system-sorter/system-sorter';
+import { loadWeights } from '../adapters/weights/load-weights';
+
+async function open(): Promise<Core> {
+  const core = await createCore({
+    sql: await openSql(),
+    clock: systemClock,
+    newId: randomUUID,
+    pause,
+    systemSorter,
+    loadWeights,
+  });
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') core.wake('foreground');
+  });
+  return core;
+}
+
+let opening: Promise<Core> | undefined;
+
+/** The one core of this process, on this platform's adapters. After a failure it tries anew. */
+export function startCore(): Promise<Core> {
+  return (opening ??= open().catch((failure: unknown) => {
+    opening = undefined;
+    throw explainStorageError(failure);
+  }));
+}
