@@ -13,6 +13,7 @@ import type { Context } from './store/context';
 import { openStore } from './store/store';
 import { createTags, type Tags } from './tags/tags';
 import { createTasks, type Tasks } from './tasks/tasks';
+import type { Clock } from './time/clock';
 
 export interface Core {
   readonly notes: Notes;
@@ -22,6 +23,7 @@ export interface Core {
   readonly search: Search;
   readonly sorting: Sorting;
   readonly settings: SettingsApi;
+  readonly clock: Clock;
 
   /** Starts the background jobs and loads the model. Call it after the first screen has drawn. */
   start(): void;
@@ -61,6 +63,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     search: createSearch(context),
     sorting,
     settings: createSettings(context),
+    clock,
 
     start: () => unstarted.splice(0).forEach(runner.add),
     wake: runner.wake,
