@@ -35,12 +35,15 @@ function command<Options>(
   action: (args: string[], options: Options & ListOptions) => Promise<void>,
 ): Command {
   const added = program.command(usage, { isDefault: usage === 'serve' }).description(about);
-  return added.action(() => action(added.processedArgs.flat(), added.optsWithGlobals()));
+  return added.action(() => action(added.args, added.optsWithGlobals()));
 }
 
-command<ServeOptions>('serve', 'serve the web app on this machine', async (_, options) =>
-  (await import('./commands/serve')).serve(options),
-)
+command<ServeOptions>('serve', 'serve the web app on this machine', async ([unknown], options) => {
+  // As the default command, this is also where a mistyped one ends up.
+  if (unknown) program.error(`error: unknown command '${unknown}'; see notesort --help`);
+  await (await import('./commands/serve')).serve(options);
+})
+  .allowExcessArguments()
   .option('--port <n>', 'the port to listen on', wholeNumber(0, 65535), DEFAULT_PORT)
   .option('--no-open', 'do not open a browser');
 

@@ -16,6 +16,7 @@ export type { NoteCounts } from './notes/list-notes';
 export { highlight, type Highlight } from './search/highlight';
 export type { SearchOptions } from './search/search';
 export { LAYOUTS, SORTING_CHOICES, THEMES, type Settings } from './settings/settings';
+export { createAppleSorter, type AppleBridge } from './sorting/apple/apple-sorter';
 export { keywordSorter } from './sorting/keyword-sorter';
 export type { Sorter } from './sorting/sorter';
 export type { SortingStatus } from './sorting/sorting';

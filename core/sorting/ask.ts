@@ -5,9 +5,7 @@ import type { BuiltInModel } from './built-in/model';
 import type { Outcome } from './decide';
 import { followOwner, type Example } from './learning/follow-owner';
 import { MAX_FAILURES } from './queue';
-import { parseAnswer, SorterBusyError, type Sorter } from './sorter';
-
-const SLOW_CALL_MS = 10_000;
+import { parseAnswer, SLOW_CALL_MS, SorterBusyError, type Sorter } from './sorter';
 
 /** The models that can answer now. The built-in one also supplies guesses and learning. */
 export interface Chain {

@@ -8,9 +8,14 @@ const answerSchema = z.object({
 
 export type Answer = Readonly<z.infer<typeof answerSchema>>;
 
+/** A call that takes longer than this has failed. */
+export const SLOW_CALL_MS = 10_000;
+
 /** A model on this device. Nothing is sent anywhere. */
 export interface Sorter {
   isAvailable(): Promise<boolean>;
+  /** A sentence for the user, or null if nothing is wrong. */
+  whyUnavailable?(): Promise<string | null>;
   /** Resolves to an `Answer`, if the model keeps to its form. Rejects if it refuses or fails. */
   classify(text: string): Promise<unknown>;
 }

@@ -29,6 +29,8 @@ export type SortingStatus = 'system' | 'built-in' | 'off' | 'unavailable';
 export interface Sorting {
   /** Loads the built-in model if that has not happened yet. */
   status(): Promise<SortingStatus>;
+  /** Why the system's model cannot sort. Null if it can, or if this platform has none. */
+  whyNotSystem(): Promise<string | null>;
 }
 
 export function createSorting(
@@ -88,5 +90,8 @@ export function createSorting(
     return chain.builtIn ? 'built-in' : 'unavailable';
   }
 
-  return { sorting: { status }, job };
+  const whyNotSystem = async (): Promise<string | null> =>
+    (await ports.systemSorter?.whyUnavailable?.()) ?? null;
+
+  return { sorting: { status, whyNotSystem }, job };
 }

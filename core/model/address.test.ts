@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { isBareAddress, linkOf } from './address';
+
+test.each([
+  ['see https://example.org/a.', 'https://example.org/a'],
+  ['(https://example.org/a), then', 'https://example.org/a'],
+  ['https://example.org/Mercury_(planet)!', 'https://example.org/Mercury_(planet)'],
+  ['[read](https://example.org/a_(b))', 'https://example.org/a_(b)'],
+  ['“https://example.org/?q=a,b&r[]=1”', 'https://example.org/?q=a,b&r[]=1'],
+  ['www.example.org/x and http://other.example', 'https://www.example.org/x'],
+  ['HTTP://EXAMPLE.ORG', 'HTTP://EXAMPLE.ORG'],
+  ['http://[::1]:8080/a', 'http://[::1]:8080/a'],
+  ['awww.so.cute', null],
+  ['me@www.example.org', null],
+  ['www. and https:// alone', null],
+  ['javascript:alert(1) ftp://example.org', null],
+])('the link in %j is %j', (text, link) => expect(linkOf(text)).toBe(link));
+
+test.each([
+  [' https://example.org/a \n', true],
+  ['<www.example.org>.', true],
+  ['read https://example.org', false],
+  ['https://example.org https://example.com', false],
+])('%j is a bare address: %s', (text, bare) => expect(isBareAddress(text)).toBe(bare));
