@@ -20,12 +20,15 @@ function takeLock(): Promise<boolean> {
 // else in this worker removes a file, so removal is taken away.
 FileSystemDirectoryHandle.prototype.removeEntry = () => Promise.resolve();
 
+/** The library replaces any `locateFile` with its own, so it is given the bytes. */
+async function loadSqlite(wasmUrl: string): ReturnType<typeof initSqlite> {
+  const options = { wasmBinary: await (await fetch(wasmUrl)).arrayBuffer() };
+  return initSqlite(options as Parameters<typeof initSqlite>[0]);
+}
+
 /** Null if another tab has the notes open. */
 async function open(wasmUrl: string): Promise<Sql | null> {
-  const [locked, sqlite] = await Promise.all([
-    takeLock(),
-    initSqlite({ locateFile: () => wasmUrl }),
-  ]);
+  const [locked, sqlite] = await Promise.all([takeLock(), loadSqlite(wasmUrl)]);
   if (!locked) return null;
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: '/notesort' });
   const database = new pool.OpfsSAHPoolDb('/notes.db');
