@@ -9,6 +9,4 @@ declare module '*.wasm' {
   export default asset;
 }
 
-declare module '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js' {
-  export { default } from '@sqlite.org/sqlite-wasm';
-}
+declare module '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js';

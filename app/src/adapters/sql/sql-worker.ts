@@ -1,5 +1,6 @@
 import type { Sql } from '@notesort/core';
-import initSqlite from '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js';
+import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
+import '@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.js';
 import { expose, proxy } from 'comlink';
 import { wasmSql } from './wasm-sql';
 
@@ -20,10 +21,12 @@ function takeLock(): Promise<boolean> {
 // else in this worker removes a file, so removal is taken away.
 FileSystemDirectoryHandle.prototype.removeEntry = () => Promise.resolve();
 
+// The script's export is a bare loader without the SQLite API; this global is the whole one.
+declare function sqlite3InitModule(options: { wasmBinary: ArrayBuffer }): Promise<Sqlite3Static>;
+
 /** The library replaces any `locateFile` with its own, so it is given the bytes. */
-async function loadSqlite(wasmUrl: string): ReturnType<typeof initSqlite> {
-  const options = { wasmBinary: await (await fetch(wasmUrl)).arrayBuffer() };
-  return initSqlite(options as Parameters<typeof initSqlite>[0]);
+async function loadSqlite(wasmUrl: string): Promise<Sqlite3Static> {
+  return sqlite3InitModule({ wasmBinary: await (await fetch(wasmUrl)).arrayBuffer() });
 }
 
 /** Null if another tab has the notes open. */
