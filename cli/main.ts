@@ -6,6 +6,7 @@ import { changeNote } from './commands/change-note';
 import { done } from './commands/done';
 import { printPages, type ListOptions } from './commands/print-pages';
 import type { ServeOptions } from './commands/serve';
+import { today } from './commands/today';
 import { parseCategory, parseLocalTime, wholeNumber } from './options';
 import { reportFailure } from './output';
 import { DEFAULT_PORT } from './server/web-server';
@@ -57,13 +58,17 @@ command('list', 'print every note, newest first', (_, options) =>
   withCore(options, (core) => printPages((page) => core.notes.list({}, page), options)),
 ).addOption(limit());
 
+command('today', 'print the tasks that are overdue or due today, then habits', (_, options) =>
+  withCore(options, (core) => today(core, options)),
+).addOption(limit());
+
 command('search <words...>', 'print the notes that hold every word', (words, options) =>
   withCore(options, (core) =>
     printPages((page) => core.search.find(words.join(' '), page), options),
   ),
 ).addOption(limit());
 
-command('done <id>', 'tick a task', ([id = ''], options) =>
+command('done <id>', 'tick a task; one that repeats moves to its next date', ([id = ''], options) =>
   withCore(options, (core) => changeNote(core, id, options, (note) => done(core, note))),
 );
 

@@ -1,3 +1,4 @@
+import { createCalendar, type Calendar } from './calendar/calendar';
 import type { Job, WakeReason } from './jobs/job';
 import { createRunner } from './jobs/runner';
 import { watchClock } from './jobs/watch-clock';
@@ -5,6 +6,7 @@ import { createDraft, type Draft } from './notes/draft';
 import { finishAbandonedEdits } from './notes/edit-text';
 import { createNotes, type Notes } from './notes/notes';
 import type { Ports } from './ports';
+import { createReminders, type Reminders } from './reminders/reminders';
 import { createSearch, type Search } from './search/search';
 import { updateSearchIndex } from './search/update-index';
 import { createSettings, type SettingsApi } from './settings/settings';
@@ -20,6 +22,8 @@ export interface Core {
   readonly draft: Draft;
   readonly tags: Tags;
   readonly tasks: Tasks;
+  readonly reminders: Reminders;
+  readonly calendar: Calendar;
   readonly search: Search;
   readonly sorting: Sorting;
   readonly settings: SettingsApi;
@@ -53,16 +57,29 @@ export async function createCore(ports: Ports): Promise<Core> {
   store.onCommit(() => runner.wake('commit'));
 
   const { sorting, job: sortJob } = createSorting(context, { ...ports, report });
-  const unstarted: Job[] = [watchClock(clock, runner.wake), finishAbandonedEdits(context), sortJob];
+  const { reminders, job: remindJob } = createReminders(context, {
+    ...ports,
+    wake: runner.wake,
+    report,
+  });
+  const settings = createSettings(context);
+  const unstarted: Job[] = [
+    watchClock(clock, runner.wake),
+    finishAbandonedEdits(context),
+    remindJob,
+    sortJob,
+  ];
 
   return {
     notes: createNotes(context),
     draft: createDraft(context),
     tags: createTags(context),
     tasks: createTasks(context),
+    reminders,
+    calendar: createCalendar(context, ports, settings),
     search: createSearch(context),
     sorting,
-    settings: createSettings(context),
+    settings,
     clock,
 
     start: () => unstarted.splice(0).forEach(runner.add),

@@ -11,6 +11,10 @@ export * from './model/tag';
 export * from './model/time';
 export * from './model/user-error';
 
+export * from './calendar';
+export * from './reminders';
+export * from './tasks';
+
 export type { CaptureOptions } from './notes/capture';
 export type { NoteCounts } from './notes/list-notes';
 export { highlight, type Highlight } from './search/highlight';

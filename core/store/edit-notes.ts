@@ -33,7 +33,7 @@ export function writeUserChanges(tx: Db, changes: readonly NoteChange[], now: Da
   );
 }
 
-function inverseOf(change: NoteChange): NotePatch {
+export function inverseOf(change: NoteChange): NotePatch {
   return Object.fromEntries(changedFields(change).map((field) => [field, change.note[field]]));
 }
 

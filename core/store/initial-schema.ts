@@ -41,7 +41,11 @@ CREATE TABLE notes (
     WHEN deletedAt IS NOT NULL THEN 'deleted'
     WHEN archivedAt IS NOT NULL THEN 'archived'
     WHEN done THEN 'done'
-    ELSE 'inbox' END)
+    ELSE 'inbox' END),
+  dueOrder TEXT GENERATED ALWAYS AS (CASE WHEN category = 'task' AND shelf = 'inbox' THEN
+    dueDate || coalesce(dueTime, '24:00')
+    || CASE priority WHEN 'high' THEN 1 WHEN 'medium' THEN 2 WHEN 'low' THEN 3 ELSE 4 END
+    || createdAt END)
 );
 CREATE INDEX notes_by_age ON notes (createdAt) WHERE deletedAt IS NULL;
 CREATE INDEX notes_by_shelf ON notes (shelf, pinned, createdAt);
@@ -108,6 +112,26 @@ CREATE TRIGGER count_moved AFTER UPDATE OF category, done, archivedAt, deletedAt
 BEGIN ${countOut} ${countIn} END;
 `;
 
+const countTimed = 'BEGIN UPDATE timed_changes SET value = value + 1; END;';
+
+// Only open, dated tasks have a `dueOrder`. The reminder job sleeps while `timed_changes` stands.
+const TASKS = `
+CREATE INDEX notes_by_day ON notes (createdOn, createdAt) WHERE deletedAt IS NULL;
+CREATE INDEX notes_due ON notes (dueOrder) WHERE dueOrder IS NOT NULL;
+CREATE INDEX notes_habits ON notes (dueOrder) WHERE repeat IS NOT NULL AND dueOrder IS NOT NULL;
+CREATE INDEX notes_timed ON notes (dueOrder)
+  WHERE repeat IS NULL AND dueTime IS NOT NULL AND dueOrder IS NOT NULL;
+CREATE INDEX notes_snoozed ON notes (snoozedUntil) WHERE snoozedUntil IS NOT NULL;
+CREATE INDEX notes_undated ON notes (createdAt)
+  WHERE shelf = 'inbox' AND category = 'task' AND dueDate IS NULL;
+CREATE TABLE timed_changes (value INTEGER NOT NULL);
+INSERT INTO timed_changes VALUES (0);
+CREATE TRIGGER timed_new AFTER INSERT ON notes WHEN new.dueTime IS NOT NULL ${countTimed}
+CREATE TRIGGER timed_erased AFTER DELETE ON notes WHEN old.dueTime IS NOT NULL ${countTimed}
+CREATE TRIGGER timed_changed AFTER UPDATE ON notes
+WHEN coalesce(old.dueTime, new.dueTime) IS NOT NULL ${countTimed}
+`;
+
 const addExample = `INSERT INTO sort_examples (noteId, category) SELECT new.id, new.category
   WHERE new.categorySource = 'user' AND new.deletedAt IS NULL;`;
 
@@ -149,4 +173,4 @@ CREATE TRIGGER search_tag_renamed AFTER UPDATE OF name ON tags
 BEGIN ${markStale('id IN (SELECT noteId FROM note_tags WHERE tagId = new.id)')} END;
 `;
 
-export const INITIAL_SCHEMA = TABLES + COUNTS + EXAMPLES + SEARCH;
+export const INITIAL_SCHEMA = TABLES + COUNTS + TASKS + EXAMPLES + SEARCH;

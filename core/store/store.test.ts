@@ -14,10 +14,11 @@ test('the tables that queries see are the tables that the migrations make', asyn
   for (const table of Object.values(schema).filter((value) => is(value, SQLiteTable))) {
     const { name, columns } = getTableConfig(table);
     const made = await sql.query(
-      'SELECT name, lower(type), "notnull" OR pk FROM pragma_table_xinfo(?)',
+      'SELECT name, lower(type), "notnull" OR pk FROM pragma_table_info(?)',
       [name],
     );
-    expect(made).toEqual(columns.map((c) => [c.name, c.getSQLType(), Number(c.notNull)]));
+    const stored = columns.filter(({ generated }) => !generated);
+    expect(made).toEqual(stored.map((c) => [c.name, c.getSQLType(), Number(c.notNull)]));
   }
 });
 
