@@ -1,0 +1,65 @@
+import { CATEGORIES, type Category } from '../../model/category';
+import { applyLayer, quantise } from './layer';
+import { runNetwork } from './network';
+import { createPace, type Pace } from './pace';
+import { readWeights, type Weights } from './weights-file';
+import { splitWords } from './words';
+
+export interface Reading {
+  /** Calibrated probabilities, which add up to 1. */
+  readonly scores: Readonly<Record<Category, number>>;
+  /** What the note is about. Vectors compare only within one `version`. */
+  readonly vector: Int8Array;
+}
+
+export interface BuiltInModel {
+  /** Changes whenever the weights do. */
+  readonly version: string;
+  read(text: string): Promise<Reading>;
+}
+
+/**
+ * Loading and reading both await `pause` after every few milliseconds of work. The model keeps
+ * views of `weights`, so leave them unchanged. Rejects with `DamagedWeightsError`.
+ */
+export async function loadModel(
+  weights: Uint8Array,
+  pause: () => Promise<void>,
+): Promise<BuiltInModel> {
+  // One count for all calls: notes read back to back give way as often as one long note.
+  const pace = createPace(pause);
+  const loaded = await readWeights(weights, pace);
+  return {
+    version: loaded.checksum.toString(16).padStart(8, '0'),
+    read: (text) => read(loaded, splitWords(text), pace),
+  };
+}
+
+const VECTOR_LEVELS = 127;
+
+async function read(weights: Weights, words: readonly string[], pace: Pace): Promise<Reading> {
+  if (words.length === 0) {
+    const scores = byCategory(CATEGORIES.map((category) => Number(category === 'unclassified')));
+    return { scores, vector: new Int8Array(weights.topic.bias.length) };
+  }
+  const { logits, summary } = await runNetwork(weights.quick, words, pace);
+  const vector = new Int8Array(quantise(applyLayer(weights.topic, summary), VECTOR_LEVELS).steps);
+  const first = softmax(logits, weights.sharpness.alone);
+  if (Math.max(...first) >= weights.sure) return { scores: byCategory(first), vector };
+
+  const second = await runNetwork(weights.careful, words, pace);
+  const both = logits.map((logit, at) => logit + (second.logits[at] as number));
+  return { scores: byCategory(softmax(both, weights.sharpness.together)), vector };
+}
+
+function softmax(logits: readonly number[], sharpness: number): number[] {
+  const highest = Math.max(...logits);
+  const odds = logits.map((logit) => Math.exp((logit - highest) * sharpness));
+  const total = odds.reduce((sum, value) => sum + value);
+  return odds.map((value) => value / total);
+}
+
+function byCategory(scores: readonly number[]): Record<Category, number> {
+  const entries = CATEGORIES.map((category, at) => [category, scores[at]]);
+  return Object.fromEntries(entries) as Record<Category, number>;
+}

@@ -1,0 +1,102 @@
+// training/sorter/student.py is the same network; a change here needs new weights.
+
+import { addRows, applyLayer, layerWork, type Layer, type Table } from './layer';
+import type { Pace } from './pace';
+import { pieceRows, spellingRows } from './words';
+
+/** One direction of an LSTM. Both layers give the input, forget, cell and output gates, in turn. */
+export interface Direction {
+  readonly fromWord: Layer;
+  readonly fromState: Layer;
+}
+
+export interface Network {
+  readonly vocabulary: Uint32Array;
+  readonly pieces: Table;
+  readonly spellings: Table;
+  readonly forwards: Direction;
+  readonly backwards: Direction;
+  readonly hidden: Layer;
+  readonly verdict: Layer;
+}
+
+export interface Output {
+  /** One for each of `CATEGORIES`. */
+  readonly logits: readonly number[];
+  /** All that the network kept of the text. */
+  readonly summary: readonly number[];
+}
+
+/** Looking a word up costs about this many multiply-adds for each of its characters. */
+const CHARACTER_WORK = 2000;
+
+export async function runNetwork(
+  network: Network,
+  words: readonly string[],
+  pace: Pace,
+): Promise<Output> {
+  const vectors: number[][] = [];
+  for (const word of words) {
+    vectors.push(wordVector(network, word));
+    await pace(word.length * CHARACTER_WORK);
+  }
+  const summary = (await scan(network.forwards, vectors, pace)).concat(
+    await scan(network.backwards, vectors.slice().reverse(), pace),
+    mean(vectors),
+  );
+  const hidden = applyLayer(network.hidden, summary).map((value) => Math.max(value, 0));
+  await pace(layerWork(network.hidden));
+  return { logits: applyLayer(network.verdict, hidden), summary };
+}
+
+function filled(length: number, value: number): number[] {
+  return new Array<number>(length).fill(value);
+}
+
+function wordVector({ vocabulary, pieces, spellings }: Network, word: string): number[] {
+  const vector = filled(pieces.width, 0);
+  addRows(vector, pieces, pieceRows(word, vocabulary));
+  addRows(vector, spellings, spellingRows(word, spellings.scales.length));
+  return vector;
+}
+
+function mean(vectors: readonly number[][]): number[] {
+  return vectors
+    .reduce((total, vector) => total.map((value, at) => value + (vector[at] as number)))
+    .map((total) => total / vectors.length);
+}
+
+/** Reads the words in turn, and gives the highest value that each part of the state reached. */
+async function scan(
+  { fromWord, fromState }: Direction,
+  vectors: readonly number[][],
+  pace: Pace,
+): Promise<number[]> {
+  const state = filled(fromState.width, 0);
+  const memory = filled(fromState.width, 0);
+  const peaks = filled(fromState.width, -1);
+  for (const vector of vectors) {
+    advance(applyLayer(fromWord, vector), applyLayer(fromState, state), state, memory, peaks);
+    await pace(layerWork(fromWord) + layerWork(fromState));
+  }
+  return peaks;
+}
+
+function advance(
+  ofWord: readonly number[],
+  ofState: readonly number[],
+  state: number[],
+  memory: number[],
+  peaks: number[],
+): void {
+  const size = state.length;
+  const gate = (at: number): number => (ofWord[at] as number) + (ofState[at] as number);
+  for (let at = 0; at < size; at++) {
+    const kept = (memory[at] as number) / (1 + Math.exp(-gate(size + at)));
+    const remembered = kept + Math.tanh(gate(2 * size + at)) / (1 + Math.exp(-gate(at)));
+    const shown = Math.tanh(remembered) / (1 + Math.exp(-gate(3 * size + at)));
+    memory[at] = remembered;
+    state[at] = shown;
+    if (shown > (peaks[at] as number)) peaks[at] = shown;
+  }
+}

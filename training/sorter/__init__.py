@@ -1,0 +1,1 @@
+"""Builds the weights of the built-in sorter."""

@@ -1,0 +1,108 @@
+"""Trains the learned peers on our labelled text and prints their answers, for the benchmark."""
+
+import argparse
+import hashlib
+import json
+import time
+from collections.abc import Callable
+from pathlib import Path
+from random import Random
+from tempfile import TemporaryDirectory
+
+import fasttext
+import numpy as np
+import onnxruntime
+from huggingface_hub import hf_hub_download
+from numpy.typing import NDArray
+from sklearn.linear_model import LogisticRegression
+from tokenizers import Tokenizer
+
+from sorter.corpora import read_training
+from sorter.notes import LABELS, Note, read_evaluation
+from sorter.words import split_words
+
+MINILM = "Xenova/all-MiniLM-L6-v2"
+MINILM_REVISION = "751bff37182d3f1213fa05d7196b954e230abad9"
+MINILM_MAX_PIECES = 256
+CACHE = Path(__file__).parent.parent / ".cache"
+
+# A peer is a function from a text to (label, confidence), and its size in bytes.
+Peer = tuple[Callable[[str], tuple[str, float]], int]
+
+
+def train_fasttext(notes: list[Note]) -> Peer:
+    """Word pairs and character runs, on our own word splitting; quantised, as it would ship."""
+
+    def line(text: str) -> str:
+        return " ".join(split_words(text)).replace("\n", ";")
+
+    lines = [f"__label__{note.label} {line(note.text)}\n" for note in notes]
+    Random(0).shuffle(lines)
+    with TemporaryDirectory() as folder:
+        source, saved = Path(folder, "notes.txt"), Path(folder, "model.ftz")
+        source.write_text("".join(lines), encoding="utf-8")
+        model = fasttext.train_supervised(
+            str(source), epoch=15, lr=0.5, wordNgrams=2, minn=3, maxn=5, thread=1, verbose=0
+        )
+        model.quantize(str(source), cutoff=100_000, retrain=True, thread=1, verbose=0)
+        model.save_model(str(saved))
+        size = saved.stat().st_size
+
+    def answer(text: str) -> tuple[str, float]:
+        (labels,), (confidences,) = model.predict([line(text)])
+        return LABELS[int(labels[0].removeprefix("__label__"))], min(float(confidences[0]), 1)
+
+    return answer, size
+
+
+def train_minilm(notes: list[Note]) -> Peer:
+    path = Path(hf_hub_download(MINILM, "onnx/model.onnx", revision=MINILM_REVISION))
+    tokenizer = Tokenizer.from_pretrained(MINILM, revision=MINILM_REVISION)
+    tokenizer.no_padding()
+    tokenizer.enable_truncation(MINILM_MAX_PIECES)
+    options = onnxruntime.SessionOptions()
+    options.intra_op_num_threads = 1
+    session = onnxruntime.InferenceSession(path, options)
+
+    def embed(text: str) -> NDArray[np.float32]:
+        ids = np.array([tokenizer.encode(text).ids])
+        inputs = {"input_ids": ids, "attention_mask": ids * 0 + 1, "token_type_ids": ids * 0}
+        mean: NDArray[np.float32] = session.run(None, inputs)[0][0].mean(0)
+        return mean / np.linalg.norm(mean)
+
+    digest = hashlib.sha256(json.dumps([note.text for note in notes]).encode()).hexdigest()
+    kept = CACHE / f"minilm-{digest[:12]}.npy"
+    if not kept.exists():
+        CACHE.mkdir(exist_ok=True)
+        np.save(kept, np.stack([embed(note.text) for note in notes]))
+    model = LogisticRegression(C=10, max_iter=500).fit(np.load(kept), [n.label for n in notes])
+
+    def answer(text: str) -> tuple[str, float]:
+        odds = np.exp(model.coef_ @ embed(text) + model.intercept_)
+        return LABELS[odds.argmax()], float(odds.max() / odds.sum())
+
+    return answer, path.stat().st_size
+
+
+def measure(name: str, peer: Peer, texts: list[str]) -> dict[str, object]:
+    answer, size = peer
+    for text in texts:
+        answer(text)
+    start = time.process_time()
+    answers = [{"category": label, "confidence": odds} for label, odds in map(answer, texts)]
+    milliseconds = (time.process_time() - start) * 1000 / len(texts)
+    return {"name": name, "bytes": size, "ms": milliseconds, "answers": answers}
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("data", type=Path, help="the folder that holds corpora/ and sorting/")
+    data = parser.parse_args().data
+    notes = [note for note in read_training(data) if note.label is not None]
+    texts = [note.text for note in read_evaluation(data)]
+    peers = {"fastText": train_fasttext, "MiniLM + logistic regression": train_minilm}
+    print(json.dumps([measure(name, train(notes), texts) for name, train in peers.items()]))
+
+
+if __name__ == "__main__":
+    main()

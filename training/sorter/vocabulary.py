@@ -1,0 +1,39 @@
+"""Chooses the words and word pieces that get a row in the student's table."""
+
+import re
+from collections import Counter
+from pathlib import Path
+
+from sorter.corpora import CORPORA, read_lines
+from sorter.encoder import Encoder
+from sorter.notes import Note
+from sorter.words import CONTINUES, FOREIGN_WORD, fingerprint, split_words
+
+MIN_PUBLIC_COUNT = 3
+MIN_WRITTEN_COUNT = 2
+# Command lines are full of words that no one else writes.
+NOT_PROSE = ("tldr-commands", "nl2bash-commands", "awesome-links")
+
+
+def choose_pieces(encoder: Encoder, notes: list[Note], data: Path) -> list[str]:
+    """The encoder's own pieces and the training text's other words, in order of fingerprint."""
+    pieces = {
+        piece.replace("##", CONTINUES)
+        for piece in encoder.tokenizer.get_vocab()
+        if re.fullmatch("(##)?[a-z]+", piece)
+    }
+    lines = (line for name in CORPORA if name not in NOT_PROSE for line in read_lines(data, name))
+    public = Counter(word for line in lines for word in set(split_words(line)))
+    written = Counter(
+        word for note in notes if note.source not in CORPORA for word in set(split_words(note.text))
+    )
+    pieces.update(word for word, count in public.items() if count >= MIN_PUBLIC_COUNT)
+    pieces.update(word for word, count in written.items() if count >= MIN_WRITTEN_COUNT)
+    pieces.update((FOREIGN_WORD, "\n"))
+    by_fingerprint = {fingerprint(piece): piece for piece in sorted(pieces)}
+    return [by_fingerprint[key] for key in sorted(by_fingerprint)]
+
+
+def as_text(piece: str) -> str:
+    """What the encoder reads to give a piece its starting vector."""
+    return piece.removeprefix(CONTINUES) or piece

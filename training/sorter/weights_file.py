@@ -1,0 +1,84 @@
+"""Writes weights.bin. core/sorting/built-in/weights-file.ts reads it, and gives the layout."""
+
+import struct
+
+import torch
+from torch import nn
+
+from sorter.student import Student
+from sorter.words import fingerprint
+
+MAGIC = b"NSRT"
+FORMAT = 1
+
+
+def quantise(matrix: torch.Tensor) -> tuple[torch.Tensor, torch.Tensor]:
+    scales = matrix.abs().amax(1).clamp(min=1e-8) / 127
+    return (matrix / scales[:, None]).round().to(torch.int8), scales
+
+
+@torch.no_grad()
+def round_as_shipped(student: Student) -> None:
+    """Folds the projection into the table and rounds each matrix to what the file can hold."""
+    rows = torch.arange(len(student.piece_features))
+    student.corrections.weight.copy_(student.piece_table(rows))
+    student.projection.weight.zero_()
+    student.projection.bias.zero_()
+    for matrix in student.parameters():
+        if matrix.dim() == 2:
+            values, scales = quantise(matrix)
+            matrix.copy_(values * scales[:, None])
+
+
+def raw(tensor: torch.Tensor) -> bytes:
+    return bytes(tensor.detach().contiguous().numpy().tobytes())
+
+
+def table(matrix: torch.Tensor) -> bytes:
+    values, scales = quantise(matrix)
+    return struct.pack("<2I", *matrix.shape) + raw(scales) + raw(values)
+
+
+def layer(weight: torch.Tensor, bias: torch.Tensor) -> bytes:
+    return table(weight) + raw(bias)
+
+
+def direction(lstm: nn.LSTM, suffix: str) -> bytes:
+    return b"".join(
+        layer(getattr(lstm, f"weight_{part}_l0{suffix}"), getattr(lstm, f"bias_{part}_l0{suffix}"))
+        for part in ("ih", "hh")
+    )
+
+
+def network(student: Student) -> bytes:
+    return b"".join(
+        (
+            table(student.corrections.weight),
+            table(student.spellings.weight),
+            direction(student.lstm, ""),
+            direction(student.lstm, "_reverse"),
+            layer(student.hidden.weight, student.hidden.bias),
+            layer(student.verdict.weight, student.verdict.bias),
+        )
+    )
+
+
+def checksum(body: bytes) -> int:
+    """FNV-1a over 32-bit words, a quarter of the steps that bytes would take."""
+    value = 0x811C9DC5
+    for (word,) in struct.iter_unpack("<I", body):
+        value = ((value ^ word) * 0x01000193) & 0xFFFFFFFF
+    return value
+
+
+def pack(pieces: list[str], quick: Student, careful: Student, blend: list[float]) -> bytes:
+    body = b"".join(
+        (
+            struct.pack(f"<I{len(pieces)}I", len(pieces), *map(fingerprint, pieces)),
+            struct.pack("<3f", *blend),
+            network(quick),
+            network(careful),
+            layer(quick.topic.weight, quick.topic.bias),
+        )
+    )
+    return MAGIC + struct.pack("<2I", FORMAT, checksum(body)) + body
