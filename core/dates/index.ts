@@ -1,0 +1,3 @@
+export { suggestedDue } from './due-from-text';
+export type { Dates } from './dates';
+export type { RegionPort } from './region';

@@ -1,0 +1,43 @@
+import type { Part } from './part';
+
+interface Candidate {
+  readonly part: Part;
+  readonly value: unknown;
+}
+
+const lead = ({ before, words }: Part): string =>
+  before + (/^(?:on|by|before) /.exec(words)?.[0] ?? '');
+
+/** Ways to tell when a note is due from the other days or times that it mentions, best first. */
+const PREFERENCES: readonly ((part: Part) => boolean)[] = [
+  // `move dentist from tue to thu`
+  (part) =>
+    /\b(?:moved?|push(?:ed)?|reschedule[d]?|changed?|postponed?)\b.* to (?:the )?$/.test(
+      lead(part),
+    ),
+  (part) =>
+    /\bremind(?:er)?(?: me| us| for)?(?: on| at)?(?: the)? (?:§+ (?:at )?)?$/.test(lead(part)),
+  // `3 to 5 March`, `from Monday until Friday`
+  (part) =>
+    !/§ ?(?:-|to|until|through) ?(?:the )?$/.test(part.before) &&
+    !/\buntil (?:the )?$/.test(part.before),
+  // `buy cake Thursday for Saturday's party`
+  (part) =>
+    !part.after.startsWith("'s") &&
+    !/\b(?:for|about|re|of)(?: [a-z']+){0,3} (?:§+ (?:at )?)?$/.test(lead(part)),
+  (part) => /\b(?:by|before|due|deadline):?(?: on| the)* $/.test(lead(part)),
+];
+
+/** The candidate that the note is due on, or null if it names several and favours none. */
+export function chooseOne<One extends Candidate>(candidates: readonly One[]): One | null {
+  let left = candidates;
+  const agree = (): boolean => left.every(({ value }) => value === left[0]?.value);
+  if (!agree() && left.some(({ part }) => /^,? or (?:on |at |the )*§/.test(part.after)))
+    return null;
+  for (const isPreferred of PREFERENCES) {
+    if (agree()) break;
+    const preferred = left.filter(({ part }) => isPreferred(part));
+    if (preferred.length > 0) left = preferred;
+  }
+  return agree() ? (left[0] ?? null) : null;
+}

@@ -1,0 +1,135 @@
+import { Chrono, configuration, type ParsedResult } from 'chrono-node/en';
+import type { Found, Surroundings, Trust } from '../part';
+import {
+  endsClause,
+  endsPhrase,
+  hasDateCue,
+  isLabelled,
+  isQuantity,
+  startsClause,
+} from '../vocabulary';
+import { clockTime, trustLooseTime } from './times';
+
+// Calendar dates and clock times, as chrono-node parses them. Only what the words themselves say is
+// taken from it. What it infers is worked out with `Date` in the process's time zone, so it gets a
+// fixed reference and none of its refiners.
+
+const REFERENCE = new Date(Date.UTC(2000, 5, 15, 12));
+
+const parsers = new Map<boolean, Chrono>();
+
+function parse(text: string, dayFirst: boolean): ParsedResult[] {
+  let chrono = parsers.get(dayFirst);
+  if (!chrono) {
+    chrono = new Chrono({ ...configuration.createConfiguration(true, dayFirst), refiners: [] });
+    parsers.set(dayFirst, chrono);
+  }
+  return chrono
+    .parse(text, REFERENCE)
+    .filter((result) => !result.tags().has('result/relativeDate'));
+}
+
+function trustNumericDate({ words, before, after }: Surroundings): Trust {
+  if (isLabelled(before) || isQuantity(after) || /^ of\b/.test(after) || words === '24/7')
+    return 'no';
+  if (/\d{4}/.test(words)) return 'sure';
+  const isFraction = /^(?:1\/[2-48]|2\/3|3\/[48]|[57]\/8|[1-5]\/5|(?:\d|10)\/10|20\/20)$/.test(
+    words,
+  );
+  if (hasDateCue(before) && !/the $/.test(before))
+    return !isFraction || endsPhrase(after) ? 'sure' : 'no';
+  if (isFraction || !words.includes('/') || /\d $/.test(before)) return 'beside';
+  return endsPhrase(after) || startsClause(before) ? 'sure' : 'beside';
+}
+
+/** `may` and `march` are verbs too, and `April`, `June` and `Jan` are people. */
+function trustNamedDate({ words, written, before, after }: Surroundings): Trust {
+  const endsInNumber = /[a-z.,] ?\d{1,2}$/.test(words);
+  if (endsInNumber && isQuantity(after)) return 'no';
+  if (/^\d+ /.test(words) && isLabelled(before)) return 'no';
+  if (hasDateCue(before) || words.startsWith('on ')) return 'sure';
+  if (
+    /\bmay$/.test(words) &&
+    /^ (?:be|have|not|need|want|also|still|well|take|help|cause|come|get)\b/.test(after)
+  )
+    return 'no';
+  const mayBeWord = /\b(?:may|march|mar|april|june|jan|august)\b/.test(words);
+  if (!mayBeWord) return 'sure';
+  if (
+    /\b(?:i|we|you|they|he|she|it|call|ask|tell|text|give|owe|pay|send|email) $/.test(before) &&
+    /^[a-z]/.test(words)
+  ) {
+    return /\d(?:st|nd|rd|th)/.test(written) && endsPhrase(after) ? 'sure' : 'beside';
+  }
+  const isPlainNumber = endsInNumber || !/\d/.test(written);
+  return !isPlainNumber || endsPhrase(after) || endsClause(after) || startsClause(before)
+    ? 'sure'
+    : 'beside';
+}
+
+function toDate({ index, text, start }: ParsedResult): Found {
+  const isNumeric = !/[a-z]{3}/.test(text);
+  // In `3 nov 10` and `dec 22 1400`, the last number is more likely a time than a year.
+  const looseYear =
+    isNumeric || !start.isCertain('year')
+      ? null
+      : /,? (?!19\d\d|20[2-9]\d|20[01][1-46-9])\d{2,4}$/.exec(text);
+  const year = start.isCertain('year') && !looseYear ? (start.get('year') ?? undefined) : undefined;
+  return {
+    start: index,
+    end: index + (looseYear?.index ?? text.trimEnd().length),
+    meaning: { kind: 'date', month: start.get('month') ?? 0, day: start.get('day') ?? 0, year },
+    trust: isNumeric ? trustNumericDate : trustNamedDate,
+  };
+}
+
+/** Of two dates that share a month's name (`room 4 may 5`), the better one comes first. */
+export function findDates(text: string, dayFirst: () => boolean): Found[] {
+  const rank = ({ start, end }: Found): number => {
+    const words = text.slice(start, end);
+    return (
+      (/\d(?:st|nd|rd|th)|\d{4}/.test(words) ? 0 : 2) +
+      (/^(?:on )?\d/.test(words) ? 0 : 1) -
+      (/^on/.test(words) ? 1 : 0)
+    );
+  };
+  // The order matters to numeric dates alone: a day-first chrono takes `may 15` for May 2015.
+  const isNumeric = ({ text: words }: ParsedResult): boolean => !/[a-z]{3}/.test(words);
+  const monthFirst = parse(text, false);
+  const results =
+    monthFirst.some(isNumeric) && dayFirst()
+      ? [
+          ...monthFirst.filter((result) => !isNumeric(result)),
+          ...parse(text, true).filter(isNumeric),
+        ]
+      : monthFirst;
+  return results
+    .filter(({ start }) => start.isCertain('day') && start.isCertain('month'))
+    .map(toDate)
+    .sort((one, other) => rank(one) - rank(other));
+}
+
+/** A range gives its start, which may owe its half of the day to the end: `11-1pm`. */
+function toTime({ index, text, start, end }: ParsedResult): Found[] {
+  const [words = '', lead = '', hour = ''] = /^((?:at|from) ?)?(\d+).*?[\dmk]$/.exec(text) ?? [];
+  if (!/[:m]/.test(words.slice(lead.length)) || /\d:\d\d:|\d ?[ap]\b/.test(words)) return [];
+  const [hours, minute] = [start.get('hour') ?? 0, start.get('minute') ?? 0];
+  const hasHalf = /\d ?[ap]m/.test(words);
+  const startsBeforeNoon = !start.isCertain('meridiem') && hours > (end?.get('hour') ?? 24);
+  const meaning = hasHalf
+    ? ({
+        kind: 'time',
+        hour: (startsBeforeNoon ? hours + 12 : hours) % 24,
+        minute,
+        exact: true,
+      } as const)
+    : clockTime(hour, `${minute}`);
+  const trust = hasHalf ? undefined : trustLooseTime;
+  return meaning ? [{ start: index + lead.length, end: index + words.length, meaning, trust }] : [];
+}
+
+export function findTimes(text: string): Found[] {
+  return parse(text, false)
+    .filter(({ start }) => start.isCertain('hour') && !start.isCertain('day'))
+    .flatMap(toTime);
+}

@@ -1,0 +1,111 @@
+import type { DayPart, Form, Meaning, Surroundings, Trust } from '../part';
+import { endsClause, endsPhrase, isLabelled, isQuantity } from '../vocabulary';
+
+/** A leading zero or an hour past 12 shows a 24-hour clock. */
+export function clockTime(hour: string, minute = '0', half?: string): Meaning | null {
+  const [hours, minutes] = [Number(hour), Number(minute)];
+  if (minutes > 59 || hours > 23 || (half && (hours < 1 || hours > 12))) return null;
+  if (half) {
+    return {
+      kind: 'time',
+      hour: (hours % 12) + (half.startsWith('p') ? 12 : 0),
+      minute: minutes,
+      exact: true,
+    };
+  }
+  return { kind: 'time', hour: hours, minute: minutes, exact: hours > 12 || hour.startsWith('0') };
+}
+
+const hasTimeCue = (before: string): boolean =>
+  /(?:@ ?|\b(?:at|by|before|around|until|(?:alarm|reminder) for) (?:about |around )?)$/.test(
+    before,
+  );
+
+/** `at` and `by` also come before amounts and scores. */
+const AS_AN_AMOUNT =
+  /\b(?:look(?:ing)?|aim|start(?:ing|s)? them|keep(?: \w+){0,2}|set(?: (?:it|oven|thermostat|heating|volume))?|cap(?:ped)?|priced?|valued?|sell|buy|stop(?:ped)?|sits?|currently|(?:multiply|divide|increase|decrease|reduce|cut|raise|lower|up|down|off|out|win|won|lose|lost)(?: \w+){0,2}(?= by)|\d) (?:at|by|around) $/;
+
+/** A time with nothing in its own spelling to show that it is one: `10`, `3.15`, `9a`. */
+export function trustLooseTime({ words, written, before, after }: Surroundings): Trust {
+  if (isLabelled(before) || isQuantity(after) || AS_AN_AMOUNT.test(before)) return 'no';
+  const isBareNumber = /^\d+(?: ?- ?\d+)?$/.test(words);
+  if (hasTimeCue(before)) {
+    if (!isBareNumber) return 'sure';
+    if (!endsPhrase(after))
+      return /§,? (?:at|@) ?$/.test(before) || /(?:^|\bme )at $/.test(before) ? 'beside' : 'no';
+    const mayBeAmount =
+      /\b(?:around|until) $/.test(before) || (words.length > 2 && !/ for $/.test(before));
+    return mayBeAmount || /^one$/i.test(written) ? 'beside' : 'sure';
+  }
+  if (isBareNumber)
+    return /§[,:]? (?:from )?$/.test(before) && endsPhrase(after) && /\d/.test(written)
+      ? 'beside'
+      : 'no';
+  const isRoundTime = /^\d+:\d[05]\b/.test(words) || /ish$|clock$/.test(words);
+  return isRoundTime && endsClause(after) && !/\b(?:in|is|of|was) $/.test(before)
+    ? 'sure'
+    : 'beside';
+}
+
+const PART_OF_DAY: Readonly<Record<string, DayPart>> = {
+  am: 'morning',
+  pm: 'afternoon',
+  eve: 'evening',
+};
+
+/** These are read before the standard times, which would take `12` from `12 noon`. */
+export const NAMED_TIME_FORMS: readonly Form[] = [
+  {
+    pattern: '(?:12(?::00)? ?)?noon',
+    read: () => clockTime('12', '0', 'pm'),
+    trust: ({ words, before, after }) =>
+      /\bhigh $/.test(before)
+        ? 'no'
+        : hasTimeCue(before) ||
+            endsPhrase(after) ||
+            words.startsWith('12') ||
+            /\b(?:for|a) $/.test(before)
+          ? 'sure'
+          : 'beside',
+  },
+  {
+    pattern: '(?:(by|before|due|until) )?(?:12(?::00)? ?)?midnight',
+    // A deadline stays on its own day.
+    read: ([, deadline]) => ({
+      kind: 'time',
+      hour: deadline ? 23 : 24,
+      minute: deadline ? 59 : 0,
+      exact: true,
+    }),
+    trust: ({ words, before, after }) => {
+      if (!endsPhrase(after)) return 'no';
+      return /^(?:by|before|due|12)/.test(words) || hasTimeCue(before) ? 'sure' : 'beside';
+    },
+  },
+];
+
+export const TERSE_TIME_FORMS: readonly Form[] = [
+  {
+    pattern:
+      '(\\d{1,2})(?:[:.h]?(\\d\\d))?(?:([ap])|-? ?ish| ?o.?clock|h|(?<=\\d{4}) ?hours)?(?: ?- ?\\d{1,2}(?:[:.]\\d\\d)?([ap])?)?',
+    read: ([, hour = '', minute, half]) => clockTime(hour, minute, half),
+    trust: (around) => {
+      const isYearOrCode = /^\d{3,4}$/.test(around.words) && !/[05]$/.test(around.words);
+      const isDuration = /^\d+h$/.test(around.words) && parseInt(around.words) < 13;
+      return isYearOrCode || isDuration ? 'no' : trustLooseTime(around);
+    },
+  },
+  {
+    pattern: '(?:(?:in the|at) )?(morning|afternoon|evening|night|eve|am|pm)s?|1th thing|1st thing',
+    read: ([, word = 'morning']) => ({
+      kind: 'day-part',
+      dayPart: PART_OF_DAY[word] ?? (word as DayPart),
+    }),
+    trust: ({ words, before }) =>
+      /^(?:in the|at) /.test(words) && !/\bi $/.test(before)
+        ? 'sure'
+        : /\bi $/.test(before)
+          ? 'no'
+          : 'beside',
+  },
+];

@@ -1,0 +1,85 @@
+const VARIANTS: Readonly<Record<string, string>> = {
+  today: '2day tdy todays toady',
+  tonight: 'tonite tonights tonigt tonght tnite tnight 2nite 2night',
+  tomorrow:
+    'tmr tmrw tmw tmro tmrow tmoro tomo tomoz tomorow tommorow tommorrow tomorro tomorrw tomrrow ' +
+    'tommrow tomoro tomm tomorrows 2moro 2morrow 2mrw 2moz',
+  tuesday: 'tusday teusday tuseday',
+  wednesday: 'weds wendsday wensday wednsday wedensday wedsday',
+  thursday: 'thrusday thurday thusday',
+  friday: 'firday fridy',
+  saturday: 'saterday saturady satuday',
+  february: 'febuary',
+  'monday wednesday friday': 'mwf',
+  'monday-friday': 'm-f',
+  weekday: 'wkday workday weeknight',
+  weekdays: 'wkdays workdays weeknights',
+  weekend: 'wknd wkend',
+  weekends: 'wknds wkends',
+  minute: 'min',
+  minutes: 'mins',
+  hour: 'hr',
+  hours: 'hrs',
+  week: 'wk',
+  weeks: 'wks',
+  month: 'mth mnth',
+  months: 'mths mnths mos',
+  year: 'yr',
+  years: 'yrs',
+  weekly: 'wkly',
+  monthly: 'mthly',
+  morning: 'morn',
+  afternoon: 'arvo aft',
+  night: 'nite',
+  noon: 'midday',
+  am: 'a.m a.m.',
+  pm: 'p.m p.m.',
+  every: 'evry',
+  next: 'nxt',
+  before: 'b4',
+  until: 'till untill',
+  through: 'thru',
+};
+
+/** Terse and mistyped words, each with its standard spelling. */
+export const SPELLINGS: ReadonlyMap<string, string> = new Map(
+  Object.entries(VARIANTS).flatMap(([standard, variants]) =>
+    variants.split(' ').map((variant) => [variant, standard] as const),
+  ),
+);
+
+const CARDINALS = (
+  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen ' +
+  'sixteen seventeen eighteen nineteen'
+).split(' ');
+const ORDINALS = (
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth ' +
+  'fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth'
+).split(' ');
+const TENS = ['twenty', 'thirty', 'forty', 'fifty', 'sixty', 'seventy', 'eighty', 'ninety'];
+const ORDINAL_TENS = ['twentieth', 'thirtieth'];
+
+const ones = [...CARDINALS.slice(0, 9), ...ORDINALS.slice(0, 9)].join('|');
+
+export const HOUR_WORDS = CARDINALS.slice(0, 12).join('|');
+export const MINUTE_WORDS = `ten|fifteen|(?:${TENS.slice(0, 4).join('|')})(?:[ -]five)?`;
+export const NUMBER_WORDS = [
+  `(?:${TENS.join('|')})(?:[ -](?:${ones}))?`,
+  ...CARDINALS,
+  ...ORDINALS,
+  ...ORDINAL_TENS,
+].join('|');
+
+function valueOf(word: string): number {
+  const tens = Math.max(TENS.indexOf(word), ORDINAL_TENS.indexOf(word));
+  if (tens >= 0) return 20 + 10 * tens;
+  return Math.max(CARDINALS.indexOf(word), ORDINALS.indexOf(word)) + 1;
+}
+
+/** `twenty five` gives `25`, and `twenty-second` gives `22th`: every ordinal ends alike. */
+export function numberOf(spelled: string): string {
+  if (/^\d/.test(spelled)) return spelled;
+  const words = spelled.toLowerCase().split(/[ -]/);
+  const value = words.reduce((sum, word) => sum + valueOf(word), 0);
+  return /(?:st|nd|rd|th)$/i.test(spelled) ? `${value}th` : `${value}`;
+}
