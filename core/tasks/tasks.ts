@@ -1,19 +1,68 @@
+import type { Due } from '../model/due';
 import { fileAs } from '../model/filing';
+import type { Note, NotePatch } from '../model/note';
+import { dateOf, type LocalDate } from '../model/time';
+import { UserError } from '../model/user-error';
 import type { Context } from '../store/context';
 import { editNotes, type Undo } from '../store/edit-notes';
+import type { NotePage, PageRequest } from '../store/note-pages';
+import { changedFields } from '../store/write-notes';
+import { addDays } from '../time/calendar-days';
+import { localNow } from '../time/clock';
+import { checkDay, checkDue } from './edit-due';
+import { afterPostponing } from './move-on';
+import { readRecord, type HabitRecord } from './streaks';
+import { readTaskList, type TaskList } from './task-lists';
+import { createTicks, type Ticks } from './ticks';
 
-export interface Tasks {
-  /** Ticking counts as choosing task. */
-  setDone(id: string, done: boolean): Promise<Undo>;
+export interface Tasks extends Ticks {
+  /** The device's day. */
+  today(): LocalDate;
+  /** Open tasks, one row each. Dated ones come by day, time, priority and age. */
+  list(list: TaskList, page?: PageRequest): Promise<NotePage>;
+  /**
+   * Sets or removes the date as the user's choice, which the text never changes again. Setting
+   * one makes the note an open task, so this is also how a waiting note is followed up.
+   */
+  setDue(id: string, due: Due | null): Promise<Undo>;
+  /** Moves only the open occurrence: to that day, or else to tomorrow or one day later. */
+  postpone(ids: readonly string[], to?: LocalDate): Promise<Undo>;
+  recordOf(note: Note): Promise<HabitRecord | null>;
+}
+
+const NO_DUE = { dueDate: null, dueTime: null, repeat: null } as const;
+
+function withDue(note: Note, due: Due | null): NotePatch {
+  const changed = changedFields({ note, patch: due ?? NO_DUE });
+  return {
+    ...(due && { ...fileAs(note, 'task'), done: false, doneAt: null }),
+    ...(due ?? NO_DUE),
+    ...(changed.length > 0 && { snoozedUntil: null }),
+    postponedFrom: changed.some((field) => field !== 'dueTime') ? null : note.postponedFrom,
+    dueSource: 'user',
+  };
+}
+
+function postponed(note: Note, to: LocalDate | undefined, today: LocalDate): NotePatch {
+  const from = note.dueDate !== null && note.dueDate > today ? note.dueDate : today;
+  const day = checkDay(to ?? addDays(from, 1));
+  if (day < today || (note.dueDate !== null && day <= note.dueDate)) {
+    throw new UserError('bad-input', 'A task can only be postponed to a later day.');
+  }
+  const { dueTime, repeat } = note;
+  const moved = afterPostponing(note, day, today);
+  return { ...fileAs(note, 'task'), dueTime, repeat, ...moved, dueSource: 'user' };
 }
 
 export function createTasks(context: Context): Tasks {
+  const { store, clock } = context;
+  const today = (): LocalDate => dateOf(localNow(clock));
   return {
-    setDone: (id, done) =>
-      editNotes(context, [id], (note, now) =>
-        done
-          ? { ...fileAs(note, 'task'), done, doneAt: note.doneAt ?? now.toISOString() }
-          : { done, doneAt: null },
-      ),
+    ...createTicks(context),
+    today,
+    list: (list, page = {}) => store.read((db) => readTaskList(db, list, today(), page)),
+    setDue: (id, due) => editNotes(context, [id], (note) => withDue(note, due && checkDue(due))),
+    postpone: (ids, to) => editNotes(context, ids, (note) => postponed(note, to, today())),
+    recordOf: (note) => store.read((db) => readRecord(db, note, today())),
   };
 }

@@ -1,0 +1,17 @@
+import { TODAY_SECTIONS, type Core } from '@notesort/core';
+import { printPages, type ListOptions } from './print-pages';
+
+/** Prints what the Today tab shows, in its order: overdue tasks, today's, then habits. */
+export async function today(core: Core, options: ListOptions): Promise<void> {
+  let left = options.limit ?? Infinity;
+  for (const section of TODAY_SECTIONS) {
+    await printPages(
+      async (request) => {
+        const page = await core.tasks.list(section, request);
+        left -= page.notes.length;
+        return page;
+      },
+      { ...options, limit: left },
+    );
+  }
+}

@@ -1,0 +1,4 @@
+export type { CalendarSource, DeviceCalendar, DeviceEvent } from './device-calendar';
+export { isOnDay, type Overlay } from './device-events';
+export { monthGrid } from './month-grid';
+export type { DayMarks } from './note-days';

@@ -1,0 +1,110 @@
+import type { NoteFields } from '../model/note';
+import { dateOf, timeOf, type Instant, type LocalTime, type TimeOfDay } from '../model/time';
+import { latestOpen, occurrencesFrom, type Schedule } from '../tasks/occurrences';
+import { addDays } from '../time/calendar-days';
+import type { Clock } from '../time/clock';
+import type { Reminder } from './notifier';
+import { reminderId } from './reminder-id';
+
+/** iOS keeps 64 pending notifications, and past that drops any of them. */
+export const PLAN_SIZE = 60;
+export const RUNNING_OUT = 'This is the last reminder that is set. Open Notesort to get the rest.';
+
+/** A change of zone moves the wall clock by 26 hours at most. */
+export const LOOK_BACK_DAYS = 2;
+
+const TITLE_LENGTH = 100;
+const BODY_LENGTH = 200;
+
+export interface TimedTask extends Schedule, Pick<NoteFields, 'id' | 'text' | 'snoozedUntil'> {
+  readonly dueTime: TimeOfDay;
+}
+
+/** What the device has done with earlier plans. Both sets hold `ringKey`s. */
+export interface History {
+  readonly rung: ReadonlySet<string>;
+  /** Scheduled and yet to ring. One whose time has passed is late, and is still owed. */
+  readonly waiting: ReadonlySet<string>;
+}
+
+type Ring = Omit<Reminder, 'title' | 'body'>;
+
+/** Tells a ring from every other, in any zone. A task that is moved to a new time rings anew. */
+export function ringKey({ id, wallTime, at }: Ring): string {
+  return `${id} ${wallTime ?? at}`;
+}
+
+function shorten(text: string, length: number): string {
+  const letters = [...text.trim()];
+  return letters.length > length ? `${letters.slice(0, length - 1).join('')}…` : letters.join('');
+}
+
+function wordsOf({ text }: TimedTask): Pick<Reminder, 'title' | 'body'> {
+  const [first = '', ...rest] = text.trim().split('\n');
+  return {
+    title: shorten(first, TITLE_LENGTH) || 'Photo',
+    body: shorten(rest.join('\n'), BODY_LENGTH),
+  };
+}
+
+function* dueRings(task: TimedTask, now: LocalTime, clock: Clock): Generator<Ring, void> {
+  for (const { name, day } of occurrencesFrom(task, addDays(dateOf(now), -LOOK_BACK_DAYS))) {
+    const wallTime = `${day}T${task.dueTime}`;
+    const id = reminderId({ noteId: task.id, occurrence: name }, 'due');
+    yield { id, wallTime, at: clock.toMoment(wallTime).toISOString() };
+  }
+}
+
+/** A snooze is for the occurrence that rang last before it. */
+function* snoozeRings(task: TimedTask, clock: Clock): Generator<Ring, void> {
+  if (task.snoozedUntil === null) return;
+  const until = clock.toLocal(new Date(task.snoozedUntil));
+  const day = addDays(dateOf(until), timeOf(until) < task.dueTime ? -1 : 0);
+  const id = reminderId({ noteId: task.id, occurrence: latestOpen(task, day) }, 'snoozed');
+  yield { id, wallTime: null, at: task.snoozedUntil };
+}
+
+interface Queue {
+  readonly task: TimedTask;
+  readonly head: Ring;
+  readonly rest: Iterator<Ring, void>;
+}
+
+function bySoonest({ head: a }: Queue, { head: b }: Queue): number {
+  return (a.at === b.at ? a.id < b.id : a.at < b.at) ? -1 : 1;
+}
+
+/** The reminders that the device should hold now, soonest first. */
+export function planReminders(
+  tasks: readonly TimedTask[],
+  history: History,
+  now: Date,
+  clock: Clock,
+): Reminder[] {
+  const instant: Instant = now.toISOString();
+  const local = clock.toLocal(now);
+
+  function queueOf(task: TimedTask, rest: Iterator<Ring, void>): Queue[] {
+    for (let next = rest.next(); !next.done; next = rest.next()) {
+      const head = next.value;
+      const key = ringKey(head);
+      const owed = head.at > instant ? !history.rung.has(key) : history.waiting.has(key);
+      if (owed) return [{ task, head, rest }];
+    }
+    return [];
+  }
+
+  let queues = tasks.flatMap((task) => [
+    ...queueOf(task, dueRings(task, local, clock)),
+    ...queueOf(task, snoozeRings(task, clock)),
+  ]);
+  const plan: Reminder[] = [];
+  while (plan.length < PLAN_SIZE) {
+    const [first, ...others] = queues.sort(bySoonest).slice(0, PLAN_SIZE + 1);
+    if (!first) break;
+    queues = [...others, ...queueOf(first.task, first.rest)];
+    const runsOut = plan.length === PLAN_SIZE - 1 && queues.length > 0;
+    plan.push({ ...first.head, ...wordsOf(first.task), ...(runsOut && { body: RUNNING_OUT }) });
+  }
+  return plan;
+}

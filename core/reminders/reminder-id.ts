@@ -1,0 +1,17 @@
+import type { LocalDate } from '../model/time';
+
+/** What a reminder is about. Its id says all of it, so an action needs no other data. */
+export interface Subject {
+  readonly noteId: string;
+  readonly occurrence: LocalDate;
+}
+
+export function reminderId({ noteId, occurrence }: Subject, kind: 'due' | 'snoozed'): string {
+  return `${kind}.${occurrence}.${noteId}`;
+}
+
+/** Null for a notification that is not a reminder. */
+export function subjectOf(id: string): Subject | null {
+  const [, occurrence, noteId] = /^(?:due|snoozed)\.(\d{4}-\d\d-\d\d)\.(.+)$/.exec(id) ?? [];
+  return occurrence && noteId ? { noteId, occurrence } : null;
+}

@@ -1,0 +1,78 @@
+import * as z from 'zod/mini';
+import { FREQUENCIES, type Due, type RepeatRule } from '../model/due';
+import type { LocalDate } from '../model/time';
+import { UserError } from '../model/user-error';
+import { weekdayOf } from '../time/calendar-days';
+import { firstOccurrenceFrom } from './repeat';
+
+export const MAX_INTERVAL = 365;
+export const FIRST_DAY = '1900-01-01';
+export const LAST_DAY = '2999-12-31';
+
+const BAD_DAY = 'Choose a date between the years 1900 and 2999.';
+const BAD_INTERVAL = `A task can repeat every 1 to ${MAX_INTERVAL} days, weeks, months or years.`;
+
+const daySchema = z.iso
+  .date(BAD_DAY)
+  .check(z.refine((day) => day >= FIRST_DAY && day <= LAST_DAY, BAD_DAY));
+
+const dueSchema = z.object({
+  dueDate: daySchema,
+  dueTime: z.nullable(z.iso.time({ precision: -1, error: 'Give a time such as 15:00.' })),
+  repeat: z.nullable(
+    z.object({
+      freq: z.enum(FREQUENCIES, 'A repeat is daily, weekly, monthly or yearly.'),
+      weekdays: z.array(z.literal([0, 1, 2, 3, 4, 5, 6], 'Weekdays run from 0, Sunday, to 6.')),
+      interval: z
+        .int(BAD_INTERVAL)
+        .check(z.gte(1, BAD_INTERVAL), z.lte(MAX_INTERVAL, BAD_INTERVAL)),
+      anchor: daySchema,
+    }),
+  ),
+});
+
+function check<T>(schema: z.ZodMiniType<T>, value: unknown): T {
+  const { data, error } = schema.safeParse(value);
+  if (error) throw new UserError('bad-input', error.issues.map(({ message }) => message).join(' '));
+  return data;
+}
+
+export function checkDay(day: LocalDate): LocalDate {
+  return check(daySchema, day);
+}
+
+/** Refuses what is no date, time or repeat, and drops any other field. */
+export function checkDue(given: Due): Due {
+  const due = check(dueSchema, given);
+  return { ...due, repeat: due.repeat && tidy(due.repeat) };
+}
+
+function tidy({ freq, weekdays, interval, anchor }: RepeatRule): RepeatRule {
+  const chosen = weekdays.length > 0 ? [...new Set(weekdays)].sort() : [weekdayOf(anchor)];
+  return { freq, weekdays: freq === 'weekly' ? chosen : [], interval, anchor };
+}
+
+/** A repeat before it has a day to count from. */
+export type RepeatPattern = Omit<RepeatRule, 'anchor'>;
+
+/** Starts a repeat on the due day, or on the first of its weekdays from then. */
+export function withRepeat(due: Due, pattern: RepeatPattern | null): Due {
+  if (pattern === null) return { ...due, repeat: null };
+  if (pattern.freq === due.repeat?.freq) {
+    // A task anchored on the 31st stays so when its repeat is edited in February.
+    const kept = tidy({ ...pattern, anchor: due.repeat.anchor });
+    if (firstOccurrenceFrom(kept, due.dueDate) === due.dueDate) return { ...due, repeat: kept };
+  }
+  const fresh = tidy({ ...pattern, anchor: due.dueDate });
+  const anchor = firstOccurrenceFrom({ ...fresh, interval: 1 }, due.dueDate);
+  return { ...due, dueDate: anchor, repeat: { ...fresh, anchor } };
+}
+
+/** Moves a task, and its whole repeat with it. A repeat on one weekday takes the new one. */
+export function withDay(due: Due | null, dueDate: LocalDate): Due {
+  if (due?.dueDate === dueDate) return due;
+  const moved = { dueDate, dueTime: due?.dueTime ?? null, repeat: null };
+  if (!due?.repeat) return moved;
+  const { weekdays } = due.repeat;
+  return withRepeat(moved, { ...due.repeat, weekdays: weekdays.length > 1 ? weekdays : [] });
+}

@@ -1,0 +1,13 @@
+export * from '../time/calendar-days';
+export {
+  FIRST_DAY,
+  LAST_DAY,
+  MAX_INTERVAL,
+  withDay,
+  withRepeat,
+  type RepeatPattern,
+} from './edit-due';
+export { isHabit } from './move-on';
+export { isOverdue, occurrenceToTick } from './occurrences';
+export type { HabitRecord } from './streaks';
+export { TODAY_SECTIONS, type TaskList } from './task-lists';

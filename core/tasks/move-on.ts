@@ -1,0 +1,53 @@
+import type { RepeatRule } from '../model/due';
+import type { NotePatch } from '../model/note';
+import type { LocalDate } from '../model/time';
+import { earliestOpen, occurrenceToTick, type Schedule } from './occurrences';
+import { firstOccurrenceFrom, occurrenceAfter } from './repeat';
+
+// How a tick, a skip and a postponement move a task. `ticked` holds the later occurrences that
+// were ticked from their own reminders while an earlier one stayed open.
+
+export type Habit = Schedule & { readonly repeat: RepeatRule; readonly dueDate: LocalDate };
+
+export function isHabit<Task extends Schedule>(task: Task): task is Task & Habit {
+  return task.repeat !== null && task.dueDate !== null;
+}
+
+function dueFrom({ repeat }: Habit, first: LocalDate, ticked: ReadonlySet<LocalDate>): NotePatch {
+  let dueDate = first;
+  while (ticked.has(dueDate)) dueDate = occurrenceAfter(repeat, dueDate);
+  return { dueDate, postponedFrom: null, snoozedUntil: null };
+}
+
+export function afterTick(
+  habit: Habit,
+  occurrence: LocalDate,
+  ticked: ReadonlySet<LocalDate>,
+): NotePatch {
+  // Paying February's rent does not pay January's.
+  if (habit.repeat.freq !== 'daily' && occurrence !== earliestOpen(habit)) {
+    return { snoozedUntil: null };
+  }
+  return dueFrom(habit, occurrenceAfter(habit.repeat, occurrence), ticked);
+}
+
+/** Past every missed occurrence or, if none is missed, past the open one. */
+export function afterSkip(
+  habit: Habit,
+  today: LocalDate,
+  ticked: ReadonlySet<LocalDate> = new Set(),
+): NotePatch {
+  const following = occurrenceAfter(habit.repeat, earliestOpen(habit));
+  const next = following >= today ? following : firstOccurrenceFrom(habit.repeat, today);
+  return dueFrom(habit, next, ticked);
+}
+
+/** A habit's occurrence goes no further than the coming one, which it then joins. */
+export function afterPostponing(task: Schedule, to: LocalDate, today: LocalDate): NotePatch {
+  if (!isHabit(task)) return { dueDate: to, snoozedUntil: null };
+  const name = occurrenceToTick(task, today);
+  const coming = occurrenceAfter(task.repeat, task.dueDate > today ? task.dueDate : today);
+  const dueDate = to < coming ? to : coming;
+  const joins = dueDate === occurrenceAfter(task.repeat, name);
+  return { dueDate, postponedFrom: joins ? null : name, snoozedUntil: null };
+}
