@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { createCore, explainStorageError, systemClock, UserError, type Core } from '@notesort/core';
 import { openNodeSql } from './adapters/node-sql';
+import { processRegion } from './adapters/region';
 import { shiftedClock } from './adapters/shifted-clock';
 import type { SharedOptions } from './options';
 import { reportFailure } from './output';
@@ -16,6 +17,7 @@ async function openCore({ data, now }: SharedOptions): Promise<Core> {
     return await createCore({
       sql: openNodeSql(file),
       clock: now ? shiftedClock(now) : systemClock,
+      region: processRegion,
       newId: randomUUID,
       pause: () => setImmediate(),
       systemSorter: null,

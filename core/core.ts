@@ -1,4 +1,5 @@
 import { createCalendar, type Calendar } from './calendar/calendar';
+import { createDates, type Dates } from './dates/dates';
 import type { Job, WakeReason } from './jobs/job';
 import { createRunner } from './jobs/runner';
 import { watchClock } from './jobs/watch-clock';
@@ -22,6 +23,7 @@ export interface Core {
   readonly draft: Draft;
   readonly tags: Tags;
   readonly tasks: Tasks;
+  readonly dates: Dates;
   readonly reminders: Reminders;
   readonly calendar: Calendar;
   readonly search: Search;
@@ -56,6 +58,7 @@ export async function createCore(ports: Ports): Promise<Core> {
   const runner = createRunner({ clock, pause, report });
   store.onCommit(() => runner.wake('commit'));
 
+  const { dates, job: dateJob } = createDates(context, { ...ports, report });
   const { sorting, job: sortJob } = createSorting(context, { ...ports, report });
   const { reminders, job: remindJob } = createReminders(context, {
     ...ports,
@@ -66,6 +69,7 @@ export async function createCore(ports: Ports): Promise<Core> {
   const unstarted: Job[] = [
     watchClock(clock, runner.wake),
     finishAbandonedEdits(context),
+    dateJob,
     remindJob,
     sortJob,
   ];
@@ -75,6 +79,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     draft: createDraft(context),
     tags: createTags(context),
     tasks: createTasks(context),
+    dates,
     reminders,
     calendar: createCalendar(context, ports, settings),
     search: createSearch(context),

@@ -12,6 +12,7 @@ export * from './model/time';
 export * from './model/user-error';
 
 export * from './calendar';
+export * from './dates';
 export * from './reminders';
 export * from './tasks';
 

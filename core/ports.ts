@@ -1,11 +1,13 @@
 import type { CalendarPorts } from './calendar/calendar';
+import type { RegionPort } from './dates/region';
 import type { ReminderPorts } from './reminders/reminders';
 import type { SortingPorts } from './sorting/sorting';
 import type { Sql } from './store/sql';
 import type { Clock } from './time/clock';
 
 /** What a client gives the core. Each capability declares its own part. */
-export interface Ports extends CalendarPorts, ReminderPorts, Omit<SortingPorts, 'report'> {
+export interface Ports
+  extends CalendarPorts, RegionPort, ReminderPorts, Omit<SortingPorts, 'report'> {
   readonly sql: Sql;
   readonly clock: Clock;
   /** A random UUID. */

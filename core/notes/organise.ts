@@ -1,6 +1,7 @@
+import { fileByHand } from '../dates/due-from-text';
 import type { Category } from '../model/category';
-import { fileAs } from '../model/filing';
 import type { Priority } from '../model/note';
+import { dateOf } from '../model/time';
 import type { Context } from '../store/context';
 import { editNotes, type Undo } from '../store/edit-notes';
 import { sortingFor } from './from-text';
@@ -17,7 +18,10 @@ export interface Organising {
 
 export function createOrganising(context: Context): Organising {
   return {
-    file: (ids, category) => editNotes(context, ids, (note) => fileAs(note, category)),
+    file: (ids, category) =>
+      editNotes(context, ids, (note, now) =>
+        fileByHand(note, category, dateOf(context.clock.toLocal(now))),
+      ),
     sortAutomatically: (ids) =>
       editNotes(context, ids, (note) => ({
         categorySource: 'none',

@@ -1,6 +1,8 @@
+import { dueFromText } from '../dates/due-from-text';
 import type { Category } from '../model/category';
 import { suggest } from '../model/filing';
 import type { NoteFields, NotePatch } from '../model/note';
+import type { LocalDate } from '../model/time';
 import type { Answer } from './sorter';
 
 /** An answer with exactly this confidence passes. */
@@ -20,8 +22,15 @@ export function categoryOf(answer: Answer | null): Category {
   return answer && answer.confidence >= CONFIDENCE_THRESHOLD ? answer.category : 'unclassified';
 }
 
+/** A date in the text tips an unsure note to task, and a note that becomes a task takes it. */
+function fileByAnswer(note: NoteFields, answer: Answer | null, today: LocalDate): NotePatch {
+  const category = categoryOf(answer);
+  const due = category === 'task' || category === 'unclassified' ? dueFromText(note, today) : null;
+  return due ? { ...suggest(note, 'task'), ...due } : suggest(note, category);
+}
+
 /** What an attempt at sorting changes in a note. */
-export function decide(note: NoteFields, outcome: Outcome): NotePatch {
+export function decide(note: NoteFields, outcome: Outcome, today: LocalDate): NotePatch {
   const category = note.category ?? 'unclassified';
   switch (outcome.kind) {
     case 'unavailable':
@@ -29,7 +38,7 @@ export function decide(note: NoteFields, outcome: Outcome): NotePatch {
     case 'failed':
       return { category, classifyState: 'failed', sortFailures: note.sortFailures + 1 };
     case 'answered': {
-      const filed = suggest(note, categoryOf(outcome.answer));
+      const filed = fileByAnswer(note, outcome.answer, today);
       const guesses = outcome.likeliest.filter((guess) => guess !== 'unclassified').slice(0, 2);
       return {
         ...filed,

@@ -1,6 +1,8 @@
 import { wokenBy, type Job } from '../jobs/job';
+import { dateOf } from '../model/time';
 import { readSettings } from '../settings/settings';
 import type { Context } from '../store/context';
+import { localNow } from '../time/clock';
 import { ask, type Chain } from './ask';
 import { createModelLoader, type BuiltInPorts } from './built-in-model';
 import { readExamples, studyExamples } from './examples';
@@ -62,7 +64,7 @@ export function createSorting(
     for (const asked of batch) {
       attempts.push({ asked, outcome: await ask(chain, asked, examples, clock) });
     }
-    await store.write((tx) => applyAttempts(tx, attempts));
+    await store.write((tx) => applyAttempts(tx, attempts, dateOf(localNow(clock))));
   }
 
   const job: Job = async (run) => {

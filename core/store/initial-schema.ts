@@ -53,6 +53,7 @@ CREATE INDEX notes_by_category ON notes (shelf, category, pinned, createdAt);
 CREATE INDEX notes_by_change ON notes (change);
 CREATE INDEX notes_deleted ON notes (deletedAt) WHERE deletedAt IS NOT NULL;
 CREATE INDEX notes_in_edit ON notes (seq) WHERE editedFrom IS NOT NULL;
+CREATE INDEX notes_to_read ON notes (origin) WHERE dueUnreadAt IS NOT NULL;
 CREATE INDEX notes_to_sort ON notes (classifyState, origin)
   WHERE classifyState <> 'done' AND deletedAt IS NULL;
 

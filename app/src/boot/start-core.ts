@@ -2,6 +2,7 @@ import { createCore, explainStorageError, systemClock, type Core } from '@noteso
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { pause } from '../adapters/pause/pause';
+import { region } from '../adapters/region/region';
 import { openSql } from '../adapters/sql/open-sql';
 import { systemSorter } from '../adapters/system-sorter/system-sorter';
 import { loadWeights } from '../adapters/weights/load-weights';
@@ -10,6 +11,7 @@ async function open(): Promise<Core> {
   const core = await createCore({
     sql: await openSql(),
     clock: systemClock,
+    region,
     newId: randomUUID,
     pause,
     systemSorter,
