@@ -2,6 +2,7 @@ import type { Note } from '@notesort/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { radius, space } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { excerpt } from './excerpt';
 import { HighlightedText } from './highlighted-text';
@@ -30,6 +31,7 @@ export function CardText({ note, query, compact, onOpen }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { borderRadius: 2, _web: { '_focus-visible': { outlineOffset: 3 } } },
+  // Reaches into the card's padding, so that the focus ring clears the words.
+  target: { padding: space.sm, margin: -space.sm, borderRadius: radius.chip },
   done: { textDecorationLine: 'line-through' },
 });

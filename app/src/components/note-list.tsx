@@ -14,7 +14,6 @@ import { usePane } from '../ui/use-pane';
 import { NoteCard } from './note-card';
 
 const GRID_COLUMN_WIDTH = 190;
-const HALF_GAP = space.xs;
 // A browser would blur the capture field on any scroll, also the one that follows a save.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
@@ -34,6 +33,7 @@ export function NoteList(props: Props): ReactNode {
   const { pages, layout = 'list', query, topic, newNoteId, empty } = props;
   const { gutter, measure } = usePane();
   const grid = layout === 'grid';
+  const halfGap = (grid ? space.md : space.sm) / 2;
   const columns = grid ? Math.max(2, Math.floor(measure / GRID_COLUMN_WIDTH)) : 1;
 
   const list = useRef<FlashListRef<Note>>(null);
@@ -56,7 +56,7 @@ export function NoteList(props: Props): ReactNode {
         numColumns={columns}
         keyExtractor={(note) => note.id}
         renderItem={({ item }) => (
-          <Appear animate={item.id === newNoteId} fromY={-space.lg} style={{ padding: HALF_GAP }}>
+          <Appear animate={item.id === newNoteId} fromY={-space.lg} style={{ padding: halfGap }}>
             <NoteCard note={item} query={query} compact={grid} />
           </Appear>
         )}
@@ -68,8 +68,8 @@ export function NoteList(props: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         contentContainerStyle={{
-          paddingHorizontal: gutter - HALF_GAP,
-          paddingTop: grid ? space.md : 0,
+          paddingHorizontal: gutter - halfGap,
+          paddingTop: grid ? space.lg - halfGap : 0,
           paddingBottom: space.xl,
         }}
       />

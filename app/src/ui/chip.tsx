@@ -54,7 +54,7 @@ const styles = StyleSheet.create((theme) => ({
   }),
   outline: { borderColor: theme.colors.rule },
   dashed: { borderColor: theme.colors.pencil, borderStyle: 'dashed' },
-  bare: { borderWidth: 0, paddingHorizontal: 0 },
+  bare: { minHeight: 0, borderWidth: 0, paddingHorizontal: 0 },
   label: { flexShrink: 1 },
   target: {
     maxWidth: '100%',

@@ -10,8 +10,13 @@ function formatter(options: Intl.DateTimeFormatOptions): (moment: Date) => strin
 
 // A wall-clock value has no zone. Reading and writing it as UTC keeps it as it is.
 const timeZone = 'UTC';
-const hourCycle = uses24HourClock() ? 'h23' : 'h12';
-const asTime = formatter({ timeZone, hourCycle, hour: 'numeric', minute: '2-digit' });
+const asTime = formatter({
+  timeZone,
+  minute: '2-digit',
+  ...(uses24HourClock()
+    ? { hourCycle: 'h23', hour: '2-digit' }
+    : { hourCycle: 'h12', hour: 'numeric' }),
+});
 const asDay = formatter({ timeZone, day: 'numeric', month: 'short' });
 const asDayOfYear = formatter({ timeZone, day: 'numeric', month: 'short', year: 'numeric' });
 

@@ -1,7 +1,9 @@
 import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useColors } from './use-colors';
 
 const CELL = 16;
 const BLOCK = CELL * 5;
@@ -11,7 +13,7 @@ const FINE_LINES = [1, 2, 3, 4].map((line) => cross(line * CELL)).join('');
 
 /** Fills its parent with squared paper, with a heavier line every fifth. */
 export function GridPaper(): ReactNode {
-  const { colors } = useUnistyles().theme;
+  const colors = useColors();
   const id = useId().replace(/\W/g, '');
   return (
     <View aria-hidden testID="grid-paper" style={styles.paper}>

@@ -1,8 +1,9 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { size, typeScale, type TypeVariant } from './tokens';
+import { useColors } from './use-colors';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -12,13 +13,13 @@ export interface InputProps extends TextInputProps {
 
 /** Bare text entry in the theme's colours. The caller draws the frame. */
 export function Input({ label, variant = 'body', style, ...props }: InputProps): ReactNode {
-  const { theme } = useUnistyles();
+  const colors = useColors();
   return (
     <TextInput
       aria-label={label}
       autoComplete="off"
-      placeholderTextColor={theme.colors.pencil}
-      selectionColor={theme.colors.accent}
+      placeholderTextColor={colors.pencil}
+      selectionColor={colors.accent}
       {...props}
       style={[styles.input(variant, props.multiline === true), style]}
     />

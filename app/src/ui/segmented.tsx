@@ -83,5 +83,5 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  chosen: { backgroundColor: theme.colors.slip, borderColor: theme.colors.rule },
+  chosen: { backgroundColor: theme.colors.raised, borderColor: theme.colors.rule },
 }));

@@ -30,6 +30,7 @@ describe.each(Object.keys(ACCENTS) as Accent[])('the %s theme', (accent) => {
       { name: `pencil on the ${ink} wash`, ratio: contrast(colors.pencil, washes[ink]) },
     ]);
     pairs.push({ name: 'pencil on a pressed row', ratio: contrast(colors.pencil, colors.pressed) });
+    pairs.push({ name: 'a chosen segment', ratio: contrast(colors.ink, colors.raised) });
     pairs.push({ name: 'a search match', ratio: contrast(colors.ink, colors.marker) });
 
     expect(pairs.filter(({ ratio }) => ratio < WCAG_AA)).toEqual([]);

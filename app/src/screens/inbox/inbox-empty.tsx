@@ -31,7 +31,7 @@ export function InboxEmpty({ category }: { category: Category | undefined }): Re
   return (
     <EmptyState
       title="Write anything — it sorts itself."
-      message="Each note is saved at once, then filed on this device. Nothing is sent anywhere."
+      message="Each note is saved at once, then filed by a model on this device."
     >
       {EXAMPLES.map((example) => (
         <Example key={example.text} {...example} />

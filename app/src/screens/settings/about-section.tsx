@@ -8,7 +8,7 @@ import { Text } from '../../ui/text';
 export function AboutSection(): ReactNode {
   return (
     <Group title="About">
-      <Row label="Notesort" detail="No account. Your notes are kept on this device.">
+      <Row label="Notesort" detail="Works offline, with no account">
         <Text variant="annotation" color="pencil">
           {Constants.expoConfig?.version}
         </Text>

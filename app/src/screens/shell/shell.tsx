@@ -1,15 +1,16 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
+import { useColors } from '../../ui/use-colors';
 import { usePane } from '../../ui/use-pane';
 import { Sidebar } from './sidebar';
 
 /** The stack of screens, beside the sidebar on a wide window. */
 export function Shell(): ReactNode {
   const { wide } = usePane();
-  const { paper } = useUnistyles().theme.colors;
+  const { paper } = useColors();
   return (
     <View style={styles.shell}>
       {wide && <Sidebar />}

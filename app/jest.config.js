@@ -1,0 +1,28 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+/** Packages that ship only as ES modules or untranspiled source. */
+const UNTRANSPILED = [
+  '@?expo',
+  '@?react-native',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+  'temporal-',
+];
+
+function project(preset) {
+  // Watch plugins belong to the whole run, not to a project.
+  delete preset.watchPlugins;
+  return {
+    ...preset,
+    roots: ['<rootDir>/src'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/set-up-phone.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [project(getIOSPreset()), project(getAndroidPreset())],
+};

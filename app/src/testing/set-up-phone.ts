@@ -1,0 +1,18 @@
+// Stand-ins for the native half of each library. Screens and the core are the real ones.
+import 'react-native-unistyles/mocks';
+import '../ui/register-themes';
+
+jest.mock('react-native-localize', () => jest.requireActual('react-native-localize/mock'));
+
+// FlashList draws only the rows that fit, and nothing has a size here.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const window = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: window,
+    measureFirstChildLayout: window,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 90 }),
+  };
+});
+
+jest.mock('../boot/start-core', () => ({ startCore: jest.fn() }));

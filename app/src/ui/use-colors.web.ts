@@ -1,0 +1,12 @@
+import { buildTheme, type Theme } from './themes';
+
+// Unistyles keeps each colour in a CSS variable. Its hook can miss a switch to light or dark that
+// comes during a render; the variables cannot.
+const VARIABLES = Object.fromEntries(
+  Object.keys(buildTheme('coral', 'light').colors).map((name) => [
+    name,
+    `var(--colors-${name.replace(/[A-Z]/g, '-$&').toLowerCase()})`,
+  ]),
+) as Theme['colors'];
+
+export const useColors = (): Theme['colors'] => VARIABLES;

@@ -1,0 +1,90 @@
+import { expect, test as base, type Locator, type Page } from '@playwright/test';
+
+/** The app, in the words of someone who uses it. */
+export class NotesortPage {
+  readonly field: Locator;
+  readonly saveButton: Locator;
+  readonly editor: Locator;
+  readonly cards: Locator;
+
+  constructor(readonly page: Page) {
+    this.field = page.getByRole('textbox', { name: 'New note' });
+    this.saveButton = page.getByRole('button', { name: 'Save', exact: true });
+    this.editor = page.getByRole('textbox', { name: 'Note text' });
+    this.cards = page.getByRole('article');
+  }
+
+  async launch() {
+    await this.page.goto('/');
+    await expect(this.field).toBeVisible();
+  }
+
+  card(text: string) {
+    return this.cards.filter({ hasText: text });
+  }
+
+  badge(text: string) {
+    return this.card(text).getByRole('button', { name: /^Category/ });
+  }
+
+  /** Saves a note and waits until it is sorted. */
+  async capture(text: string) {
+    await this.field.fill(text);
+    await this.field.press('Enter');
+    await expect(this.badge(text.slice(0, 20)).first()).not.toHaveText('sorting');
+  }
+
+  async file(text: string, category: string) {
+    await this.badge(text).click();
+    await this.pick(category);
+    await expect(this.badge(text)).toHaveText(category.toLowerCase());
+  }
+
+  /** Chooses in the category picker, which must be open. */
+  async pick(category: string) {
+    const name = new RegExp(`^${category}`);
+    await this.page.getByRole('dialog').getByRole('radio', { name }).click();
+  }
+
+  async open(text: string) {
+    await this.card(text).getByRole('button', { name: text }).first().click();
+    await expect(this.editor).toBeVisible();
+  }
+
+  async back() {
+    await this.page.getByRole('button', { name: 'Back' }).click();
+  }
+
+  async goTo(tab: string) {
+    await this.page.getByRole('tab', { name: tab }).click();
+    await expect(this.page.getByRole('heading', { name: tab, level: 1 })).toBeVisible();
+  }
+
+  async chooseSorting(choice: 'Automatic' | 'Built-in' | 'Off') {
+    await this.goTo('Settings');
+    const option = this.page.getByRole('radio', { name: new RegExp(`^${choice}`) });
+    await option.click();
+    await expect(option).toBeChecked();
+  }
+
+  async search(query: string) {
+    await this.goTo('Search');
+    await this.page.getByRole('searchbox').fill(query);
+  }
+}
+
+/** Each test has a fresh browser profile, and fails if the page throws. */
+export const test = base.extend<{ unlaunched: NotesortPage; app: NotesortPage }>({
+  unlaunched: async ({ page }, use) => {
+    const errors: Error[] = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await use(new NotesortPage(page));
+    expect(errors).toEqual([]);
+  },
+  app: async ({ unlaunched }, use) => {
+    await unlaunched.launch();
+    await use(unlaunched);
+  },
+});
+
+export { expect };

@@ -1,0 +1,34 @@
+import { expect, test } from './notesort-page';
+
+test('acceptance 7: a completed note is found by its tag', async ({ app, page }) => {
+  await app.capture('buy milk');
+  await app.capture('send the invoice');
+  await app.open('send the invoice');
+  await page.getByRole('textbox', { name: 'Add a tag' }).fill('work');
+  await page.keyboard.press('Enter');
+  await page.getByRole('switch', { name: 'Done' }).click();
+  await expect(page.getByRole('switch', { name: 'Done' })).toBeChecked();
+  await app.back();
+
+  await app.search('work');
+  await expect(app.cards).toHaveText([/send the invoice/]);
+  await expect(page.getByTestId('match')).toHaveText('work');
+
+  await page.getByRole('switch', { name: 'Include completed' }).click();
+  await expect(page.getByText('No notes match')).toBeVisible();
+});
+
+test('words match in any order, and are marked on the original text', async ({ app, page }) => {
+  await app.capture('Crème brûlée at Zoë’s café');
+  await app.search('CAFE creme');
+  await expect(page.getByTestId('match')).toHaveText(['Crème', 'café']);
+});
+
+test('results follow an edit made from them', async ({ app, page }) => {
+  await app.capture('buy milk');
+  await app.search('milk');
+  await app.open('buy milk');
+  await app.editor.fill('buy bread');
+  await app.back();
+  await expect(page.getByText('No notes match')).toBeVisible();
+});

@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './e2e/find-chromium';
+
+const port = Number(process.env.E2E_PORT ?? 4690);
+const webRoot = process.env.E2E_WEB_ROOT;
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: `test-results/${port}`,
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  workers: 2,
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 10_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `node dist/notesort.js --port ${port} --no-open`,
+    url: `http://127.0.0.1:${port}`,
+    env: webRoot ? { NOTESORT_WEB_ROOT: webRoot } : {},
+  },
+});
