@@ -10,7 +10,7 @@ import { today } from './commands/today';
 import { parseCategory, parseLocalTime, wholeNumber } from './options';
 import { reportFailure } from './output';
 import { DEFAULT_PORT } from './server/web-server';
-import { withCore } from './with-core';
+import { withCore, withSettledCore } from './with-core';
 
 const ABOUT = `Write anything. It is saved at once and sorted on this machine.
 
@@ -55,25 +55,25 @@ command<AddOptions>(
 ).option('--jsonl', 'read one {"text": …} object a line');
 
 command('list', 'print every note, newest first', (_, options) =>
-  withCore(options, (core) => printPages((page) => core.notes.list({}, page), options)),
+  withSettledCore(options, (core) => printPages((page) => core.notes.list({}, page), options)),
 ).addOption(limit());
 
 command('today', 'print the tasks that are overdue or due today, then habits', (_, options) =>
-  withCore(options, (core) => today(core, options)),
+  withSettledCore(options, (core) => today(core, options)),
 ).addOption(limit());
 
 command('search <words...>', 'print the notes that hold every word', (words, options) =>
-  withCore(options, (core) =>
+  withSettledCore(options, (core) =>
     printPages((page) => core.search.find(words.join(' '), page), options),
   ),
 ).addOption(limit());
 
 command('done <id>', 'tick a task; one that repeats moves to its next date', ([id = ''], options) =>
-  withCore(options, (core) => changeNote(core, id, options, (note) => done(core, note))),
+  withSettledCore(options, (core) => changeNote(core, id, options, (note) => done(core, note))),
 );
 
 command('delete <id>', 'delete a note', ([id = ''], options) =>
-  withCore(options, (core) =>
+  withSettledCore(options, (core) =>
     changeNote(core, id, options, (note) => core.notes.remove([note.id])),
   ),
 );
@@ -83,7 +83,7 @@ command(
   'choose the category of a note',
   ([id = '', typed = ''], options) => {
     const category = parseCategory(typed);
-    return withCore(options, (core) =>
+    return withSettledCore(options, (core) =>
       changeNote(core, id, options, (note) => core.notes.file([note.id], category)),
     );
   },

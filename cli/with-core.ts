@@ -30,7 +30,7 @@ async function openCore({ data, now }: SharedOptions): Promise<Core> {
   }
 }
 
-/** Runs a command on the notes, after finishing whatever an interrupted one left undone. */
+/** Runs a command on the notes, while jobs finish whatever an interrupted one left undone. */
 export async function withCore(
   options: SharedOptions,
   command: (core: Core) => Promise<void>,
@@ -39,9 +39,15 @@ export async function withCore(
   try {
     core.onProblem(reportFailure);
     core.start();
-    await core.settled();
     await command(core);
   } finally {
     await core.close();
   }
 }
+
+/** For commands that read notes, which should find them sorted. */
+export const withSettledCore: typeof withCore = (options, command) =>
+  withCore(options, async (core) => {
+    await core.settled();
+    await command(core);
+  });

@@ -31,7 +31,7 @@ export interface Core {
   readonly settings: SettingsApi;
   readonly clock: Clock;
 
-  /** Starts the background jobs and loads the model. Call it after the first screen has drawn. */
+  /** Starts the background jobs. Call it after the first screen has drawn. */
   start(): void;
   /** Tells jobs and live queries of something that only the client can see. */
   wake(reason: Extract<WakeReason, 'foreground' | 'permission' | 'network'>): void;

@@ -12,6 +12,8 @@ export interface BuiltInPorts {
 /** Loads the built-in model when it is first needed. One that cannot load is null. */
 export interface ModelLoader {
   get(): Promise<BuiltInModel | null>;
+  /** Whether anything has asked for it yet. */
+  isWanted(): boolean;
   /** Lets the next `get` try again if the last one failed. */
   forgetFailure(): void;
 }
@@ -32,6 +34,7 @@ export function createModelLoader({ loadWeights, pause, report }: BuiltInPorts):
 
   return {
     get: () => (loading ??= load()),
+    isWanted: () => loading !== undefined,
     forgetFailure() {
       if (failed) loading = undefined;
       failed = false;

@@ -26,6 +26,15 @@ export function nextInQueue(db: Db, queue: SQL, limit: number): Promise<Note[]> 
   );
 }
 
+/** Whether a model has anything to do: a note to sort, or a filed one to learn from. */
+export async function hasWork(db: Db): Promise<boolean> {
+  const found = await db.values(
+    sql`SELECT 1 FROM notes WHERE ${UNSORTED} AND classifyState IN ('pending', 'unavailable')
+      UNION ALL SELECT 1 FROM sort_examples WHERE model IS NULL LIMIT 1`,
+  );
+  return found.length > 0;
+}
+
 export async function requeueFailed(store: Store): Promise<void> {
   if ((await store.read((db) => nextInQueue(db, RETRYABLE, 1))).length === 0) return;
   await store.write(async (tx) => {

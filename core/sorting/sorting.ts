@@ -8,6 +8,7 @@ import { createModelLoader, type BuiltInPorts } from './built-in-model';
 import { readExamples, studyExamples } from './examples';
 import {
   applyAttempts,
+  hasWork,
   nextInQueue,
   PENDING,
   requeueFailed,
@@ -73,6 +74,7 @@ export function createSorting(
       model.forgetFailure();
       await requeueFailed(store);
     }
+    if (!model.isWanted() && !(await store.read(hasWork))) return;
     const chain = (await currentChain()) ?? { system: null, builtIn: null };
     if (chain.system && clock.now().getTime() < busyUntil && !wokenBy(run, 'timer')) return;
     if (chain.builtIn) await studyExamples(store, chain.builtIn);
