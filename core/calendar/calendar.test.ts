@@ -1,0 +1,94 @@
+import { describe, expect, test } from 'vitest';
+import { isOnDay, monthGrid, type Core } from '../index';
+import { every, taskApp } from '../tasks/testing/task-app';
+import { createFakeClock } from '../testing/fake-clock';
+import { deviceCalendarContract } from './testing/device-calendar-contract';
+import { createFakeDeviceCalendar } from './testing/fake-device-calendar';
+
+const JANUARY = monthGrid('2027-01-06', 1);
+
+async function marked(core: Core, kind: 'written' | 'due') {
+  const marks = await core.calendar.marks(JANUARY);
+  return marks.filter((mark) => mark[kind]).map(({ day }) => day.slice(5));
+}
+
+const overlay = (core: Core) => core.calendar.overlay('2027-01-01', '2027-01-31');
+const withCalendars = (answer: boolean) =>
+  taskApp(createFakeClock(), { deviceCalendar: createFakeDeviceCalendar(answer) });
+
+describe('the fake device calendar', () => deviceCalendarContract(test, createFakeDeviceCalendar));
+
+test.each([
+  ['2027-02-10', 1, '2027-02-01', 28],
+  ['2027-02-10', 0, '2027-01-31', 35],
+  ['2027-01-31', 0, '2026-12-27', 42],
+  ['2027-01-31', 6, '2026-12-26', 42],
+])('the month of %s, with weeks from weekday %i, starts on %s', (day, weekday, first, length) => {
+  const grid = monthGrid(day, weekday);
+  expect([grid[0], grid.length]).toEqual([first, length]);
+});
+
+test('a note stays on the day it was written, wherever it is read', async () => {
+  const app = await taskApp(createFakeClock('2027-01-06T23:30', 'America/Los_Angeles'));
+  await app.testCore.add('slept badly again');
+  app.clock.travelTo('Asia/Tokyo');
+  await app.core.notes.remove([(await app.testCore.add('a slip of the thumb')).id]);
+  expect(await marked(app.core, 'written')).toEqual(['01-06']);
+  expect((await app.core.calendar.writtenOn('2027-01-06')).notes).toHaveLength(1);
+  expect((await app.core.calendar.writtenOn('2027-01-07')).notes).toEqual([]);
+});
+
+test('due days are marked apart, with the coming days of a habit', async () => {
+  const app = await taskApp();
+  await app.task('Dentist', '2027-01-15T15:00');
+  await app.task('Bins', '2027-01-01T07:00', every('weekly', 2));
+  await app.tick(await app.task('Finished', '2027-01-20'));
+  expect(await marked(app.core, 'written')).toEqual(['01-06']);
+  expect(await marked(app.core, 'due')).toEqual(['01-01', '01-15', '01-29']);
+  const { notes } = await app.core.calendar.dueOn('2027-01-15');
+  expect(notes.map(({ text }) => text)).toEqual(['Bins', 'Dentist']);
+  expect(await app.core.calendar.dueOn('2027-01-15', 1)).toMatchObject({ more: true });
+});
+
+test('one habit is found behind many that fall on other days', async () => {
+  const app = await taskApp();
+  for (let count = 0; count < 90; count++)
+    await app.task('Birthday', '2027-01-07', every('yearly'));
+  await app.task('Bins', '2027-01-20', every('weekly'));
+  expect(await marked(app.core, 'due')).toEqual(['01-07', '01-20', '01-27']);
+  expect((await app.core.calendar.dueOn('2027-01-27')).notes).toMatchObject([{ text: 'Bins' }]);
+});
+
+describe('device events', () => {
+  test('acceptance 8: without permission there are none, and the dots stay', async () => {
+    const app = await withCalendars(false);
+    await app.testCore.add('slept badly again');
+    expect((await overlay(app.core)).state).toBe('off');
+    await app.core.calendar.showDeviceEvents(true);
+    expect(await overlay(app.core)).toEqual({ state: 'denied', sources: [], events: [] });
+    expect(await marked(app.core, 'written')).toEqual(['01-06']);
+  });
+
+  test('fall on each day that they cover, all-day ones first', async () => {
+    const { core } = await withCalendars(true);
+    await core.calendar.showDeviceEvents(true);
+    const { events } = await overlay(core);
+    const on = (day: string) =>
+      events.filter((event) => isOnDay(event, `2027-01-${day}`)).map(({ title }) => title);
+    expect(on('06')).toEqual(['Ski trip', 'Stand-up', 'Night train']);
+    expect(on('07')).toEqual(['Ski trip', 'Night train']);
+    expect([on('09'), on('20'), on('21')]).toEqual([[], ['Party'], []]);
+  });
+
+  test('come from the chosen calendars, and are never stored or searched', async () => {
+    const app = await withCalendars(true);
+    await app.core.calendar.showDeviceEvents(true);
+    await app.core.settings.update({ selectedCalendarIds: ['2', 'removed'] });
+    await app.core.settled();
+    const writes = () => app.testCore.ports.sql.query('SELECT total_changes()', []);
+    const before = await writes();
+    expect((await overlay(app.core)).events).toMatchObject([{ title: 'Stand-up' }]);
+    expect(await writes()).toEqual(before);
+    expect((await app.core.search.find('stand-up')).notes).toEqual([]);
+  });
+});
