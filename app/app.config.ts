@@ -24,6 +24,16 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-sqlite',
+    './plugins/with-only-local-reminders.ts',
+    ['expo-notifications', { icon: './assets/monochrome-icon.png', color: '#C23F2C' }],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Notesort shows your events beside your notes. It never changes or keeps them.',
+        remindersPermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       {

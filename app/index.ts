@@ -1,3 +1,4 @@
 // Themes must be registered before any route creates a style sheet.
 import './src/ui/register-themes';
+import './src/boot/background-reminders';
 import 'expo-router/entry';

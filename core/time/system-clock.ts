@@ -2,7 +2,7 @@ import type { Clock } from './clock';
 
 const MINUTE_MS = 60_000;
 
-/** `Date` follows the device's zone on Hermes, in browsers and on Node, so one clock serves all. */
+/** For browsers and Node, where `Date` follows the device's zone. Hermes keeps its first one. */
 export const systemClock: Clock = {
   now: () => new Date(),
   toLocal: (moment) =>

@@ -1,6 +1,9 @@
-import { createCore, explainStorageError, systemClock, type Core } from '@notesort/core';
+import { createCore, explainStorageError, type Core } from '@notesort/core';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
+import { clock } from '../adapters/clock/clock';
+import { createDeviceCalendar } from '../adapters/device-calendar/device-calendar';
+import { createNotifier } from '../adapters/notifier/notifier';
 import { pause } from '../adapters/pause/pause';
 import { region } from '../adapters/region/region';
 import { openSql } from '../adapters/sql/open-sql';
@@ -10,7 +13,9 @@ import { loadWeights } from '../adapters/weights/load-weights';
 async function open(): Promise<Core> {
   const core = await createCore({
     sql: await openSql(),
-    clock: systemClock,
+    clock,
+    notifier: createNotifier(clock),
+    deviceCalendar: createDeviceCalendar(clock),
     region,
     newId: randomUUID,
     pause,
