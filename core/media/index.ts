@@ -1,0 +1,7 @@
+export {
+  checkedMediaName,
+  isMediaName,
+  mediaWriteError,
+  type MediaFiles,
+  type MediaPort,
+} from './media-files';
