@@ -24,6 +24,14 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-sqlite',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Notesort uses the camera when you take a photo for a note.',
+        photosPermission: 'Notesort reads only the photos that you choose for a note.',
+        microphonePermission: false,
+      },
+    ],
     './plugins/with-only-local-reminders.ts',
     ['expo-notifications', { icon: './assets/monochrome-icon.png', color: '#C23F2C' }],
     [

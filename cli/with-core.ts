@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { createCore, explainStorageError, systemClock, UserError, type Core } from '@notesort/core';
+import { mediaFolder } from './adapters/media-folder';
 import { openNodeSql } from './adapters/node-sql';
 import { processRegion } from './adapters/region';
 import { shiftedClock } from './adapters/shifted-clock';
@@ -18,6 +19,7 @@ async function openCore({ data, now }: SharedOptions): Promise<Core> {
       sql: openNodeSql(file),
       clock: now ? shiftedClock(now) : systemClock,
       region: processRegion,
+      media: mediaFolder(join(data, 'media')),
       newId: randomUUID,
       pause: () => setImmediate(),
       systemSorter: null,

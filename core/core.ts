@@ -3,6 +3,7 @@ import { createDates, type Dates } from './dates/dates';
 import type { Job, WakeReason } from './jobs/job';
 import { createRunner } from './jobs/runner';
 import { watchClock } from './jobs/watch-clock';
+import type { MediaFiles } from './media';
 import { createDraft, type Draft } from './notes/draft';
 import { finishAbandonedEdits } from './notes/edit-text';
 import { createNotes, type Notes } from './notes/notes';
@@ -26,6 +27,7 @@ export interface Core {
   readonly dates: Dates;
   readonly reminders: Reminders;
   readonly calendar: Calendar;
+  readonly media: Pick<MediaFiles, 'uri'>;
   readonly search: Search;
   readonly sorting: Sorting;
   readonly settings: SettingsApi;
@@ -82,6 +84,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     dates,
     reminders,
     calendar: createCalendar(context, ports, settings),
+    media: ports.media,
     search: createSearch(context),
     sorting,
     settings,

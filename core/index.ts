@@ -13,6 +13,7 @@ export * from './model/user-error';
 
 export * from './calendar';
 export * from './dates';
+export * from './media';
 export * from './reminders';
 export * from './tasks';
 

@@ -1,5 +1,6 @@
 import type { CalendarPorts } from './calendar/calendar';
 import type { RegionPort } from './dates/region';
+import type { MediaPort } from './media';
 import type { ReminderPorts } from './reminders/reminders';
 import type { SortingPorts } from './sorting/sorting';
 import type { Sql } from './store/sql';
@@ -7,7 +8,7 @@ import type { Clock } from './time/clock';
 
 /** What a client gives the core. Each capability declares its own part. */
 export interface Ports
-  extends CalendarPorts, RegionPort, ReminderPorts, Omit<SortingPorts, 'report'> {
+  extends CalendarPorts, MediaPort, RegionPort, ReminderPorts, Omit<SortingPorts, 'report'> {
   readonly sql: Sql;
   readonly clock: Clock;
   /** A random UUID. */

@@ -174,4 +174,19 @@ CREATE TRIGGER search_tag_renamed AFTER UPDATE OF name ON tags
 BEGIN ${markStale('id IN (SELECT noteId FROM note_tags WHERE tagId = new.id)')} END;
 `;
 
-export const INITIAL_SCHEMA = TABLES + COUNTS + TASKS + EXAMPLES + SEARCH;
+const release = (name: string): string => `INSERT INTO released_files (name) SELECT ${name}
+  WHERE ${name} IS NOT NULL ON CONFLICT DO UPDATE SET removeAt = NULL;`;
+
+// Triggers list the files that a row has let go of, so cleaning up never goes through the notes.
+const MEDIA = `
+CREATE TABLE released_files (name TEXT PRIMARY KEY NOT NULL, removeAt INTEGER) WITHOUT ROWID;
+CREATE INDEX released_files_by_time ON released_files (removeAt);
+CREATE INDEX photos_by_path ON photos (localPath);
+CREATE INDEX notes_by_thumb ON notes (linkThumbPath) WHERE linkThumbPath IS NOT NULL;
+CREATE TRIGGER release_photo AFTER DELETE ON photos BEGIN ${release('old.localPath')} END;
+CREATE TRIGGER release_erased AFTER DELETE ON notes BEGIN ${release('old.linkThumbPath')} END;
+CREATE TRIGGER release_replaced AFTER UPDATE OF linkThumbPath ON notes
+BEGIN ${release('old.linkThumbPath')} END;
+`;
+
+export const INITIAL_SCHEMA = TABLES + MEDIA + COUNTS + TASKS + EXAMPLES + SEARCH;

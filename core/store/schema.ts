@@ -75,6 +75,12 @@ export const photos = sqliteTable('photos', {
   createdAt: text().notNull(),
 });
 
+/** Media files that may no longer be used. The clean-up job sets `removeAt`, in milliseconds. */
+export const releasedFiles = sqliteTable('released_files', {
+  name: text().primaryKey(),
+  removeAt: integer(),
+});
+
 /** One row for each tick. The occurrence is the day that was ticked off. */
 export const completions = sqliteTable('completions', {
   noteId: text().notNull(),

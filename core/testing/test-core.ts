@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { openNodeSql } from '../../cli/adapters/node-sql';
 import { createCore, keywordSorter, type Ports } from '../index';
 import { createFakeClock } from './fake-clock';
+import { createMemoryMedia } from './memory-media';
 
 export const realWeights = () => readFile(join(__dirname, '../sorting/built-in/weights.bin'));
 
@@ -17,6 +18,7 @@ export async function createTestCore(
   const ports = {
     sql: overrides.sql ?? openNodeSql(':memory:'),
     clock: overrides.clock ?? createFakeClock(),
+    media: createMemoryMedia(),
     newId: randomUUID,
     pause: async () => {},
     systemSorter: keywordSorter,

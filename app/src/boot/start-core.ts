@@ -1,6 +1,7 @@
 import { createCore, explainStorageError, type Core } from '@notesort/core';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
+import { media } from '../adapters/media/media';
 import { clock } from '../adapters/clock/clock';
 import { createDeviceCalendar } from '../adapters/device-calendar/device-calendar';
 import { createNotifier } from '../adapters/notifier/notifier';
@@ -17,6 +18,7 @@ async function open(): Promise<Core> {
     notifier: createNotifier(clock),
     deviceCalendar: createDeviceCalendar(clock),
     region,
+    media,
     newId: randomUUID,
     pause,
     systemSorter,
