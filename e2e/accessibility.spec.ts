@@ -49,6 +49,11 @@ for (const { name, ...options } of SETUPS) {
   });
 }
 
+test('cards are in the page in the order that they show', async ({ app }) => {
+  for (const text of ['first note', 'second note', 'third note']) await app.capture(text);
+  await expect(app.cards).toHaveText([/third note/, /second note/, /first note/]);
+});
+
 test('a note can be saved, filed and ticked with the keyboard alone', async ({ app, page }) => {
   const tabTo = async (name: RegExp, role: 'button' | 'radio' | 'switch') => {
     const target = page.getByRole(role, { name });

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { NotePages } from '../data/use-note-pages';
 import { FieldError } from '../ui/field-error';
 import { GridPaper } from '../ui/grid-paper';
+import { ListCell } from '../ui/list-cell';
 import { Appear } from '../ui/motion';
 import { Column } from '../ui/screen';
 import { space } from '../ui/tokens';
@@ -54,6 +55,7 @@ export function NoteList(props: Props): ReactNode {
         data={pages.notes}
         masonry={grid}
         numColumns={columns}
+        CellRendererComponent={ListCell}
         keyExtractor={(note) => note.id}
         renderItem={({ item }) => (
           <Appear animate={item.id === newNoteId} fromY={-space.lg} style={{ padding: halfGap }}>

@@ -91,7 +91,7 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm - 2,
-    paddingHorizontal: space.sm + 2,
+    paddingHorizontal: space.sm,
     borderRadius: radius.chip,
     borderWidth: 1,
     borderColor: theme.colors.rule,

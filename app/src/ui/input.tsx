@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { size, typeScale, type TypeVariant } from './tokens';
@@ -19,7 +19,10 @@ export function Input({ label, variant = 'body', style, ...props }: InputProps):
       aria-label={label}
       autoComplete="off"
       placeholderTextColor={colors.pencil}
-      selectionColor={colors.accent}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // iOS thins this colour for a selection by itself; Android paints it as it is.
+      selectionColor={Platform.OS === 'android' ? `${colors.accent}55` : colors.accent}
       {...props}
       style={[styles.input(variant, props.multiline === true), style]}
     />

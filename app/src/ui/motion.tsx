@@ -55,7 +55,7 @@ export function Breathe({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     const to = (toValue: number): Animated.CompositeAnimation =>
       Animated.timing(opacity, { toValue, duration: BREATH_MS, useNativeDriver });
-    return play(Animated.loop(Animated.sequence([to(0.45), to(1)])), () => opacity.setValue(1));
+    return play(Animated.loop(Animated.sequence([to(0.6), to(1)])), () => opacity.setValue(1));
   }, [opacity]);
   return <Animated.View style={{ opacity }}>{children}</Animated.View>;
 }

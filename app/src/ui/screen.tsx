@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -19,9 +19,8 @@ interface ScreenProps {
 /** The frame of a tab: a large title, clear of the status bar and the keyboard. */
 export function TabScreen({ title, actions, children }: ScreenProps): ReactNode {
   const { wide, gutter } = usePane();
-  const focused = useIsFocused();
   return (
-    <View role="main" style={[styles.screen(!wide), !focused && styles.behind]}>
+    <View role="main" style={styles.screen(!wide)}>
       <View style={styles.header(gutter, wide)}>
         <Text role="heading" variant="title" style={styles.grow}>
           {title}
@@ -80,8 +79,6 @@ const styles = StyleSheet.create((theme, rt) => ({
     paddingTop: rt.insets.top,
     paddingBottom: Math.max(0, rt.insets.ime - (aboveTabBar ? size.tabBar + rt.insets.bottom : 0)),
   }),
-  // A browser keeps the other tabs in the page, where the Tab key would still reach them.
-  behind: { _web: { visibility: 'hidden' } },
   header: (gutter: number, wide: boolean) => ({
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useColors } from '../../ui/use-colors';
 import { usePane } from '../../ui/use-pane';
+import { screenLayout, STACK_OPTIONS } from './screen-options';
 import { Sidebar } from './sidebar';
 
 /** The stack of screens, beside the sidebar on a wide window. */
@@ -18,7 +19,7 @@ export function Shell(): ReactNode {
         <ThemeProvider
           value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paper } }}
         >
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={STACK_OPTIONS} screenLayout={screenLayout} />
         </ThemeProvider>
       </View>
     </View>

@@ -4,11 +4,17 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { usePane } from '../../ui/use-pane';
+import { screenLayout } from './screen-options';
 import { TabList } from './tab-list';
 
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => <TabBar />} />
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
+      tabBar={() => <TabBar />}
+    />
   );
 }
 
