@@ -5,6 +5,7 @@ const UNTRANSPILED = [
   '@?expo',
   '@?react-native',
   '@shopify/flash-list',
+  'image-dimensions',
   'lucide-react-native',
   'standard-navigation',
   'temporal-',

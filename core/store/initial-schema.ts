@@ -174,8 +174,10 @@ CREATE TRIGGER search_tag_renamed AFTER UPDATE OF name ON tags
 BEGIN ${markStale('id IN (SELECT noteId FROM note_tags WHERE tagId = new.id)')} END;
 `;
 
-const release = (name: string): string => `INSERT INTO released_files (name) SELECT ${name}
-  WHERE ${name} IS NOT NULL ON CONFLICT DO UPDATE SET removeAt = NULL;`;
+// While its note exists an undo may bring a file back, so the job sets a time. Otherwise it is due.
+const release = (name: string, noteId: string): string => `INSERT INTO released_files
+  SELECT ${name}, iif(EXISTS (SELECT 1 FROM notes WHERE id = ${noteId}), NULL, 0)
+  WHERE ${name} IS NOT NULL ON CONFLICT DO UPDATE SET removeAt = excluded.removeAt;`;
 
 // Triggers list the files that a row has let go of, so cleaning up never goes through the notes.
 const MEDIA = `
@@ -183,10 +185,12 @@ CREATE TABLE released_files (name TEXT PRIMARY KEY NOT NULL, removeAt INTEGER) W
 CREATE INDEX released_files_by_time ON released_files (removeAt);
 CREATE INDEX photos_by_path ON photos (localPath);
 CREATE INDEX notes_by_thumb ON notes (linkThumbPath) WHERE linkThumbPath IS NOT NULL;
-CREATE TRIGGER release_photo AFTER DELETE ON photos BEGIN ${release('old.localPath')} END;
-CREATE TRIGGER release_erased AFTER DELETE ON notes BEGIN ${release('old.linkThumbPath')} END;
+CREATE TRIGGER release_photo AFTER DELETE ON photos
+BEGIN ${release('old.localPath', 'old.noteId')} END;
+CREATE TRIGGER release_erased AFTER DELETE ON notes
+BEGIN ${release('old.linkThumbPath', 'old.id')} END;
 CREATE TRIGGER release_replaced AFTER UPDATE OF linkThumbPath ON notes
-BEGIN ${release('old.linkThumbPath')} END;
+BEGIN ${release('old.linkThumbPath', 'old.id')} END;
 `;
 
 export const INITIAL_SCHEMA = TABLES + MEDIA + COUNTS + TASKS + EXAMPLES + SEARCH;
