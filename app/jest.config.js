@@ -17,6 +17,11 @@ function project(preset) {
   return {
     ...preset,
     roots: ['<rootDir>/src'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Jest misreads this package's `exports`, which has a pattern with two stars.
+      '^chrono-node/en$': require.resolve('chrono-node/en'),
+    },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/src/testing/set-up-phone.ts'],
