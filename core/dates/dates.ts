@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { wokenBy, type Job } from '../jobs/job';
-import type { Due } from '../model/due';
+import type { DueReading } from '../model/due';
 import { fileAs } from '../model/filing';
 import type { Note, NotePatch } from '../model/note';
 import { dateOf, type LocalTime } from '../model/time';
@@ -26,7 +26,7 @@ export const WARM_UP_TEXT = 'Tomorrow or Fri 1 March at 3pm';
 
 export interface Dates {
   /** What this text would be due as if it were saved now. Quick enough for every key. */
-  preview(text: string): Due | null;
+  preview(text: string): DueReading | null;
   /** Takes the note's `suggestedDue`, which counts as choosing task. */
   acceptSuggestion(id: string): Promise<Undo>;
   /** The text no longer suggests or sets a date for this note. */

@@ -1,4 +1,5 @@
 import type { Part } from './part';
+import { isAboutMoving } from './vocabulary';
 
 interface Candidate {
   readonly part: Part;
@@ -11,10 +12,7 @@ const lead = ({ before, words }: Part): string =>
 /** Ways to tell when a note is due from the other days or times that it mentions, best first. */
 const PREFERENCES: readonly ((part: Part) => boolean)[] = [
   // `move dentist from tue to thu`
-  (part) =>
-    /\b(?:moved?|push(?:ed)?|reschedule[d]?|changed?|postponed?)\b.* to (?:the )?$/.test(
-      lead(part),
-    ),
+  ({ before }) => isAboutMoving(before) && / to (?:the )?$/.test(before),
   (part) =>
     /\bremind(?:er)?(?: me| us| for)?(?: on| at)?(?: the)? (?:§+ (?:at )?)?$/.test(lead(part)),
   // `3 to 5 March`, `from Monday until Friday`
@@ -32,7 +30,10 @@ const PREFERENCES: readonly ((part: Part) => boolean)[] = [
 export function chooseOne<One extends Candidate>(candidates: readonly One[]): One | null {
   let left = candidates;
   const agree = (): boolean => left.every(({ value }) => value === left[0]?.value);
-  if (!agree() && left.some(({ part }) => /^,? or (?:on |at |the )*§/.test(part.after)))
+  if (
+    !agree() &&
+    left.some(({ part }) => /^,? (?:or|and|[&+]) (?:on |at |the )*§/.test(part.after))
+  )
     return null;
   for (const isPreferred of PREFERENCES) {
     if (agree()) break;

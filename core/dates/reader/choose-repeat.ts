@@ -50,8 +50,10 @@ export function chooseRepeat(
   );
   const others = names.filter((part) => !starts.includes(part));
   const onWeekdays = ofKind(others, 'weekdays');
-  if (repeats.length === 0 && !onWeekdays.some((part) => isRoutine(part, setting.isTimed)))
-    return null;
+  const isHabitual =
+    ofKind(names, 'week').length === 0 &&
+    onWeekdays.some((part) => isRoutine(part, setting.isTimed));
+  if (repeats.length === 0 && !isHabitual) return null;
 
   const [onDate] = ofKind(others, 'date');
   const onDays = ofKind(others, 'day-of-month');
@@ -70,6 +72,7 @@ export function chooseRepeat(
   const freq =
     [...stated][0] ?? implied ?? (names.length === 0 && setting.isTimed ? 'daily' : null);
   if (!freq) return null;
+  if (freq === 'yearly' && names.length === 0) return 'doubtful';
   if (freq !== 'weekly' && freq !== 'daily' && named.length > 0 && !onDate && onDays.length === 0)
     return 'doubtful';
   const interval = Math.max(1, ...repeats.map(({ meaning }) => meaning.interval));

@@ -6,15 +6,23 @@ import { findDates, findTimes } from './forms/standard';
 import { NAMED_TIME_FORMS, TERSE_TIME_FORMS } from './forms/times';
 import { WEEKDAY_FORMS } from './forms/weekdays';
 import { isFalseDate } from './guards';
-import { ofKind, TAKEN, touch, type Form, type Found, type Part } from './part';
+import { ofKind, TAKEN, touch, type Form, type Found, type Part, type Trust } from './part';
 import type { PlainText } from './plain-text';
-import { MONTH } from './vocabulary';
+import { isAboutMoving, MONTH } from './vocabulary';
 
 /** How much of the text on each side of a part is looked at. */
 const REACH = 60;
 
 /** A note with more is a timetable or a log, and no one date of it is when it is due. */
-const MAX_PARTS = 24;
+const MAX_PARTS = 16;
+
+/** Each number costs the parsers time, so reading ends with the last whole word before any more. */
+const MAX_NUMBERS = 10;
+
+function withinNumberLimit(text: string): string {
+  const tooMany = [...text.matchAll(/\d+/g)][MAX_NUMBERS];
+  return tooMany ? text.slice(0, text.lastIndexOf(' ', tooMany.index) + 1) : text;
+}
 
 const patterns = new Map<Form, RegExp>();
 
@@ -35,19 +43,24 @@ const MAY_HOLD_DATE = new RegExp(
 );
 const MAY_HOLD_TIME = /\d ?[ap]m\b|\d:\d\d/;
 
+const mask = (text: string, { start, end }: Found): string =>
+  text.slice(0, start) + TAKEN.repeat(end - start) + text.slice(end);
+
+/** Leaves `to` between the two ends of a range and nowhere else. Every word keeps its place. */
+function markRanges(text: string): string {
+  const ranges = isAboutMoving(text) ? text.replace(/ to /g, ' __ ') : text;
+  return ranges.replace(/(between \S+(?: [ap]m)?) and (?=\d)/g, '$1  to ');
+}
+
 /** Each form takes its words out of the text, so the more particular forms come first. */
-function takeAll(
-  text: string,
-  today: LocalDate,
-  dayFirst: () => boolean,
-): { found: Found[]; rest: string } {
+function takeAll(text: string, today: LocalDate, dayFirst: () => boolean): Found[] {
   const found: Found[] = [];
-  let rest = text;
+  let rest = markRanges(withinNumberLimit(text));
   function take(candidates: readonly Found[]): void {
     for (const candidate of candidates) {
       const { start, end } = candidate;
       if (rest.slice(start, end).includes(TAKEN)) continue;
-      rest = rest.slice(0, start) + TAKEN.repeat(end - start) + rest.slice(end);
+      rest = mask(rest, candidate);
       found.push(candidate);
     }
   }
@@ -66,30 +79,20 @@ function takeAll(
   if (MAY_HOLD_TIME.test(rest)) take(findTimes(rest));
   if (MAY_HOLD_DATE.test(rest)) take(findDates(rest, dayFirst));
   takeForms(DAY_OF_MONTH_FORM, ...TERSE_TIME_FORMS);
-  return { found, rest };
+  return found;
 }
 
-const isWhen = ({ meaning }: Part): boolean =>
-  meaning.kind !== 'nothing' && meaning.kind !== 'shift';
+interface Judged {
+  readonly found: Found;
+  readonly part: Part;
+  readonly trust: Trust;
+}
 
-/** The parts of a text that are meant as a date, a time or a repeat, in the order written. */
-export function findParts(text: PlainText, today: LocalDate, dayFirst: () => boolean): Part[] {
-  const { found } = takeAll(text.lower, today, dayFirst);
-  if (found.length > MAX_PARTS) return [];
-  found.sort((one, other) => one.start - other.start);
-
-  // A plain number is a word like any other to its neighbours, until it proves to be a time.
-  let masked = text.lower;
-  for (const { start, end } of found) {
-    if (
-      /^\d+$/.test(text.lower.slice(start, end)) &&
-      !/^ ?$|^[.,!]/.test(text.lower.slice(end, end + 2))
-    )
-      continue;
-    masked = masked.slice(0, start) + TAKEN.repeat(end - start) + masked.slice(end);
-  }
-
-  const judged = found.flatMap(({ start, end, meaning, trust }) => {
+/** Looks at each candidate in its surroundings, and keeps those that may be meant as dates. */
+function judge(candidates: readonly Found[], text: PlainText): Judged[] {
+  const masked = candidates.reduce(mask, text.lower);
+  return candidates.flatMap((found) => {
+    const { start, end, meaning } = found;
     const part: Part = {
       start,
       end,
@@ -99,24 +102,38 @@ export function findParts(text: PlainText, today: LocalDate, dayFirst: () => boo
       before: masked.slice(Math.max(0, start - REACH), start),
       after: masked.slice(end, end + REACH),
     };
-    const verdict = trust?.(part) ?? 'sure';
-    return verdict === 'no' || isFalseDate(part, text) ? [] : [{ part, verdict }];
+    const trust = found.trust?.(part) ?? 'sure';
+    return trust === 'no' || isFalseDate(part, text) ? [] : [{ found, part, trust }];
   });
+}
 
-  const supports = (other: Part, part: Part): boolean =>
-    other.meaning.kind !== part.meaning.kind &&
-    isWhen(other) &&
-    touch(part, other) &&
-    (ofKind([part, other], 'day-part', 'time').length < 2 ||
-      part.meaning.kind === 'day-part' ||
-      /^(?:in the|at) /.test(other.words) ||
-      judged.some(
-        (third) => third.part !== part && third.verdict === 'sure' && touch(third.part, other),
-      ));
+/** Whether a neighbour shows that a loose part is meant. `night` does for `sat`, but not for `8`. */
+function bearsOut(neighbour: Judged, part: Part, all: readonly Part[]): boolean {
+  const { kind } = neighbour.part.meaning;
+  if ([part.meaning.kind, 'nothing', 'shift'].includes(kind) || !touch(part, neighbour.part))
+    return false;
+  if (kind !== 'day-part' || part.meaning.kind === 'weekdays') return true;
+  const hasDay = ofKind(all, 'weekdays', 'day', 'repeat').some((day) => touch(day, neighbour.part));
+  return part.meaning.kind === 'time' && (hasDay || neighbour.trust === 'sure');
+}
+
+/** The parts of a text that are meant as a date, a time or a repeat, in the order written. */
+export function findParts(text: PlainText, today: LocalDate, dayFirst: () => boolean): Part[] {
+  const candidates = takeAll(text.lower, today, dayFirst).sort(
+    (one, other) => one.start - other.start,
+  );
+  if (candidates.length > MAX_PARTS) return [];
+  let judged = judge(candidates, text);
+  // What was turned down is ordinary words again, which can tell against its neighbours.
+  if (judged.length < candidates.length)
+    judged = judge(
+      judged.map(({ found }) => found),
+      text,
+    );
+  const all = judged.map(({ part }) => part);
   return judged
     .filter(
-      ({ part, verdict }) =>
-        verdict === 'sure' || judged.some((other) => supports(other.part, part)),
+      ({ part, trust }) => trust === 'sure' || judged.some((other) => bearsOut(other, part, all)),
     )
     .map(({ part }) => part);
 }

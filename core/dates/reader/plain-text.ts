@@ -14,12 +14,12 @@ export interface PlainText {
 
 /** Addresses, tags, paths, file names and code, whose words and numbers are never dates. */
 const NOT_PROSE =
-  /^[#$~]|^\.*\/|^--?[a-z]|[_\\=`{}]|:\/\/|^www\.|\w@[a-z]|\w\.(?:com|org|net|io|co|pdf|docx?|xlsx?|txt|csv|jpe?g|png|zip|log|sh|js)\b/i;
+  /^[#$~]|^\.*\/|^--?[a-z]|[_\\=`{}]|:\/\/|^www\.|\w\|\w|\d\.\d+\.\d+[./]\w|\w@[a-z]|\w\.(?:com|org|net|io|co|pdf|docx?|xlsx?|txt|csv|jpe?g|png|zip|log|sh|js)\b/i;
 
 const TOKEN = new RegExp(
   [
     `\\b(half past|half|(?:a )?quarter (?:past|after|to)) (${HOUR_WORDS}|1[0-2]|[1-9])\\b`,
-    `\\b(${HOUR_WORDS})[ -](?:oh? (five)|(${MINUTE_WORDS}))\\b`,
+    `\\b(${HOUR_WORDS})(?: hundred and)?[ -](?:oh? (five)|(${MINUTE_WORDS})|hundred(?= [ap]m))\\b`,
     `\\b(${NUMBER_WORDS})\\b`,
     '[ap]\\.m\\b\\.?|\\bm-f\\b|\\bb4\\b|\\b2(?:day|ni[a-z]+|m[a-z]+)\\b|[a-z]+',
     '\\s{2,}|[^ -~\\n]|§',
@@ -39,7 +39,7 @@ function spokenTime(fraction: string, hour: number): string {
 function respell(match: RegExpExecArray): string {
   const [token, fraction, ofHour, hour, ohFive, minute, number] = match;
   if (fraction && ofHour) return spokenTime(fraction, parseInt(numberOf(ofHour)));
-  if (hour) return `${numberOf(hour)}:${ohFive ? '05' : numberOf(minute ?? '')}`;
+  if (hour) return `${numberOf(hour)}:${numberOf(ohFive ?? minute ?? '0').padStart(2, '0')}`;
   if (number) return numberOf(number);
   if (/^\s/.test(token)) return /[\r\n]/.test(token) ? '\n' : ' ';
   // A letter of another alphabet must still join its word, and a symbol such as € its number.

@@ -11,6 +11,9 @@ import { ofKind, type Part } from './part';
 import { toPlainText } from './plain-text';
 import { asksForReminder } from './vocabulary';
 
+/** Further off, the year is some other number. */
+const MAX_YEARS_AHEAD = 50;
+
 interface Decided extends Due {
   readonly parts: readonly Part[];
 }
@@ -44,7 +47,7 @@ function decide(parts: readonly Part[], text: string, now: Moment): Decided | nu
   const repeats = ofKind(parts, 'repeat').length > 0;
   const todayFrom = isToday && !repeats ? now.minutes : null;
   const time = chooseTime(parts, { text, todayFrom, namesDay });
-  const timeParts = time ? [time.part] : [];
+  const timeParts = time ? [time.part, ...ofKind(parts, 'day-part')] : [];
   const hasPassed = time !== null && time.minutes <= now.minutes;
   const setting: DaySetting = {
     text,
@@ -84,6 +87,12 @@ function decide(parts: readonly Part[], text: string, now: Moment): Decided | nu
   return once(shift ? [shift, ...used] : used, date, minutes);
 }
 
+/** `Mon-Fri 9am-5pm` */
+const isTimetable = (parts: readonly Part[]): boolean =>
+  ofKind(parts, 'weekdays').some(
+    ({ meaning }) => meaning.shape === 'range' && meaning.weekdays.length > 3,
+  ) && ofKind(parts, 'time').some(({ words }) => /-|to/.test(words));
+
 const phraseOf = (parts: readonly Part[]): string =>
   [...new Set(parts)]
     .sort((one, other) => one.start - other.start)
@@ -108,14 +117,16 @@ export function readDue(
   const today = dateOf(writtenAt);
   const plain = toPlainText(text);
   const parts = findParts(plain, today, dayFirst);
-  if (parts.length === 0 || ofKind(parts, 'unsupported').length > 0) return null;
+  if (parts.length === 0 || ofKind(parts, 'unsupported').length > 0 || isTimetable(parts))
+    return null;
 
   const [hour = 0, minute = 0] = timeOf(writtenAt).split(':').map(Number);
   const decided = decide(parts, plain.lower, { today, minutes: hour * 60 + minute });
   if (!decided || decided.dueDate < today) return null;
+  if (parseInt(decided.dueDate) - parseInt(today) > MAX_YEARS_AHEAD) return null;
 
   const { parts: used, ...due } = decided;
-  const timeWords: readonly Part[] = ofKind(used, 'time', 'minutes-ahead');
+  const timeWords: readonly Part[] = ofKind(used, 'time', 'minutes-ahead', 'day-part');
   return {
     reading: { ...due, phrase: phraseOf(used), writtenAt },
     dayWords: phraseOf(used.filter((part) => !timeWords.includes(part))),

@@ -10,6 +10,7 @@ const VARIANTS: Readonly<Record<string, string>> = {
   friday: 'firday fridy',
   saturday: 'saterday saturady satuday',
   february: 'febuary',
+  '12th': 'twelveth twelth',
   'monday wednesday friday': 'mwf',
   'monday-friday': 'm-f',
   weekday: 'wkday workday weeknight',
@@ -37,7 +38,7 @@ const VARIANTS: Readonly<Record<string, string>> = {
   every: 'evry',
   next: 'nxt',
   before: 'b4',
-  until: 'till untill',
+  until: 'til till untill',
   through: 'thru',
 };
 

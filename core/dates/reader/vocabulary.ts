@@ -22,7 +22,7 @@ export const weekdayNumber = (name = ''): number => WEEKDAY_STARTS.indexOf(name.
 export const monthNumber = (name = ''): number => MONTH_STARTS.indexOf(name.slice(0, 3)) + 1;
 
 const LITTLE_WORDS =
-  'at|on|to|for|with|w|and|then|so|but|if|in|from|about|re|before|after|until|is|that|please|pls|' +
+  'at|on|to|for|with|w|and|or|then|so|but|if|in|from|about|re|before|after|until|is|that|please|pls|' +
   'sharp|latest|i|we|my|the|called|named|labell?ed|remind|can|could|will|would|thanks';
 
 const PHRASE_END = new RegExp(
@@ -39,22 +39,24 @@ export const startsClause = (before: string): boolean => /(?:^|[\n|.,:;!?(*-]) ?
 
 /** A word that only a date or a time would follow. */
 export const hasDateCue = (before: string): boolean =>
-  /\b(?:on|by|due|before|until|every|each|this|next|starting|deadline|expires?):? (?:the )?$/.test(
-    before,
-  );
+  /\b(?:on|by|due|before|until|this|next|starting|deadline|expires?):? (?:the )?$/.test(before);
 
 /** The word before labels a number, as in `ch. 3/4` or `seat 9a`. */
 export const isLabelled = (before: string): boolean =>
-  /(?:#|\b(?:ch|chap|chapters?|pp?|pg|pages?|parts?|pt|sections?|sec|steps?|units?|lessons?|modules?|ex|exercises?|questions?|q|ep|episodes?|season|vol|verses?|v|ver|version|no|number|room|rm|flat|apt|suite|seat|row|gate|platform|bus|route|size|grade|level|score|scored|rated|rating|ratio|odds|bp|psalm|genesis|romans|proverbs|corinthians|pace|pb|timestamp|set|sets)[.:]?) ?$/.test(
+  /(?:#|\b(?:ch|chap|chapters?|pp?|pg|pages?|parts?|exp|expiry|sections?|sec|steps?|units?|lessons?|modules?|ex|exercises?|questions?|q|ep|episodes?|season|vol|verses?|v|ver|version|no|number|room|rm|flat|apt|suite|seat|row|gate|platform|bus|route|size|grade|level|score|scored|rated|rating|ratio|odds|bp|psalm|genesis|romans|proverbs|corinthians|pace|pb|timestamp)[.:]?) ?$/.test(
     before,
   );
 
 /** The number measures something. */
 export const isQuantity = (after: string): boolean =>
-  /^ ?(?:["%$]|(?:x|k|cups?|tsp|tbsp|teaspoons?|tablespoons?|inch|inches|oz|lbs?|pounds?|kg|g|mg|ml|km|mm|cm|ft|miles?|times|people|guests|percent|dollars?|bucks|euros?|quid|each|per|stars?|points?|reps|pace|done|full|off|(?:second|minute|hour|day|night|week|month|year)s?)\b(?! [a-z]*day))/.test(
+  /^ ?(?:["%$]|(?:x|k|cups?|tsp|tbsp|teaspoons?|tablespoons?|inch|inches|oz|lbs?|pounds?|kg|g|mg|ml|km|mm|cm|ft|miles?|times|people|guests|percent|dollars?|bucks|euros?|quid|each|per|stars?|points?|reps|pace|ratio|done|full|off|(?:second|minute|hour|day|night|week|month|year)s?)\b(?! [a-z]*day))/.test(
     after,
   );
 
 /** The note asks in so many words to be reminded, so its loose phrases are meant as times. */
 export const asksForReminder = (text: string): boolean =>
   /\b(?:remind(?:er)?|alarm|alert|notify|wake me)\b/.test(text);
+
+/** Then `tue to thu` is an old day and a new one, and not a range. */
+export const isAboutMoving = (text: string): boolean =>
+  /\b(?:moved?|push(?:ed)?|rescheduled?|changed?|postponed?|switch(?:ed)?)\b/.test(text);

@@ -62,7 +62,7 @@ export const NTH_WEEKDAY_FORMS: readonly Form[] = [
     read: nthWeekday,
   },
   {
-    pattern: `every (?:last|[1345]${ORDINAL}) ${WEEKDAY}|(?:last|1${ORDINAL}) (?:working|business|week) ?day`,
+    pattern: `every (?:last|[1345]${ORDINAL}) ${WEEKDAY}|(?<!every |${MONTH} )[1-4]${ORDINAL} ${WEEKDAY}|(?:last|1${ORDINAL}) (?:working|business|week) ?day`,
     read: () => ({ kind: 'unsupported' }),
   },
 ];

@@ -70,17 +70,17 @@ export const REPEAT_FORMS: readonly Form[] = [
         : 'sure',
   },
   { pattern: `once (?:a|per) ${UNIT}`, read: ([, unit]) => every(1, unit) },
-  { pattern: `alternate ${UNIT}s`, read: ([, unit]) => every(2, unit) },
+  { pattern: `alt(?:ernate)? ${UNIT}s`, read: ([, unit]) => every(2, unit) },
   {
     pattern: `${EVERY}(?: (other))?(?= ${DAY_PART}\\b)`,
     read: ([, count]) => every(count),
   },
   {
-    pattern: `(?:${EVERY}(?: (other|2${ORDINAL}))?|(alternate|alternating))(?= (?:${WEEKDAY}|weekdays?|weekends?)\\b)`,
+    pattern: `(?:${EVERY}(?: (other|2${ORDINAL}))?|(alt|alternate|alternating))(?= (?:${WEEKDAY}|weekdays?|weekends?)\\b)`,
     read: ([, count, alternate]) => every(alternate ? 2 : count, 'week'),
   },
   {
-    pattern: `every(?= (?:${MONTH}\\.? (?:the )?\\d|\\d+${ORDINAL}? (?:of )?${MONTH}\\b|\\d+${ORDINAL}\\b))|repeating|recurring|reoccurring|repeated`,
+    pattern: `every(?= (?:${MONTH}\\.? (?:the )?\\d|\\d+${ORDINAL}? (?:of )?${MONTH}\\b|\\d+${ORDINAL}\\b(?! (?!of|at|to|and)[a-z])))|repeating|recurring|reoccurring|repeated`,
     read: () => ({ kind: 'repeat', freq: null, interval: 1 }),
   },
   ...Object.entries(ADVERBS)

@@ -63,10 +63,13 @@ function trustSpan({ words, before, after }: Surroundings): Trust {
     /\b(?:(?:\d+ ?(?:k|km|miles?|times|pages|words|kg|lbs)|once|twice|times|marathon|rome|world|paris|learn \w+|cooks|bakes|dries|sets|charges) |(?:\w+est|haven't|hasn't|havent|1th time|can(?! you)|could(?! you))\b[^.,;\n]*)$/.test(
       before,
     );
+  const isRate = /\d \w+ $/.test(before) && /^in an? (?:day|week|month|year)$/.test(words);
   const countsFromElsewhere =
     /^(?:'s|-| (?:of|old|or less|flat|increments|intervals|blocks|chunks|ago)\b)/.test(after);
-  const isLength = /\d ?m$/.test(words) && /^ (?:lengths?|rolls?|deep|wide|pool)/.test(after);
-  return isDuration || countsFromElsewhere || isLength ? 'no' : 'sure';
+  const isShape = /\d ?m$/.test(words)
+    ? /^ (?:lengths?|rolls?|deep|wide|pool)/.test(after)
+    : /^in [23]d$/.test(words) && !/\b(?:remind|follow|chase|check|call|due)/.test(before);
+  return isDuration || isRate || countsFromElsewhere || isShape ? 'no' : 'sure';
 }
 
 export const SPAN_FORMS: readonly Form[] = [

@@ -1,13 +1,6 @@
 import { Chrono, configuration, type ParsedResult } from 'chrono-node/en';
 import type { Found, Surroundings, Trust } from '../part';
-import {
-  endsClause,
-  endsPhrase,
-  hasDateCue,
-  isLabelled,
-  isQuantity,
-  startsClause,
-} from '../vocabulary';
+import { endsPhrase, hasDateCue, isLabelled, isQuantity, startsClause } from '../vocabulary';
 import { clockTime, trustLooseTime } from './times';
 
 // Calendar dates and clock times, as chrono-node parses them. Only what the words themselves say is
@@ -33,10 +26,9 @@ function trustNumericDate({ words, before, after }: Surroundings): Trust {
   if (isLabelled(before) || isQuantity(after) || /^ of\b/.test(after) || words === '24/7')
     return 'no';
   if (/\d{4}/.test(words)) return 'sure';
-  const isFraction = /^(?:1\/[2-48]|2\/3|3\/[48]|[57]\/8|[1-5]\/5|(?:\d|10)\/10|20\/20)$/.test(
-    words,
-  );
-  if (hasDateCue(before) && !/the $/.test(before))
+  const isFraction =
+    /^(?:1\/[2-468]|2\/3|3\/[48]|5\/6|[57]\/8|[1-5]\/5|(?:\d|10)\/10|20\/20)$/.test(words);
+  if (hasDateCue(before) && !/(?:the|this|next) $/.test(before))
     return !isFraction || endsPhrase(after) ? 'sure' : 'no';
   if (isFraction || !words.includes('/') || /\d $/.test(before)) return 'beside';
   return endsPhrase(after) || startsClause(before) ? 'sure' : 'beside';
@@ -48,6 +40,7 @@ function trustNamedDate({ words, written, before, after }: Surroundings): Trust 
   if (endsInNumber && isQuantity(after)) return 'no';
   if (/^\d+ /.test(words) && isLabelled(before)) return 'no';
   if (hasDateCue(before) || words.startsWith('on ')) return 'sure';
+  if (/^one may$/i.test(written)) return 'no';
   if (
     /\bmay$/.test(words) &&
     /^ (?:be|have|not|need|want|also|still|well|take|help|cause|come|get)\b/.test(after)
@@ -62,56 +55,55 @@ function trustNamedDate({ words, written, before, after }: Surroundings): Trust 
     return /\d(?:st|nd|rd|th)/.test(written) && endsPhrase(after) ? 'sure' : 'beside';
   }
   const isPlainNumber = endsInNumber || !/\d/.test(written);
-  return !isPlainNumber || endsPhrase(after) || endsClause(after) || startsClause(before)
-    ? 'sure'
-    : 'beside';
+  return !isPlainNumber || endsPhrase(after) || startsClause(before) ? 'sure' : 'beside';
 }
 
-function toDate({ index, text, start }: ParsedResult): Found {
-  const isNumeric = !/[a-z]{3}/.test(text);
+const isNumeric = (words: string): boolean => !/[a-z]{3}/.test(words);
+
+function toDate({ index, text }: ParsedResult, start: ParsedResult['start']): Found {
   // In `3 nov 10` and `dec 22 1400`, the last number is more likely a time than a year.
   const looseYear =
-    isNumeric || !start.isCertain('year')
+    isNumeric(text) || !start.isCertain('year')
       ? null
-      : /,? (?!19\d\d|20[2-9]\d|20[01][1-46-9])\d{2,4}$/.exec(text);
+      : /,? (?:\d\d|(?!19|20[2-9])\d\d(?:00|15|30|45))$/.exec(text);
   const year = start.isCertain('year') && !looseYear ? (start.get('year') ?? undefined) : undefined;
   return {
     start: index,
     end: index + (looseYear?.index ?? text.trimEnd().length),
     meaning: { kind: 'date', month: start.get('month') ?? 0, day: start.get('day') ?? 0, year },
-    trust: isNumeric ? trustNumericDate : trustNamedDate,
+    trust: isNumeric(text) ? trustNumericDate : trustNamedDate,
   };
 }
 
-/** Of two dates that share a month's name (`room 4 may 5`), the better one comes first. */
+/** Of two dates that share a month's name, as in `room 4 may 5`, the lower rank is taken. */
+function rankOf({ start, end }: Found, text: string): number {
+  const words = text.slice(start, end);
+  if (isLabelled(text.slice(Math.max(0, start - 15), start))) return 3;
+  if (/^on |\d(?:st|nd|rd|th)|\d{4}/.test(words)) return 0;
+  return /^\d/.test(words) ? 1 : 2;
+}
+
+const isDate = ({ start }: ParsedResult): boolean =>
+  start.isCertain('day') && start.isCertain('month');
+
 export function findDates(text: string, dayFirst: () => boolean): Found[] {
-  const rank = ({ start, end }: Found): number => {
-    const words = text.slice(start, end);
-    return (
-      (/\d(?:st|nd|rd|th)|\d{4}/.test(words) ? 0 : 2) +
-      (/^(?:on )?\d/.test(words) ? 0 : 1) -
-      (/^on/.test(words) ? 1 : 0)
-    );
-  };
-  // The order matters to numeric dates alone: a day-first chrono takes `may 15` for May 2015.
-  const isNumeric = ({ text: words }: ParsedResult): boolean => !/[a-z]{3}/.test(words);
-  const monthFirst = parse(text, false);
-  const results =
-    monthFirst.some(isNumeric) && dayFirst()
-      ? [
-          ...monthFirst.filter((result) => !isNumeric(result)),
-          ...parse(text, true).filter(isNumeric),
-        ]
-      : monthFirst;
-  return results
-    .filter(({ start }) => start.isCertain('day') && start.isCertain('month'))
-    .map(toDate)
-    .sort((one, other) => rank(one) - rank(other));
+  return parse(text, false)
+    .filter(isDate)
+    .map((result) => {
+      // Only numeric dates are parsed day first, since that parser takes `may 15` for May 2015.
+      const reordered =
+        isNumeric(result.text) && dayFirst() ? parse(result.text, true).find(isDate) : undefined;
+      const found = toDate(result, (reordered ?? result).start);
+      return { found, rank: rankOf(found, text) };
+    })
+    .sort((one, other) => one.rank - other.rank)
+    .map(({ found }) => found);
 }
 
 /** A range gives its start, which may owe its half of the day to the end: `11-1pm`. */
 function toTime({ index, text, start, end }: ParsedResult): Found[] {
-  const [words = '', lead = '', hour = ''] = /^((?:at|from) ?)?(\d+).*?[\dmk]$/.exec(text) ?? [];
+  const [words = '', lead = '', hour = ''] =
+    /^((?:at|from) ?)?(\d+)(?:.*(?:\d|[ap]m))?/.exec(text) ?? [];
   if (!/[:m]/.test(words.slice(lead.length)) || /\d:\d\d:|\d ?[ap]\b/.test(words)) return [];
   const [hours, minute] = [start.get('hour') ?? 0, start.get('minute') ?? 0];
   const hasHalf = /\d ?[ap]m/.test(words);

@@ -1,5 +1,12 @@
-import type { DayPart, Form, Meaning, Surroundings, Trust } from '../part';
-import { endsClause, endsPhrase, isLabelled, isQuantity } from '../vocabulary';
+import {
+  TAKEN,
+  type DayPart,
+  type Form,
+  type Meaning,
+  type Surroundings,
+  type Trust,
+} from '../part';
+import { asksForReminder, endsClause, endsPhrase, isLabelled, isQuantity } from '../vocabulary';
 
 /** A leading zero or an hour past 12 shows a 24-hour clock. */
 export function clockTime(hour: string, minute = '0', half?: string): Meaning | null {
@@ -17,13 +24,17 @@ export function clockTime(hour: string, minute = '0', half?: string): Meaning | 
 }
 
 const hasTimeCue = (before: string): boolean =>
-  /(?:@ ?|\b(?:at|by|before|around|until|(?:alarm|reminder) for) (?:about |around )?)$/.test(
+  /(?:@ ?|\b(?:at|by|before|after|around|until|(?:alarm|reminder) for) (?:about |around )?)$/.test(
     before,
   );
 
 /** `at` and `by` also come before amounts and scores. */
 const AS_AN_AMOUNT =
   /\b(?:look(?:ing)?|aim|start(?:ing|s)? them|keep(?: \w+){0,2}|set(?: (?:it|oven|thermostat|heating|volume))?|cap(?:ped)?|priced?|valued?|sell|buy|stop(?:ped)?|sits?|currently|(?:multiply|divide|increase|decrease|reduce|cut|raise|lower|up|down|off|out|win|won|lose|lost)(?: \w+){0,2}(?= by)|\d) (?:at|by|around) $/;
+
+/** After these, `3.15` is a time and not a price. */
+const APPOINTMENT =
+  /\b(?:pick ?up(?: kids)?|meeting|mtg|appt|appointment|dentist|doctor|gp|physio|barber|interview|leave) $/;
 
 /** A time with nothing in its own spelling to show that it is one: `10`, `3.15`, `9a`. */
 export function trustLooseTime({ words, written, before, after }: Surroundings): Trust {
@@ -34,15 +45,17 @@ export function trustLooseTime({ words, written, before, after }: Surroundings):
     if (!endsPhrase(after))
       return /§,? (?:at|@) ?$/.test(before) || /(?:^|\bme )at $/.test(before) ? 'beside' : 'no';
     const mayBeAmount =
-      /\b(?:around|until) $/.test(before) || (words.length > 2 && !/ for $/.test(before));
-    return mayBeAmount || /^one$/i.test(written) ? 'beside' : 'sure';
+      /\b(?:after|around|until) $/.test(before) || (parseInt(words) > 12 && !/ for $/.test(before));
+    return mayBeAmount || (/^one$/i.test(written) && !asksForReminder(before)) ? 'beside' : 'sure';
   }
-  if (isBareNumber)
+  if (isBareNumber && !/^0\d{3}$/.test(words))
     return /§[,:]? (?:from )?$/.test(before) && endsPhrase(after) && /\d/.test(written)
       ? 'beside'
       : 'no';
   const isRoundTime = /^\d+:\d[05]\b/.test(words) || /ish$|clock$/.test(words);
-  return isRoundTime && endsClause(after) && !/\b(?:in|is|of|was) $/.test(before)
+  const isAppointment = /^\d+\.\d[05]$/.test(words) && APPOINTMENT.test(before);
+  const standsAlone = endsClause(after) || (before + after).includes(TAKEN);
+  return (isRoundTime || isAppointment) && standsAlone && !/\b(?:in|is|of|was|the) $/.test(before)
     ? 'sure'
     : 'beside';
 }
@@ -78,7 +91,7 @@ export const NAMED_TIME_FORMS: readonly Form[] = [
       exact: true,
     }),
     trust: ({ words, before, after }) => {
-      if (!endsPhrase(after)) return 'no';
+      if (!endsPhrase(after) || before.endsWith('the ')) return 'no';
       return /^(?:by|before|due|12)/.test(words) || hasTimeCue(before) ? 'sure' : 'beside';
     },
   },
@@ -87,16 +100,18 @@ export const NAMED_TIME_FORMS: readonly Form[] = [
 export const TERSE_TIME_FORMS: readonly Form[] = [
   {
     pattern:
-      '(\\d{1,2})(?:[:.h]?(\\d\\d))?(?:([ap])|-? ?ish| ?o.?clock|h|(?<=\\d{4}) ?hours)?(?: ?- ?\\d{1,2}(?:[:.]\\d\\d)?([ap])?)?',
-    read: ([, hour = '', minute, half]) => clockTime(hour, minute, half),
+      '(\\d{1,2})(?:[:.h]?(\\d\\d))?(?:([ap])| ?([ap]m)|-? ?ish| ?o.?clock|h|(?<=\\d{4}) ?hours)?(?: ?- ?\\d{1,2}(?:[:.]\\d\\d)?[ap]?)?',
+    read: ([, hour = '', minute, letter, half]) => clockTime(hour, minute, letter ?? half),
     trust: (around) => {
+      if (around.words.endsWith('m')) return 'sure';
       const isYearOrCode = /^\d{3,4}$/.test(around.words) && !/[05]$/.test(around.words);
       const isDuration = /^\d+h$/.test(around.words) && parseInt(around.words) < 13;
-      return isYearOrCode || isDuration ? 'no' : trustLooseTime(around);
+      const isDecimal = /^0(?:$|\.)/.test(around.words);
+      return isYearOrCode || isDuration || isDecimal ? 'no' : trustLooseTime(around);
     },
   },
   {
-    pattern: '(?:(?:in the|at) )?(morning|afternoon|evening|night|eve|am|pm)s?|1th thing|1st thing',
+    pattern: '(?:(?:in the|at) )?(morning|afternoon|evening|night|eve|am|pm)s?|1(?:st|th) thing',
     read: ([, word = 'morning']) => ({
       kind: 'day-part',
       dayPart: PART_OF_DAY[word] ?? (word as DayPart),

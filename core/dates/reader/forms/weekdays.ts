@@ -3,6 +3,7 @@ import {
   endsClause,
   endsPhrase,
   hasDateCue,
+  MONTH,
   startsClause,
   WEEKDAY,
   weekdayNumber,
@@ -30,7 +31,7 @@ function range([, which, from, to]: readonly (string | undefined)[]): Meaning {
 
 /** What comes before `sun`, `sat` or `wed` when they are a noun or a verb. */
 const AS_A_WORD =
-  /(?:'|\b(?:the|a|of|in|some|more|no|much|full|partial|direct|little|enough|winter|summer|midday|hot|get|gets|need|needs|like|likes|love|loves|avoid|and|i|he|she|we|they|it|who|just|be|newly|was|have|has) )$/;
+  /(?:'|\b(?:the|a|of|in|some|more|no|much|full|partial|direct|little|enough|winter|summer|noon|midnight|hot|get|gets|need|needs|like|likes|love|loves|avoid|and|i|he|she|we|they|it|will|who|just|be|newly|was|have|has) )$/;
 
 function trustWeekdays({ words, written, before, after }: Surroundings): Trust {
   if (
@@ -52,7 +53,11 @@ function trustWeekdays({ words, written, before, after }: Surroundings): Trust {
     /\b(?:hate|love|like|dread|of|than|about|these|those|are) $/.test(before)
   )
     return 'no';
-  if (/days$/.test(words) && /^ (?:are|were|suck)\b/.test(after)) return 'no';
+  // `prep mondays meeting` has lost its apostrophe.
+  if (/days$/.test(words) && !endsPhrase(after) && !/^ \d/.test(after)) {
+    const isRoutine = /(?:\bon|§) $/.test(before) || startsClause(before);
+    if (!isRoutine || /^ (?:are|were|suck)\b/.test(after)) return 'no';
+  }
   if (
     /\b(?:a|an) (?:\w+ )?$/.test(before) &&
     !/\b(?:a|an) (?:\w+ )$/.test(before) &&
@@ -69,6 +74,12 @@ function trustWeekdays({ words, written, before, after }: Surroundings): Trust {
 }
 
 export const WEEKDAY_FORMS: readonly Form[] = [
+  {
+    // In `fri 15` the number is too high for an hour on most clocks.
+    pattern: `(1[3-9]|2\\d|3[01])(?<=\\b${WEEKDAY} \\d\\d)(?![:./-]\\d| (?:of )?${MONTH}\\b)`,
+    read: ([, day]) => ({ kind: 'day-of-month', day: Number(day) }),
+    trust: ({ after }) => (endsPhrase(after) ? 'beside' : 'no'),
+  },
   {
     pattern: `(?:except|but not|but|excluding|apart from) (?:on |for )?(?:(${LIST})|(?:the )?weekends?)`,
     read: ([, list]) => ({ kind: 'except', weekdays: list ? weekdaysIn(list) : WEEKEND }),

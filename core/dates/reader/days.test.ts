@@ -1,0 +1,214 @@
+import { describe } from 'vitest';
+import { cases } from '../testing/cases';
+
+// The cases are model-written. Unless a table says otherwise, it is Wednesday 6 January 2027, 10:00.
+
+describe('today and tomorrow', () =>
+  cases(`
+    call jo tmrw => 01-07
+    Tmr buy stamps => 01-07
+    bins tomoz => 01-07
+    tommorrow renew permit => 01-07
+    optician 2moro => 01-07
+    Call John Tomorrow => 01-07
+    call John Tomorrow => 01-07
+    text Sam happy birthday today => 01-06
+    CALL THE BANK TOMORROW => 01-07
+    prep for tomorrow's interview => 01-07
+    return boots day after tomorrow => 01-08
+    pay gas bill today => 01-06
+    Today: post parcel => 01-06
+    send invoice 2day => 01-06
+    top up meter tonite => 01-06
+    ring Dad this afternoon => 01-06
+    report eod => 01-06
+    slides by EOD friday => 01-08
+    I need to call the vet today => 01-06
+    🎂 order cake tomorrow 🎉 => 01-07
+    Groceries↵milk↵eggs↵tomorrow => 01-07
+  `));
+
+describe('weekdays', () =>
+  cases(`
+    fri => 01-08
+    pay nanny fri => 01-08
+    vote thurs => 01-07
+    Tues: bring forms => 01-12
+    car wash sat => 01-09
+    mow lawn sun => 01-10
+    call mum sun. => 01-10
+    lunch sat with Priya => 01-09
+    school run swap mon => 01-11
+    by wed send draft => 01-13
+    report due Weds => 01-13
+    this wed pay cleaner => 01-06
+    bins wed night => 01-06
+    sat morning tip run => 01-09
+    pack gym kit sun pm => 01-10
+    buy sun cream fri => 01-08
+    lab report next fri => 01-15
+    call agent next monday => 01-11
+    team lunch nxt wed => 01-13
+    review tuesday next week => 01-12
+    next week thursday dentist => 01-14
+    coming friday pay rent => 01-08
+    tip run this wknd => 01-09
+    paint fence next weekend => 01-16
+    clear shed over the weekend => 01-09
+    chase refund next week => 01-11
+    timesheet by end of week => 01-08
+    deck eow => 01-08
+    away mon-fri => 01-11
+    conference tue to thu => 01-12
+    watch Dune Friday => 01-08
+    Call Bob Friday => 01-08
+    book John Friday => 01-08
+    movie Friday with Sam => 01-08
+    slides for Friday's meeting => 01-08
+    booked boiler service for monday => 01-11
+    Sam said he'll pay Friday => 01-08
+    first thing monday call HR => 01-11
+    pick up lost luggage friday => 01-08
+    Guided tour saturday => 01-09
+  `));
+
+describe('on a Sunday, "next Monday" is not tomorrow', () =>
+  cases(
+    `
+    call agent next monday => 01-18
+    call agent monday => 01-11
+    wash car this weekend => 01-10
+    `,
+    '2027-01-10T10:00',
+  ));
+
+describe('dates with a month', () =>
+  cases(`
+    mot 14 mar => 03-14
+    tax due jan 31 => 01-31
+    RSVP by 1 June => 06-01
+    gift for Ana Feb. 3rd => 02-03
+    renew on the 2nd of February => 02-02
+    flights 12Feb => 02-12
+    conference March 3-5 => 03-03
+    hotel 3-5 March => 03-03
+    leave from 3 to 5 March => 03-03
+    passport expires 14 Oct 2031 => 2031-10-14
+    essay due Sept 9, 2027 => 09-09
+    submit 2027-02-11 => 02-11
+    leap party feb 29 => 2028-02-29
+    party May 5 => 05-05
+    call May on May 5 => 05-05
+    book room 4 may 5 => 05-05
+    Fri 15 Jan dinner => 01-15
+    dinner Friday, January 15th => 01-15
+    Mia's birthday Jan 3 => 2028-01-03
+    order turkey by dec 10 => 12-10
+    wrap presents by christmas eve => 12-24
+    buy sweets before Halloween => 10-31
+    meeting first monday of march => 03-01
+    payroll last friday of the month => 01-29
+  `));
+
+describe('days of the month', () =>
+  cases(`
+    pay visa by the 15th => 01-15
+    pay visa by 22nd => 01-22
+    cancel trial b4 the 9th => 01-09
+    rent on the 1st => 02-01
+    library books due 19th => 01-19
+    on the 3rd move the car => 02-03
+    piano exam 21st => 01-21
+    book table for the 14th => 01-14
+    dentist fri 15th => 01-15
+    vet mon 8th => 02-08
+    invoice by end of month => 01-31
+    meter reading end of mth => 01-31
+    expenses EOM => 01-31
+    rent 1st of month => 02-01
+    review start of next month => 02-01
+    pay fees 10th of next month => 02-10
+    decide by end of feb => 02-28
+    tax return by the end of the year => 12-31
+  `));
+
+describe('numeric dates, month first', () =>
+  cases(`
+    sign lease 10/1 => 10-01
+    pay bill on 3/4 => 03-04
+    due 1/8 => 01-08
+    1/15 estimated taxes => 01-15
+    renew permit by 30/6 => 06-30
+    visa 03/04/2027 => 03-04
+    court 2/3/27 => 02-03
+    physio 3/4 2pm => 03-04 14:00
+  `));
+
+describe('numeric dates, day first', () =>
+  cases(
+    `
+    sign lease 10/2 => 02-10
+    pay bill on 3/4 => 04-03
+    visa 03/04/2027 => 04-03
+    exam 15.03.2027 => 03-15
+    submit 2027-02-11 => 02-11
+    party may 15 => 05-15
+    renew by 6/30 => 06-30
+    `,
+    undefined,
+    true,
+  ));
+
+describe('spans', () =>
+  cases(`
+    oil change in 2 wks => 01-20
+    reorder in 10 days => 01-16
+    chase in 3d => 01-09
+    follow up in a week => 01-13
+    check in a fortnight => 01-20
+    ring back in a couple of days => 01-08
+    hygienist in 6 months => 07-06
+    renew in 1 yr => 2028-01-06
+    claim within 14 days => 01-20
+    review in two weeks' time => 01-20
+    3 days from now water fern => 01-09
+    haircut a week on friday => 01-15
+    ship 2 weeks from tomorrow => 01-21
+    order flowers 2 days before feb 14 => 02-12
+    bread out in 40 min => 01-06 10:40
+    move car in 2h => 01-06 12:00
+    tea in 5m => 01-06 10:05
+    leave in 1h30m => 01-06 11:30
+    oven off in an hour and a half => 01-06 11:30
+    call back in 1.5 hours => 01-06 11:30
+    check dough in 20 hours => 01-07 06:00
+    dentist in 2 weeks at 3pm => 01-20 15:00
+  `));
+
+describe('a month from the 31st ends with the month', () =>
+  cases('review in a month => 02-28', '2027-01-31T10:00'));
+
+describe('of several days, the one that the note is due on', () =>
+  cases(`
+    buy cake thu for party on sat => 01-07
+    call tomorrow about Friday's meeting => 01-07
+    party is Saturday, RSVP by Thursday => 01-07
+    move dentist from tue to thu => 01-07
+    dentist friday not thursday => 01-08
+    emailed yesterday, chase friday => 01-08
+    dentist tue or thu
+    gym friday, dentist monday
+    Thu 15 Jan dinner
+  `));
+
+describe('a past or impossible date sets nothing', () =>
+  cases(`
+    invoice Jan 3
+    dentist Jan 5 at 3pm
+    receipt 12 March 2024
+    lease 1/2/2020
+    call yesterday at 3pm
+    last friday 6pm
+    party feb 30
+    due 13/13
+  `));

@@ -1,0 +1,65 @@
+import { TAKEN, type Part } from './part';
+import { asksForReminder } from './vocabulary';
+
+// A note that tells how things were or are has days in it, but is due on none of them.
+
+const ALWAYS_PAST =
+  "was|wasn't|were|went|had|did|didn't|slept|woke|felt|born|died|arrived|happened|since|" +
+  'got (?:home|back|up)';
+
+/** These can also describe a thing (`lost luggage`), so they count only where a verb stands. */
+const PAST =
+  'saw|met|ran|ate|bought|sold|paid|sent|spent|took|made|came|gave|wrote|drove|flew|swam|won|' +
+  'lost|found|broke|fell|began|caught|lent|spoke|heard|forgot|learnt|started|finished|called|' +
+  'emailed|texted|chased|ordered|applied|posted|visited|watched|played|worked|missed|cried|tried';
+
+/** Past forms that arrange something still to come, and words that only look like past forms. */
+const NOT_PAST =
+  '(?:\\w*eed|shred|shed|bed|red|wed|fred|(?:re)?booked|(?:re)?scheduled|moved|pushed|changed|' +
+  'postponed|delayed|extended|confirmed|promised|invited|planned|agreed|arranged|reserved|' +
+  'expected|asked|signed|needed|wanted|closed)\\b';
+const REGULAR_PAST = `(?!${NOT_PAST})[a-z]+ed`;
+const SUBJECT = "(?:i|we|he|she|it|they|just|finally|i've)";
+
+const PAST_BEFORE = new RegExp(
+  [
+    `\\b(?:${ALWAYS_PAST})\\b`,
+    `(?:^ ?|\\b${SUBJECT} )(?:${PAST})\\b`,
+    `\\b(?:${PAST}) (?:on |at )?$`,
+    `\\b${SUBJECT} ${REGULAR_PAST}\\b`,
+    `^ ?${REGULAR_PAST} (?:$|(?:the|a|my|our|it|up|out|on|at|in|with)\\b)`,
+  ].join('|'),
+);
+const PAST_AFTER = new RegExp(
+  `^[ ${TAKEN},]*(?:${SUBJECT} (?:just |finally )?(?:${REGULAR_PAST}|${PAST}|${ALWAYS_PAST})|was|were|went|felt|has been)\\b(?! (?:moved|booked|the deadline))`,
+);
+const WENT_TO = /\b(went|drove|flew|spoke|talked|walked|listened|came|got) (?:back )?(?:to|for)\b/;
+const LOOKS_AHEAD =
+  /\b(?:due|by|before|until|next|will|won't|needs?|must|should|to|expires?|deadline|for|coming|going|gonna|again)\b|'ll\b/;
+const STILL_TO_COME = /^(?:tomorrow|next|in |within|day after)/;
+
+const MOOD =
+  /\b(?:feel|feels|feeling|tired|exhausted|happy(?! (?:b|hour|anniv|new))|sad|grateful|thankful|anxious|proud|lonely|stressed|bored|mood|(?:good|great|bad|rough|long|lovely|nice|best|worst) day)\b/;
+const AROUND_NOW = /^(?:today|tonight|this (?!week))/;
+const ALL_THE_TIME = /^(?:(?:every|each) ?(?:single )?(?:day|week|month|year)$|daily)/;
+const STATEMENT =
+  /^ ?(?:(?:and|but|so) )?(?:i|it|that|he|she|they|you)(?:'s|'ve|'re)? (?!(?:do |really )?(?:need|ha[sv]|must|should|will|want|got|am |can|could|would))/;
+
+/** `met Sam on Monday`, `feeling low today`, `I think of her every day`. */
+export function isNarrative({ words, before, after, meaning }: Part, text: string): boolean {
+  if (STILL_TO_COME.test(words) || meaning.kind === 'unsupported') return false;
+  const clause = before.split(/[.,;:!?\n]/).pop() ?? '';
+  const [rest = ''] = after.split(/[.;!?\n]/, 1);
+  const isAroundNow = AROUND_NOW.test(words);
+  const isStatement =
+    (isAroundNow || ALL_THE_TIME.test(words)) &&
+    !(before + after).includes(TAKEN) &&
+    STATEMENT.test(clause) &&
+    !/\b(?:birthday|bin|trash|turn)\b/.test(clause);
+  const tells =
+    isStatement ||
+    PAST_BEFORE.test(clause) ||
+    PAST_AFTER.test(rest) ||
+    (isAroundNow && MOOD.test(clause + rest));
+  return tells && !LOOKS_AHEAD.test(clause.replace(WENT_TO, '$1')) && !asksForReminder(text);
+}

@@ -1,0 +1,119 @@
+import { describe, expect, test } from 'vitest';
+import { cases } from '../testing/cases';
+import { readDue } from './read-due';
+
+// The cases are model-written. It is Wednesday 6 January 2027, 10:00.
+
+describe('daily', () =>
+  cases(`
+    vitamins daily => 01-06 daily
+    floss every night => 01-06 daily
+    stretch nightly => 01-06 daily
+    journal everyday => 01-06 daily
+    pills every day 8am => 01-07 08:00 daily
+    pills 8pm daily => 01-06 20:00 daily
+    daily standup 9:15 => 01-07 09:15 daily
+    Daily: empty dishwasher => 01-06 daily
+    walk dog each evening at 7 => 01-06 19:00 daily
+    water plants every 3 days => 01-06 daily/3
+    wash hair every other day => 01-06 daily/2
+    run every second day => 01-06 daily/2
+    iron tablet alternate days => 01-06 daily/2
+    drops once a day => 01-06 daily
+    meditate every day starting monday => 01-11 daily
+    antibiotics 8pm daily until friday => 01-06 20:00 daily
+  `));
+
+describe('weekly', () =>
+  cases(`
+    bins every thurs => 01-07 weekly 4
+    bins every wed => 01-06 weekly 3
+    bins every wed 7am => 01-13 07:00 weekly 3
+    every other Thursday => 01-07 weekly/2 4
+    recycling every 2nd tuesday => 01-12 weekly/2 2
+    cleaner alternate fridays => 01-08 weekly/2 5
+    mow every other sat => 01-09 weekly/2 6
+    weekdays 7am => 01-07 07:00 weekly 1,2,3,4,5
+    tutor 4pm wkdays => 01-06 16:00 weekly 1,2,3,4,5
+    pack lunch every weekday => 01-06 weekly 1,2,3,4,5
+    standup mon-fri 9am => 01-07 09:00 weekly 1,2,3,4,5
+    long run on weekends => 01-09 weekly 0,6
+    visit gran every other weekend => 01-09 weekly/2 0,6
+    gym mwf 6am => 01-08 06:00 weekly 1,3,5
+    gym mon/wed/fri => 01-06 weekly 1,3,5
+    swim every tue & thu 6pm => 01-07 18:00 weekly 2,4
+    swim every mon, wed and sat => 01-06 weekly 1,3,6
+    swim every monday and every friday => 01-08 weekly 1,5
+    timesheet fridays => 01-08 weekly 5
+    choir Tuesdays and Thursdays at 7pm => 01-07 19:00 weekly 2,4
+    quiz monday nights => 01-11 weekly 1
+    backup every sun night => 01-10 weekly 0
+    sheets weekly => 01-06 weekly 3
+    call Dad weekly on sunday => 01-10 weekly 0
+    weekly team meeting mon 9am => 01-11 09:00 weekly 1
+    sprint review fortnightly thu 3 => 01-07 15:00 weekly/2 4
+    payroll biweekly on friday => 01-08 weekly/2 5
+    descale every 6 weeks => 01-06 weekly/6 3
+    haircut every 4 wks on sat => 01-09 weekly/4 6
+    walk every day except sunday => 01-06 weekly 1,2,3,4,5,6
+    piano every monday starting feb 1 => 02-01 weekly 1
+    physio every week from friday => 01-08 weekly 5
+  `));
+
+describe('monthly and yearly', () =>
+  cases(`
+    rent on the 1st of every month => 02-01 monthly
+    rent every 1st => 02-01 monthly
+    rent monthly on the 3rd => 02-03 monthly
+    payroll 25th monthly => 01-25 monthly
+    pay card 15th of each month 9am => 01-15 09:00 monthly
+    savings every month on the 6th at 8am => 02-06 08:00 monthly
+    invoice last day of every month => 01-31 monthly
+    flea drops monthly => 01-06 monthly
+    filter every 3 months => 01-06 monthly/3
+    VAT quarterly from apr 7 => 04-07 monthly/3
+    water bill every other month on the 20th => 01-20 monthly/2
+    renew domain yearly 12 aug => 08-12 yearly
+    Mum's birthday every year on March 3 => 03-03 yearly
+    anniversary every 2 July => 07-02 yearly
+    insurance annually on 1/3 => 2028-01-03 yearly
+    eye test every 2 years from june 1 => 06-01 yearly/2
+  `));
+
+describe('a word for how often that only names a thing', () =>
+  cases(`
+    send weekly report friday => 01-08
+    annual checkup march 3 => 03-03
+    quarterly taxes apr 15 => 04-15
+    prep mondays meeting
+    cancel monthly subscription
+    buy a monthly pass
+    write the weekly update
+    everyday shoes need new laces
+    buy the Daily Mail
+    I hate mondays
+    gym mon wed fri this week => 01-06
+  `));
+
+describe('a repeat that no rule can hold is never bent into one', () =>
+  cases(`
+    drops every 4 hours
+    stretch every 30 min today
+    feed starter twice a day
+    gym 3x a week
+    water every few days
+    pay on the 1st and 15th of every month
+    book club every first monday
+    book club 2nd tuesday of every month => 01-12
+    renew passport every 10 years
+    every 0 days
+  `));
+
+test('monthly on the 31st keeps that day, though it is first due on 28 February', () => {
+  expect(
+    readDue('rent 31st of every month', '2027-02-10T10:00', () => false)?.reading,
+  ).toMatchObject({
+    dueDate: '2027-02-28',
+    repeat: { freq: 'monthly', anchor: '2027-01-31' },
+  });
+});

@@ -1,0 +1,115 @@
+import { describe } from 'vitest';
+import { cases } from '../testing/cases';
+
+// The cases are model-written. Unless a table says otherwise, it is Wednesday 6 January 2027, 10:00.
+
+describe('a time with its day', () =>
+  cases(`
+    dentist tue 3pm => 01-12 15:00
+    Dentist Tue 3PM => 01-12 15:00
+    essay due 5pm mon => 01-11 17:00
+    tmrw 9a => 01-07 09:00
+    PT 5p tues => 01-12 17:00
+    ortho 4/11 8:40a => 04-11 08:40
+    call fri 930am => 01-08 09:30
+    call fri @ 4 => 01-08 16:00
+    call fri@4pm => 01-08 16:00
+    vet fri 4:30 => 01-08 16:30
+    gp mon 9.10 => 01-11 09:10
+    dinner Raj's 7.30 fri => 01-08 19:30
+    train thu 18:45 => 01-07 18:45
+    flight sat 06:10 => 01-09 06:10
+    site visit 0800 tues => 01-12 08:00
+    briefing thu 1530 => 01-07 15:30
+    standup mon 9h30 => 01-11 09:30
+    haircut sat 10 => 01-09 10:00
+    interview thurs 2 => 01-07 14:00
+    drinks thu 6ish => 01-07 18:00
+    choir tonight 7 => 01-06 19:00
+    pub fri night 8 => 01-08 20:00
+    lunch tomorrow noon => 01-07 12:00
+    accountant 2nd feb midday => 02-02 12:00
+    passport 21 Feb 10:20 => 02-21 10:20
+    flu jab 3 nov 10 => 11-03 10:00
+    dentist 10:30 may 5 => 05-05 10:30
+    jan 15 3pm solicitor => 01-15 15:00
+    exam 9am 14th hall b => 01-14 09:00
+    groomer 16th @ 2 => 01-16 14:00
+    tea tomorrow at half past 3 => 01-07 15:30
+    tea tomorrow at quarter to five => 01-07 16:45
+    call at 3 p.m. tomorrow => 01-07 15:00
+    tomorrow take the forms to the office before 4pm => 01-07 16:00
+    yoga wed 6pm => 01-06 18:00
+    yoga wed 8am => 01-13 08:00
+    ship 2027-03-01 14:00 => 03-01 14:00
+  `));
+
+describe('a time alone is the next one', () =>
+  cases(`
+    call Sam 3pm => 01-06 15:00
+    coffee w Lena 9am => 01-07 09:00
+    standup 10am => 01-07 10:00
+    call mum at 5 => 01-06 17:00
+    leave by 4:15 => 01-06 16:15
+    pickup kids 3.15 => 01-06 15:15
+    contacts out 22:00 => 01-06 22:00
+    lunch at 1 with Dad => 01-06 13:00
+    call at 11 => 01-06 11:00
+    meeting at 9 => 01-07 09:00
+    dinner at 8 => 01-06 20:00
+    wake me at 6 => 01-07 06:00
+    alarm for three hundred and thirty pm => 01-06 15:30
+    pills at 12am => 01-07 00:00
+    lunch 12pm => 01-06 12:00
+  `));
+
+describe('a range gives its start', () =>
+  cases(`
+    plumber fri 2-4pm => 01-08 14:00
+    workshop sat 11-1pm => 01-09 11:00
+    delivery tomorrow 8am-12pm => 01-07 08:00
+    shift mon 9:00-17:00 => 01-11 09:00
+    class thu from 6 to 8pm => 01-07 18:00
+    viewing sat 10-12 => 01-09 10:00
+    engineer tomorrow between 2 and 4pm => 01-07 14:00
+  `));
+
+describe('midnight and the small hours', () =>
+  cases(`
+    pay water bill by midnight => 01-06 23:59
+    essay due friday by midnight => 01-08 23:59
+    tickets tonight at midnight => 01-07 00:00
+    meteors tonight at 2am => 01-07 02:00
+  `));
+
+describe('of several times, the one to ring at', () =>
+  cases(`
+    remind me at 3pm about the 4pm call => 01-06 15:00
+    move call from 3pm to 4pm => 01-06 16:00
+    remind me 30 min before my 3pm meeting => 01-06 14:30
+    pills 8am + 8pm
+    call tomorrow at 2pm or 4pm => 01-07
+  `));
+
+describe('a doubtful time leaves the day alone', () =>
+  cases(`
+    pick up Sam tomorrow at 8 => 01-07
+    webinar 1pm ET thurs => 01-07
+    table for 6 friday => 01-08
+    buy 2 tomorrow => 01-07
+    tomorrow 3 things to post => 01-07
+    friday buy milk 3.50 => 01-08
+    seat 9a tomorrow => 01-07
+    dentist fri 15 => 01-15
+    call at 25:00 tomorrow => 01-07
+  `));
+
+describe('late in the evening', () =>
+  cases(
+    `
+    call Sam 3pm => 2028-01-01 15:00
+    bread out in 45 min => 2028-01-01 00:15
+    call at 7
+    `,
+    '2027-12-31T23:30',
+  ));

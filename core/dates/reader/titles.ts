@@ -1,0 +1,71 @@
+import type { Part } from './part';
+import type { PlainText } from './plain-text';
+import { endsPhrase, hasDateCue } from './vocabulary';
+
+const WORK =
+  'song|track|album|soundtrack|movie|film|show|series|episode|book|novel|saga|game|trailer|' +
+  'picture|photograph|painting|magazine|newspaper|podcast|playlist|title|work';
+
+/** Up to six capitalised words, with the little words that titles leave in lower case. */
+const TITLE_SO_FAR =
+  "(?:[A-Z\\d][\\w'&.:!-]* (?:(?:of|the|a|an|and|in|on|at|to|for|is|from|until|after|before|with|by) ){0,2}){0,6}$";
+
+const AFTER_KIND_OF_WORK = new RegExp(
+  `(?:\\b(?:(?:[Tt]he|[Aa]n?|TV)(?: \\w+)? (?:${WORK})(?: of| for)?|song|album|soundtrack|called|titled),? |")(${TITLE_SO_FAR})`,
+);
+const AFTER_SEEKING = new RegExp(
+  `\\b(?:[Pp]lay|[Ff]ind|[Ss]earch(?: for)?|[Ll]ook(?:ing)? (?:for|up)|[Ll]isten to) (?:me )?(?:the )?(${TITLE_SO_FAR})`,
+);
+const AFTER_GETTING = new RegExp(
+  `\\b(?:[Ww]atch|[Rr]ead|[Ss]ee|[Ss]how(?: me)?|[Bb]uy|[Gg]et|purchase|stream) (?:the )?(${TITLE_SO_FAR})`,
+);
+
+const PART_OF_DAY = '(?:Night|Morning|Evening|Afternoon)';
+const DATE_WORD = `(?:[AP]M\\b|At\\b|${PART_OF_DAY}|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|Mon|Tue|Wed|Thu|Fri|Sat|Sun)`;
+const GOES_ON = new RegExp(
+  `^(?:'s)? (?:(?:${PART_OF_DAY}|of|the|and) ){0,2}(?!${DATE_WORD})[A-Z][a-z]`,
+);
+const NIGHT_OF_SOMETHING = new RegExp(`^ ${PART_OF_DAY} [A-Z][a-z]`);
+
+/** Part of a name, going by its capitals: `Saturday Night Live`, `the album Biology Today`. */
+export function isInTitle(part: Part, { cased }: PlainText): boolean {
+  const { start, end, words, meaning } = part;
+  const own = cased.slice(start, end);
+  const [before, after] = [
+    cased.slice(start - part.before.length, start),
+    cased.slice(end, end + 40),
+  ];
+  const isNumber = /^\d/.test(own) && !/[a-z]{3}|[ap]m/i.test(own);
+  if (!isNumber && !/[A-Z][a-z]/.test(own)) return false;
+
+  const sinceKind = AFTER_KIND_OF_WORK.exec(before)?.[1];
+  const sinceSeeking = AFTER_SEEKING.exec(before)?.[1];
+  const sinceVerb = sinceSeeking ?? AFTER_GETTING.exec(before)?.[1];
+  const goesOn = GOES_ON.test(after);
+  if (isNumber) return sinceKind !== undefined && /^ (?:to |in |of )?[A-Z][a-z]/.test(after);
+
+  // Days and months have capitals anyway, so it takes more to show that they are in a title.
+  if (meaning.kind === 'weekdays' || meaning.kind === 'date') {
+    if (sinceKind && meaning.kind === 'date' && /^[A-Z]/.test(part.written) && / of /.test(words))
+      return true;
+    if (hasDateCue(before) || words.startsWith('on ') || before.endsWith(' for ')) return false;
+    if (sinceKind === undefined)
+      return (goesOn && sinceVerb !== undefined) || NIGHT_OF_SOMETHING.test(after);
+    return (
+      sinceKind !== '' ||
+      goesOn ||
+      /(?:"|called |titled )$/.test(before) ||
+      /^ [A-Z]/.test(after) ||
+      words.endsWith('days')
+    );
+  }
+
+  if (sinceKind !== undefined) return true;
+  // Some people capitalise every word, and then capitals alone say nothing.
+  if (!/(?:^|\s)[a-z]/.test(cased))
+    return sinceVerb !== undefined && (goesOn || sinceSeeking !== undefined);
+  if (/(?:^|[.!?:\n] ?)$/.test(before))
+    return goesOn && /^ \S+ [A-Z]/.test(after) && !/\d/.test(after);
+  const namesNextWord = /\b[A-Z]\w+ $/.test(before) && !endsPhrase(part.after);
+  return goesOn || namesNextWord || sinceSeeking !== undefined || !!sinceVerb;
+}
