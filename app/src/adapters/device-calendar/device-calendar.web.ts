@@ -1,0 +1,2 @@
+/** No browser shares the device's calendars with a page. */
+export const createDeviceCalendar = (): null => null;

@@ -1,0 +1,63 @@
+import type { Clock, Notifier, NotifierAccess, Reminder, ReminderResponse } from '@notesort/core';
+
+/** A timer stops while the computer sleeps, so a long wait is cut into looks at the clock. */
+const LOOK_EVERY_MS = 30_000;
+
+const ACCESS: Record<NotificationPermission, NotifierAccess> = {
+  granted: 'granted',
+  default: 'askable',
+  denied: 'denied',
+};
+
+/** Rings while the page is open. Null in a browser that has no notifications. */
+export function createNotifier(clock: Clock): Notifier | null {
+  if (typeof Notification === 'undefined') return null;
+  const timers = new Map<string, () => void>();
+  const banners = new Map<string, Notification>();
+  const listeners = new Set<(response: ReminderResponse) => void>();
+
+  function ring({ id, title, body }: Reminder): void {
+    timers.delete(id);
+    const banner = new Notification(title, { body, tag: id, requireInteraction: true });
+    banners.set(id, banner);
+    banner.onclose = () => banners.get(id) === banner && banners.delete(id);
+    banner.onclick = () => {
+      globalThis.focus();
+      listeners.forEach((listener) => listener({ id, action: 'open' }));
+    };
+  }
+
+  function wait(reminder: Reminder): void {
+    const left = (): number => Date.parse(reminder.at) - clock.now().getTime();
+    const delay = Math.max(0, Math.min(left(), LOOK_EVERY_MS));
+    timers.set(
+      reminder.id,
+      clock.after(delay, () => (left() > 0 ? wait(reminder) : ring(reminder))),
+    );
+  }
+
+  function cancel(id: string): void {
+    timers.get(id)?.();
+    timers.delete(id);
+  }
+
+  return {
+    access: async () => ACCESS[Notification.permission],
+    requestAccess: async () => void (await Notification.requestPermission()),
+    async schedule(reminder) {
+      cancel(reminder.id);
+      wait(reminder);
+    },
+    cancel: async (id) => cancel(id),
+    pending: async () => [...timers.keys()],
+    shown: async () => [...banners.keys()],
+    async dismiss(id) {
+      banners.get(id)?.close();
+      banners.delete(id);
+    },
+    onResponse(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
