@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/find-chromium';
 
 const port = Number(process.env.E2E_PORT ?? 4690);
+// `npm run check:package` points this at an installed copy.
+const notesort = process.env.E2E_NOTESORT ?? 'dist/notesort.js';
 const webRoot = process.env.E2E_WEB_ROOT;
 
 export default defineConfig({
@@ -24,7 +26,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `node dist/notesort.js --port ${port} --no-open`,
+    command: `node "${notesort}" --port ${port} --no-open`,
     url: `http://127.0.0.1:${port}`,
     env: webRoot ? { NOTESORT_WEB_ROOT: webRoot } : {},
   },

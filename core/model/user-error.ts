@@ -4,6 +4,7 @@ export type UserErrorCode =
   | 'bad-input'
   | 'no-such-note'
   | 'not-a-task'
+  | 'no-model'
   | 'disk-full'
   | 'database-in-use'
   | 'database-unreadable'

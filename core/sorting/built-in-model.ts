@@ -1,4 +1,5 @@
 import { CATEGORIES, type Category } from '../model/category';
+import { UserError } from '../model/user-error';
 import { loadModel, type BuiltInModel, type Reading } from './built-in/model';
 import type { Answer } from './sorter';
 
@@ -27,7 +28,9 @@ export function createModelLoader({ loadWeights, pause, report }: BuiltInPorts):
       return await loadModel(await loadWeights(), pause);
     } catch (problem) {
       failed = true;
-      report(new Error('The built-in sorter could not be loaded.', { cause: problem }));
+      report(
+        new UserError('no-model', 'The built-in sorter could not be loaded.', { cause: problem }),
+      );
       return null;
     }
   }

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCommands } from '../../data/use-commands';
+import { useLive } from '../../data/use-live';
 import { useSettings } from '../../data/use-settings';
 import { Group } from '../../ui/group';
 import type { Glyph } from '../../ui/icon';
@@ -30,6 +31,7 @@ const CHOICES: readonly {
 export function SortingSection(): ReactNode {
   const settings = useSettings();
   const { run } = useCommands();
+  const whyNotSystem = useLive(['why-not-system'], (core) => core.sorting.whyNotSystem());
   return (
     <Group
       title="Sorting"
@@ -40,6 +42,11 @@ export function SortingSection(): ReactNode {
           <ChoiceRow
             key={sorting}
             {...labels}
+            detail={
+              sorting === 'automatic' && whyNotSystem
+                ? `${whyNotSystem} The built-in model sorts instead.`
+                : labels.detail
+            }
             chosen={settings?.sorting === sorting}
             onPress={() => run((core) => core.settings.update({ sorting }))}
           />
