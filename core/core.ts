@@ -7,6 +7,7 @@ import type { MediaFiles } from './media';
 import { createDraft, type Draft } from './notes/draft';
 import { finishAbandonedEdits } from './notes/edit-text';
 import { createNotes, type Notes } from './notes/notes';
+import { createPhotos, type Photos } from './photos/photos';
 import type { Ports } from './ports';
 import { createReminders, type Reminders } from './reminders/reminders';
 import { createSearch, type Search } from './search/search';
@@ -27,6 +28,7 @@ export interface Core {
   readonly dates: Dates;
   readonly reminders: Reminders;
   readonly calendar: Calendar;
+  readonly photos: Photos;
   readonly media: Pick<MediaFiles, 'uri'>;
   readonly search: Search;
   readonly sorting: Sorting;
@@ -68,12 +70,14 @@ export async function createCore(ports: Ports): Promise<Core> {
     report,
   });
   const settings = createSettings(context);
+  const { photos, jobs: mediaJobs } = createPhotos(context, ports);
   const unstarted: Job[] = [
     watchClock(clock, runner.wake),
     finishAbandonedEdits(context),
     dateJob,
     remindJob,
     sortJob,
+    ...mediaJobs,
   ];
 
   return {
@@ -84,6 +88,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     dates,
     reminders,
     calendar: createCalendar(context, ports, settings),
+    photos,
     media: ports.media,
     search: createSearch(context),
     sorting,

@@ -14,6 +14,7 @@ export * from './model/user-error';
 export * from './calendar';
 export * from './dates';
 export * from './media';
+export * from './photos';
 export * from './reminders';
 export * from './tasks';
 

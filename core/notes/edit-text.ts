@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { wokenBy, type Job } from '../jobs/job';
 import { hashtagsOf } from '../model/hashtags';
 import type { Note } from '../model/note';
-import { textProblem } from '../model/note-text';
+import { isBlank, textProblem } from '../model/note-text';
 import { tagKey } from '../model/tag';
 import type { Context } from '../store/context';
 import { editNotes } from '../store/edit-notes';
@@ -57,7 +57,7 @@ export function createTextEditing(context: Context): TextEditing {
       await editNotes(context, [id], (note) => {
         const before = note.editedFrom ?? note.text;
         const problem = textProblem(text, note.photos.length > 0);
-        if (problem?.code === 'blank-text') return { text: before };
+        if (problem?.code === 'blank-text') return isBlank(before) ? {} : { text: before };
         if (problem) throw problem;
         return text === note.text ? {} : { text, editedFrom: before };
       });
