@@ -12,7 +12,7 @@ async function marked(core: Core, kind: 'written' | 'due') {
   return marks.filter((mark) => mark[kind]).map(({ day }) => day.slice(5));
 }
 
-const overlay = (core: Core) => core.calendar.overlay('2027-01-01', '2027-01-31');
+const overlay = (core: Core) => core.calendar.overlay(JANUARY);
 const withCalendars = (answer: boolean) =>
   taskApp(createFakeClock(), { deviceCalendar: createFakeDeviceCalendar(answer) });
 
@@ -83,7 +83,7 @@ describe('device events', () => {
   test('come from the chosen calendars, and are never stored or searched', async () => {
     const app = await withCalendars(true);
     await app.core.calendar.showDeviceEvents(true);
-    await app.core.settings.update({ selectedCalendarIds: ['2', 'removed'] });
+    await app.core.calendar.showSource('1', false);
     await app.core.settled();
     const writes = () => app.testCore.ports.sql.query('SELECT total_changes()', []);
     const before = await writes();

@@ -18,10 +18,12 @@ export interface Calendar {
   dueOn(day: LocalDate, limit?: number): Promise<DueOnDay>;
   /** Newest first. */
   writtenOn(day: LocalDate, page?: PageRequest): Promise<NotePage>;
-  /** The device's events between these days, if the user has asked for them and the system agrees. */
-  overlay(first: LocalDate, last: LocalDate): Promise<Overlay>;
+  /** The device's events on these days, if the user has asked for them and the system agrees. */
+  overlay(days: readonly LocalDate[]): Promise<Overlay>;
   /** Turning it on asks for permission. It stays on if that is refused, so the reason is shown. */
   showDeviceEvents(shown: boolean): Promise<void>;
+  /** While every calendar is shown, those that the device gains later are shown too. */
+  showSource(id: string, shown: boolean): Promise<void>;
 }
 
 export function createCalendar(
@@ -30,11 +32,21 @@ export function createCalendar(
   settings: SettingsApi,
 ): Calendar {
   const today = (): LocalDate => dateOf(localNow(clock));
+  const overlay: Calendar['overlay'] = async (days) =>
+    readOverlay(deviceCalendar, await settings.get(), days);
   return {
     marks: (days) => store.read((db) => readMarks(db, days, today())),
     dueOn: (day, limit = PAGE_SIZE) => store.read((db) => readDueOn(db, day, today(), limit)),
     writtenOn: (day, page = {}) => store.read((db) => readWrittenOn(db, day, page)),
-    overlay: async (first, last) => readOverlay(deviceCalendar, await settings.get(), first, last),
+    overlay,
+    async showSource(id, shown) {
+      const { sources } = await overlay([]);
+      const chosen = sources.filter((source) => (source.id === id ? shown : source.shown));
+      const all = chosen.length === sources.length;
+      await settings.update({
+        selectedCalendarIds: all ? null : chosen.map((source) => source.id),
+      });
+    },
     async showDeviceEvents(shown) {
       if (shown) await deviceCalendar?.requestAccess();
       await settings.update({ calendarOverlay: shown });

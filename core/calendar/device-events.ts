@@ -28,8 +28,7 @@ function inDayOrder(a: DeviceEvent, b: DeviceEvent): number {
 export async function readOverlay(
   device: DeviceCalendar | null | undefined,
   { calendarOverlay, selectedCalendarIds }: Settings,
-  first: LocalDate,
-  last: LocalDate,
+  days: readonly LocalDate[],
 ): Promise<Overlay> {
   const nothing = { sources: [], events: [] };
   if (!calendarOverlay) return { state: 'off', ...nothing };
@@ -40,6 +39,8 @@ export async function readOverlay(
     shown: selectedCalendarIds?.includes(source.id) ?? true,
   }));
   const ids = sources.filter(({ shown }) => shown).map(({ id }) => id);
-  const events = await device.events(ids, midnight(first), midnight(addDays(last, 1)));
+  const [first, last] = [days[0], days[days.length - 1]];
+  const events =
+    first && last ? await device.events(ids, midnight(first), midnight(addDays(last, 1))) : [];
   return { state: 'on', sources, events: events.sort(inDayOrder) };
 }

@@ -7,7 +7,6 @@ export {
   withRepeat,
   type RepeatPattern,
 } from './edit-due';
-export { isHabit } from './move-on';
 export { isOverdue, occurrenceToTick } from './occurrences';
 export type { HabitRecord } from './streaks';
-export { TODAY_SECTIONS, type TaskList } from './task-lists';
+export { SCREENFUL, TODAY_SECTIONS, type TaskList } from './task-lists';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import type { Note } from '../model/note';
 import type { Instant, LocalDate } from '../model/time';
+import { notesById } from '../store/read-notes';
 import type { Db } from '../store/store';
 import { isHabit, type Habit } from './move-on';
 import { earliestOpen } from './occurrences';
@@ -31,14 +31,14 @@ function isAlive(habit: Habit, last: LocalDate, today: LocalDate): boolean {
   return (next === earliestOpen(habit) ? habit.dueDate : next) >= today;
 }
 
-/** Null for a task that does not repeat or has never been ticked. */
 export async function readRecord(
   db: Db,
-  note: Note,
+  id: string,
   today: LocalDate,
 ): Promise<HabitRecord | null> {
-  if (!isHabit(note)) return null;
-  let ticks = await ticksBefore(db, note.id, AFTER_EVERY_DAY);
+  const [note] = await notesById(db, [id]);
+  if (!note || !isHabit(note)) return null;
+  let ticks = await ticksBefore(db, id, AFTER_EVERY_DAY);
   const last = ticks.shift();
   if (!last) return null;
   const record = { lastOccurrence: last[0], lastDoneAt: last[1] };
@@ -46,7 +46,7 @@ export async function readRecord(
 
   let [reached] = last;
   let streak = 1;
-  for (; ticks.length > 0; ticks = await ticksBefore(db, note.id, reached)) {
+  for (; ticks.length > 0; ticks = await ticksBefore(db, id, reached)) {
     for (const [occurrence] of ticks) {
       if (occurrenceAfter(note.repeat, occurrence) < reached) return { ...record, streak };
       reached = occurrence;

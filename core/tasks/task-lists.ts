@@ -16,6 +16,9 @@ import { addDays } from '../time/calendar-days';
 /** The parts of Today, in the order in which they are shown. */
 export const TODAY_SECTIONS = ['overdue', 'due', 'habits'] as const;
 
+/** How many rows of a list a screen reads at first. */
+export const SCREENFUL = 12;
+
 export type TaskList = (typeof TODAY_SECTIONS)[number] | 'upcoming' | 'undated';
 
 // `dueOrder` is a generated column that only open, dated tasks have. It starts with the due date

@@ -248,7 +248,7 @@ describe('a streak', () => {
   test('counts ticks in a row, lasts through today, and ends with a missed day', async () => {
     const app = await on('2027-01-01T10:00');
     const id = await app.task('Stretch', '2027-01-01', every('daily'));
-    const record = async () => app.core.tasks.recordOf(await app.get(id));
+    const record = async () => app.core.tasks.recordOf(id);
     expect(await record()).toBeNull();
     for (let day = 1; day <= 130; day++) {
       await app.tick(id);
@@ -268,7 +268,7 @@ describe('a streak', () => {
   test('survives a postponement and not a skip', async () => {
     const app = await on('2027-01-06T10:00');
     const id = await app.task('Bins', '2027-01-06', every('weekly'));
-    const streak = async () => (await app.core.tasks.recordOf(await app.get(id)))?.streak;
+    const streak = async () => (await app.core.tasks.recordOf(id))?.streak;
     await app.tick(id);
     await app.core.tasks.postpone([id], '2027-01-15');
     app.clock.advanceTo('2027-01-15T10:00');

@@ -27,7 +27,8 @@ export interface Tasks extends Ticks {
   setDue(id: string, due: Due | null): Promise<Undo>;
   /** Moves only the open occurrence: to that day, or else to tomorrow or one day later. */
   postpone(ids: readonly string[], to?: LocalDate): Promise<Undo>;
-  recordOf(note: Note): Promise<HabitRecord | null>;
+  /** Null for a task that does not repeat or has never been ticked. */
+  recordOf(id: string): Promise<HabitRecord | null>;
 }
 
 const NO_DUE = { dueDate: null, dueTime: null, repeat: null } as const;
@@ -63,6 +64,6 @@ export function createTasks(context: Context): Tasks {
     list: (list, page = {}) => store.read((db) => readTaskList(db, list, today(), page)),
     setDue: (id, due) => editNotes(context, [id], (note) => withDue(note, due && checkDue(due))),
     postpone: (ids, to) => editNotes(context, ids, (note) => postponed(note, to, today())),
-    recordOf: (note) => store.read((db) => readRecord(db, note, today())),
+    recordOf: (id) => store.read((db) => readRecord(db, id, today())),
   };
 }

@@ -1,28 +1,54 @@
-import type { Note } from '@notesort/core';
+import { isOverdue, type LocalDate, type Note } from '@notesort/core';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 
 import { useToday } from '../data/use-today';
-import { Chip } from '../ui/chip';
+import { Chip, ChipTarget } from '../ui/chip';
 import { formatDay, formatTime } from '../ui/date-format';
+import { useReminderAccess } from './tasks/use-reminder-access';
 
-/** When a task is due. */
-export function DueChip({ note }: { note: Note }): ReactNode {
+interface Props {
+  note: Note;
+  /** In a list of one day's tasks, that day. The chip is then bare, and does not repeat it. */
+  under?: LocalDate;
+}
+
+/** When a task is due, and whether its reminder will ring. */
+export function DueChip({ note, under }: Props): ReactNode {
   const today = useToday();
-  if (note.category !== 'task' || note.dueDate === null) return null;
-  const overdue = !note.done && note.dueDate < today;
-  const words = [
+  const { dueDate, dueTime, repeat } = note;
+  if (note.category !== 'task' || dueDate === null) return null;
+  const overdue = isOverdue(note, today) && (under ?? today) <= today;
+  const showsDay = overdue || !under;
+  const label = [
     overdue && 'Overdue ·',
-    formatDay(note.dueDate, today),
-    note.dueTime && formatTime(note.dueTime),
-  ];
+    showsDay && formatDay(dueDate, today),
+    dueTime && formatTime(dueTime),
+  ]
+    .filter(Boolean)
+    .join(' ');
+  const glyph = repeat && !under ? Repeat : showsDay ? Calendar : Clock;
+  const look = under ? 'bare' : 'outline';
+  const willRing = dueTime && note.shelf === 'inbox' && (repeat || dueDate >= today);
   return (
-    <Chip
-      look="outline"
-      glyph={note.repeat ? Repeat : Calendar}
-      color={overdue ? 'danger' : 'ink'}
-      label={words.filter(Boolean).join(' ')}
-    />
+    <>
+      {label !== '' && (
+        <Chip look={look} glyph={glyph} color={overdue ? 'danger' : 'ink'} label={label} />
+      )}
+      {willRing && <ReminderWarning look={under ? 'bare' : 'wash'} />}
+    </>
+  );
+}
+
+function ReminderWarning({ look }: { look: 'bare' | 'wash' }): ReactNode {
+  const { trouble, fix } = useReminderAccess();
+  if (!trouble) return null;
+  return (
+    <ChipTarget onPress={fix}>
+      <Chip look={look} glyph={BellOff} color="amber" label={trouble.label} />
+    </ChipTarget>
   );
 }

@@ -126,12 +126,16 @@ const NATIVE = {
     registerTaskAsync: async (name: string) => void registeredTasks.add(name),
   },
   PushTokenManager: emitter,
+  NotificationChannelGroupManager: {},
+  TopicSubscriptionModule: {},
+  BadgeModule: {},
   ServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
 };
 
 for (const [name, native] of Object.entries(NATIVE)) {
   jest.doMock(`expo-notifications/build/${name}`, () => ({ __esModule: true, default: native }));
 }
+jest.doMock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.doMock('expo-task-manager', () => ({ defineTask: tasks.set.bind(tasks) }));
 jest.doMock('../exact-alarms', () => ({
   exactAlarms: isAndroid

@@ -1,0 +1,97 @@
+import type { Note } from '@notesort/core';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useCommands } from '../../data/use-commands';
+import { Icon } from '../../ui/icon';
+import { Appear } from '../../ui/motion';
+import { radius, size } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { taskTitle } from './task-title';
+import { useTaskCommands } from './use-task-commands';
+
+export const BOX_SIZE = 20;
+/** The tick is seen for this long before its row leaves. */
+const LINGER_MS = 220;
+
+/** The look of a checkbox. */
+export function Box({ checked }: { checked: boolean }): ReactNode {
+  return (
+    <View style={styles.box(checked)}>
+      {checked && (
+        <Appear fromScale={0.5}>
+          <Icon glyph={Check} size={14} color="slip" />
+        </Appear>
+      )}
+    </View>
+  );
+}
+
+export function TickBox({ note }: { note: Note }): ReactNode {
+  const { run } = useCommands();
+  const { tick } = useTaskCommands();
+  // The tick is drawn for this version of this note, so it ends with the write or a recycled row.
+  const version = `${note.id} ${note.updatedAt}`;
+  const [ticking, setTicking] = useState<string>();
+
+  function press(): void {
+    if (note.done) return run((core) => core.tasks.setDone(note.id, false));
+    if (ticking === version) return;
+    setTicking(version);
+    setTimeout(() => tick(note, () => setTicking(undefined)), LINGER_MS);
+  }
+
+  const checked = note.done || ticking === version;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      aria-label={`Done: ${taskTitle(note)}`}
+      onPress={press}
+      style={styles.target}
+    >
+      <Box checked={checked} />
+    </Touchable>
+  );
+}
+
+/** Puts a task's checkbox before the first line of its card. */
+export function WithTickBox({ note, children }: { note: Note; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.line}>
+      {note.category === 'task' && (
+        <View style={styles.beside}>
+          <TickBox note={note} />
+        </View>
+      )}
+      <View style={styles.words}>{children}</View>
+    </View>
+  );
+}
+
+const INSET = (size.touch - BOX_SIZE) / 2;
+
+const styles = StyleSheet.create((theme) => ({
+  target: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.slip,
+  },
+  box: (checked: boolean) => ({
+    width: BOX_SIZE,
+    height: BOX_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.chip,
+    borderWidth: 1.5,
+    borderColor: checked ? theme.colors.accent : theme.colors.pencil,
+    backgroundColor: checked ? theme.colors.accent : 'transparent',
+  }),
+  line: { flexDirection: 'row', alignItems: 'flex-start' },
+  beside: { marginLeft: -INSET, marginTop: 1 - INSET, marginBottom: -INSET },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,22 @@
+import { SNOOZE_MINUTES } from '@notesort/core';
+import { useEffect } from 'react';
+
+import { useCore } from '../../data/core-provider';
+import { useCommands } from '../../data/use-commands';
+import { openNote } from '../note-card';
+
+const CONFIRMATIONS = { done: 'Done', snooze: `Snoozed for ${SNOOZE_MINUTES} minutes` } as const;
+
+/** Opens the note of a reminder that is tapped, and confirms a button that brought the app up. */
+export function useReminderResponses(): void {
+  const core = useCore();
+  const { runUndoable } = useCommands();
+  useEffect(
+    () =>
+      core.reminders.listen(({ action, noteId, undo }) => {
+        if (action === 'open') openNote(noteId);
+        else if (undo) runUndoable(CONFIRMATIONS[action], async () => undo);
+      }),
+    [core, runUndoable],
+  );
+}

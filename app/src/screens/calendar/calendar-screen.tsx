@@ -1,0 +1,109 @@
+import { addMonths, isOnDay, monthGrid, startOfMonth, type LocalDate } from '@notesort/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { firstWeekday } from '../../adapters/clock/first-weekday';
+import { DayPicker } from '../../components/tasks/day-picker';
+import { useToday } from '../../data/use-today';
+import { Button, IconButton } from '../../ui/button';
+import { formatMonth } from '../../ui/calendar-format';
+import { FieldError } from '../../ui/field-error';
+import { Group } from '../../ui/group';
+import { useOverlays } from '../../ui/overlays';
+import { ScrollColumn, TabScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { radius, size, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { usePane } from '../../ui/use-pane';
+import { DayList } from './day-list';
+import { DeviceEventsNotice, DeviceEventsRows } from './device-events-choice';
+import { MonthGrid } from './month-grid';
+import { useDeviceEvents } from './use-device-events';
+
+/** From this width the day's list stands beside the month. */
+const SIDE_BY_SIDE = 700;
+
+export function CalendarScreen(): ReactNode {
+  const today = useToday();
+  // Until a day is chosen the calendar follows today, also over midnight.
+  const [chosen, setChosen] = useState<LocalDate | null>(null);
+  const day = chosen ?? today;
+  const days = monthGrid(day, firstWeekday());
+  const { overlay, events, problem } = useDeviceEvents(days);
+  const beside = usePane().measure >= SIDE_BY_SIDE;
+  const select = (picked: LocalDate): void => setChosen(picked === today ? null : picked);
+
+  const toToday = day !== today && (
+    <Button kind="plain" label="Today" aria-label="Go to today" onPress={() => select(today)} />
+  );
+  return (
+    <TabScreen title="Calendar" actions={toToday}>
+      <ScrollColumn>
+        <View style={styles.panes(beside)}>
+          <View style={[styles.month, beside && styles.half]}>
+            <Group>
+              <MonthBar day={day} today={today} onSelect={select} />
+              <MonthGrid
+                days={days}
+                selected={day}
+                events={overlay?.state === 'on' ? events : null}
+                onSelect={select}
+              />
+              <DeviceEventsRows sources={overlay?.sources ?? []} />
+            </Group>
+            <DeviceEventsNotice state={overlay?.state} />
+            {problem && <FieldError message={problem} />}
+          </View>
+          <View style={beside && styles.half}>
+            <DayList key={day} day={day} events={events.filter((event) => isOnDay(event, day))} />
+          </View>
+        </View>
+      </ScrollColumn>
+    </TabScreen>
+  );
+}
+
+interface BarProps {
+  day: LocalDate;
+  today: LocalDate;
+  onSelect: (day: LocalDate) => void;
+}
+
+function MonthBar({ day, today, onSelect }: BarProps): ReactNode {
+  const { openSheet } = useOverlays();
+  function turn(months: number): void {
+    const first = addMonths(startOfMonth(day), months);
+    onSelect(first === startOfMonth(today) ? today : first);
+  }
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        aria-label={`${formatMonth(day)}. Go to a date`}
+        feedback="fill"
+        onPress={() => openSheet('Go to', <DayPicker onPick={onSelect} />)}
+        style={styles.name}
+      >
+        <Text variant="heading">{formatMonth(day)}</Text>
+      </Touchable>
+      <IconButton label="Previous month" glyph={ChevronLeft} onPress={() => turn(-1)} />
+      <IconButton label="Next month" glyph={ChevronRight} onPress={() => turn(1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: (beside: boolean) => ({ flexDirection: beside ? 'row' : 'column', gap: space.xl }),
+  month: { gap: space.md },
+  half: { flex: 1 },
+  bar: { flexDirection: 'row', paddingHorizontal: space.xs, paddingTop: space.xs + 1 },
+  name: {
+    flex: 1,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.chip,
+  },
+});

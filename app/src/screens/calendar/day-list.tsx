@@ -1,0 +1,119 @@
+import { dateOf, SCREENFUL, timeOf, type DeviceEvent, type LocalDate } from '@notesort/core';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { NoteCard } from '../../components/note-card';
+import { ShowMore, TaskGroup } from '../../components/tasks/task-group';
+import { useCore } from '../../data/core-provider';
+import { problemMessage } from '../../data/problem-message';
+import { useNotePages } from '../../data/use-note-pages';
+import { formatLongDay } from '../../ui/calendar-format';
+import { formatTime } from '../../ui/date-format';
+import { Text } from '../../ui/text';
+import { radius, space } from '../../ui/tokens';
+
+interface Props {
+  day: LocalDate;
+  events: readonly DeviceEvent[];
+}
+
+/** All that belongs to one day. Give it the day as its key. */
+export function DayList({ day, events }: Props): ReactNode {
+  const core = useCore();
+  const [limit, setLimit] = useState(SCREENFUL);
+  const { data, error } = useQuery({
+    queryKey: ['due-on', day, limit],
+    queryFn: () => core.calendar.dueOn(day, limit),
+    placeholderData: keepPreviousData,
+  });
+  const due = {
+    notes: data?.notes,
+    hasMore: data?.more,
+    problem: error ? problemMessage(error) : undefined,
+    loadMore: () => setLimit(limit * 4),
+  };
+  const written = useNotePages(['written-on', day], ({ calendar }, after) =>
+    calendar.writtenOn(day, after ? { after } : { limit: SCREENFUL }),
+  );
+  const empty = due.notes?.length === 0 && written.notes?.length === 0 && events.length === 0;
+
+  return (
+    <View style={styles.list}>
+      <Text role="heading" aria-level={2} variant="heading" style={styles.inset}>
+        {formatLongDay(day)}
+      </Text>
+      {events.length > 0 && (
+        <View style={styles.events}>
+          {events.map((event, place) => (
+            <EventRow key={place} event={event} day={day} />
+          ))}
+        </View>
+      )}
+      <TaskGroup title="Due" day={day} pages={due} />
+      {!!written.notes?.length && (
+        <View style={styles.cards}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="annotation"
+            color="pencil"
+            style={styles.title}
+          >
+            Written
+          </Text>
+          {written.notes.map((note) => (
+            <NoteCard key={note.id} note={note} />
+          ))}
+        </View>
+      )}
+      <ShowMore pages={written} />
+      {empty && (
+        <Text variant="secondary" color="pencil" style={styles.inset}>
+          Nothing written or due on this day. Days with a mark have something.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function hoursOn({ allDay, start, end }: DeviceEvent, day: LocalDate): string {
+  const from = dateOf(start) === day && formatTime(timeOf(start));
+  const to = dateOf(end) === day && formatTime(timeOf(end));
+  if (allDay) return 'all day';
+  if (from) return to && to !== from ? `${from}–${to}` : from;
+  return to ? `until ${to}` : 'all day';
+}
+
+/** Grey, and not a control: the device's events are only read. */
+function EventRow({ event, day }: { event: DeviceEvent; day: LocalDate }): ReactNode {
+  return (
+    <View accessible style={styles.event}>
+      <Text variant="secondary" color="pencil" numberOfLines={2} style={styles.eventTitle}>
+        {event.title}
+      </Text>
+      <Text variant="annotation" color="pencil">
+        {hoursOn(event, day)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  list: { gap: space.lg },
+  inset: { paddingHorizontal: space.xs },
+  cards: { gap: space.sm },
+  title: { textTransform: 'uppercase', letterSpacing: 0.8, paddingHorizontal: space.xs },
+  events: { gap: space.xs },
+  event: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm + 2,
+    borderRadius: radius.slip,
+    backgroundColor: theme.colors.pressed,
+  },
+  eventTitle: { flex: 1 },
+}));

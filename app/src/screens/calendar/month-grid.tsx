@@ -1,0 +1,156 @@
+import { isOnDay, weekdayOf, type DeviceEvent, type LocalDate } from '@notesort/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useLive } from '../../data/use-live';
+import { useToday } from '../../data/use-today';
+import { formatLongDay, WEEKDAYS } from '../../ui/calendar-format';
+import { Text } from '../../ui/text';
+import type { ColorName } from '../../ui/themes';
+import { radius, size, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+/** Each has a shape of its own, so colour is never the only sign. */
+const MARKS = { written: 'notes written', due: 'tasks due', event: 'events' } as const;
+type MarkKind = keyof typeof MARKS;
+
+interface Props {
+  days: readonly LocalDate[];
+  selected: LocalDate;
+  /** Null while device events are not shown. */
+  events: readonly DeviceEvent[] | null;
+  onSelect: (day: LocalDate) => void;
+}
+
+export function MonthGrid({ days, selected, events, onSelect }: Props): ReactNode {
+  const today = useToday();
+  const marks = useLive(['calendar-marks', days], (core) => core.calendar.marks(days));
+  const weeks = Array.from({ length: days.length / 7 }, (_, at) => days.slice(at * 7, at * 7 + 7));
+
+  function kindsOn(day: LocalDate): MarkKind[] {
+    const marked = marks?.find((mark) => mark.day === day);
+    const has = { ...marked, event: events?.some((event) => isOnDay(event, day)) };
+    return (Object.keys(MARKS) as MarkKind[]).filter((kind) => has[kind]);
+  }
+
+  return (
+    <View role="radiogroup" aria-label="Day" style={styles.grid}>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map((day) => (
+          <Text key={day} variant="annotation" color="pencil" numberOfLines={1} style={styles.name}>
+            {WEEKDAYS[weekdayOf(day)]?.slice(0, 3)}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map((day) => (
+            <DayCell
+              key={day}
+              day={day}
+              kinds={kindsOn(day)}
+              isToday={day === today}
+              selected={selected}
+              onSelect={onSelect}
+            />
+          ))}
+        </View>
+      ))}
+      <View aria-hidden style={styles.legend}>
+        {(Object.keys(MARKS) as MarkKind[])
+          .filter((kind) => events !== null || kind !== 'event')
+          .map((kind) => (
+            <View key={kind} style={styles.key}>
+              <Mark kind={kind} />
+              <Text variant="annotation" color="pencil">
+                {kind}
+              </Text>
+            </View>
+          ))}
+      </View>
+    </View>
+  );
+}
+
+interface CellProps extends Pick<Props, 'selected' | 'onSelect'> {
+  day: LocalDate;
+  kinds: readonly MarkKind[];
+  isToday: boolean;
+}
+
+function DayCell({ day, kinds, isToday, selected, onSelect }: CellProps): ReactNode {
+  const chosen = day === selected;
+  const inMonth = day.slice(0, 7) === selected.slice(0, 7);
+  const plain = isToday ? 'accent' : inMonth ? 'ink' : 'pencil';
+  const words = [formatLongDay(day), isToday && 'today', ...kinds.map((kind) => MARKS[kind])];
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={words.filter(Boolean).join(', ')}
+      feedback="fill"
+      onPress={() => onSelect(day)}
+      style={styles.cell}
+    >
+      <View style={styles.number(chosen, isToday)}>
+        <Text
+          variant={inMonth ? 'strong' : 'secondary'}
+          color={chosen ? 'slip' : plain}
+          maxFontSizeMultiplier={1.3}
+        >
+          {Number(day.slice(8))}
+        </Text>
+      </View>
+      <View style={styles.marks}>
+        {kinds.map((kind) => (
+          <Mark key={kind} kind={kind} />
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+function Mark({ kind }: { kind: MarkKind }): ReactNode {
+  return <View testID={`mark-${kind}`} style={styles[kind]} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  grid: { paddingHorizontal: space.xs, paddingTop: space.sm },
+  week: { flexDirection: 'row' },
+  name: { flex: 1, textAlign: 'center', paddingVertical: space.xs },
+  cell: {
+    flex: 1,
+    minHeight: size.touch,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 2,
+    borderRadius: radius.chip,
+  },
+  number: (chosen: boolean, isToday: boolean) => {
+    const color: ColorName = isToday ? 'accent' : 'ink';
+    return {
+      minWidth: 32,
+      minHeight: 30,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.chip,
+      borderWidth: 1,
+      borderColor: chosen || isToday ? theme.colors[color] : 'transparent',
+      backgroundColor: chosen ? theme.colors[color] : 'transparent',
+    };
+  },
+  marks: { height: 8, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  written: { width: 5, height: 5, borderRadius: 3, backgroundColor: theme.colors.ink },
+  due: { width: 7, height: 7, borderRadius: 2, borderWidth: 1.5, borderColor: theme.colors.accent },
+  event: { width: 8, height: 3, borderRadius: 2, backgroundColor: theme.colors.pencil },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+  key: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+}));

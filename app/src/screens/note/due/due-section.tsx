@@ -1,0 +1,131 @@
+import {
+  isOverdue,
+  localNow,
+  timeOf,
+  withDay,
+  type Due,
+  type LocalDate,
+  type Note,
+  type TimeOfDay,
+} from '@notesort/core';
+import Bell from 'lucide-react-native/icons/bell';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import Repeat from 'lucide-react-native/icons/repeat';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { REMINDER_CAVEAT } from '../../../adapters/notifier/reminder-settings';
+import { DayPicker } from '../../../components/tasks/day-picker';
+import { ReminderNotice } from '../../../components/tasks/reminder-notice';
+import { repeatWords } from '../../../components/tasks/repeat-words';
+import { useCore } from '../../../data/core-provider';
+import { useCommands } from '../../../data/use-commands';
+import { useToday } from '../../../data/use-today';
+import { IconButton } from '../../../ui/button';
+import { formatShortDay } from '../../../ui/calendar-format';
+import { Group } from '../../../ui/group';
+import { Icon } from '../../../ui/icon';
+import { MomentField } from '../../../ui/moment-field';
+import { useOverlays } from '../../../ui/overlays';
+import { Row } from '../../../ui/row';
+import { Text } from '../../../ui/text';
+import { RepeatEditor } from './repeat-editor';
+import { TaskActions } from './task-actions';
+
+/** When a task is due and how it repeats. Any other note can be given a day, which makes it one. */
+export function DueSection({ note }: { note: Note }): ReactNode {
+  const { dueDate, dueTime, repeat } = note;
+  if (note.category !== 'task' || dueDate === null) return <AddDate note={note} />;
+  return (
+    <>
+      <DueRows note={note} due={{ dueDate, dueTime, repeat }} />
+      {dueTime && !note.done && <ReminderNotice />}
+      <TaskActions note={note} />
+    </>
+  );
+}
+
+function AddDate({ note }: { note: Note }): ReactNode {
+  const { runUndoable } = useCommands();
+  const { openSheet } = useOverlays();
+  const waiting = note.category === 'waiting';
+  const set = (day: LocalDate): void =>
+    runUndoable(
+      `${note.category === 'task' ? 'Due' : 'Now a task, due'} ${formatShortDay(day)}`,
+      (core) => core.tasks.setDue(note.id, withDay(null, day)),
+    );
+  return (
+    <Group>
+      <Row
+        label={waiting ? 'Follow up on…' : 'Add a date'}
+        glyph={CalendarPlus}
+        onPress={() => openSheet(waiting ? 'Follow up on' : 'Due on', <DayPicker onPick={set} />)}
+      />
+    </Group>
+  );
+}
+
+/** The next full hour for a task that is due today, and otherwise the morning. */
+function firstTime(isToday: boolean, now: TimeOfDay): TimeOfDay {
+  const hour = Number(now.slice(0, 2)) + 1;
+  if (!isToday) return '09:00';
+  return hour < 24 ? `${String(hour).padStart(2, '0')}:00` : '23:59';
+}
+
+function DueRows({ note, due }: { note: Note; due: Due }): ReactNode {
+  const today = useToday();
+  const { clock } = useCore();
+  const { run, runUndoable } = useCommands();
+  const { openSheet } = useOverlays();
+  const save = (edited: Due): void => run((core) => core.tasks.setDue(note.id, edited));
+  const setTime = (dueTime: TimeOfDay | null): void => save({ ...due, dueTime });
+  const overdue = isOverdue(note, today);
+  const repeats = due.repeat ? repeatWords(due.repeat) : 'Never';
+
+  return (
+    <Group footer={due.dueTime ? REMINDER_CAVEAT : undefined}>
+      <Row
+        label={overdue ? 'Overdue' : 'Date'}
+        glyph={Calendar}
+        glyphColor={overdue ? 'danger' : undefined}
+      >
+        <MomentField
+          label="Date"
+          mode="date"
+          value={due.dueDate}
+          onChange={(day) => save(withDay(due, day))}
+        />
+        <IconButton
+          label="Remove date"
+          glyph={X}
+          onPress={() => runUndoable('Date removed', (core) => core.tasks.setDue(note.id, null))}
+        />
+      </Row>
+      {due.dueTime ? (
+        <Row label="Time" glyph={Bell}>
+          <MomentField label="Time" mode="time" value={due.dueTime} onChange={setTime} />
+          <IconButton label="Remove time" glyph={X} onPress={() => setTime(null)} />
+        </Row>
+      ) : (
+        <Row
+          label="Add a time to be reminded"
+          glyph={Bell}
+          onPress={() => setTime(firstTime(due.dueDate === today, timeOf(localNow(clock))))}
+        />
+      )}
+      <Row
+        label="Repeat"
+        glyph={Repeat}
+        aria-label={`Repeat: ${repeats}`}
+        onPress={() => openSheet('Repeat', <RepeatEditor due={due} onChange={save} />)}
+      >
+        <Text variant="secondary" color={due.repeat ? 'ink' : 'pencil'}>
+          {repeats}
+        </Text>
+        <Icon glyph={ChevronsUpDown} size={16} />
+      </Row>
+    </Group>
+  );
+}

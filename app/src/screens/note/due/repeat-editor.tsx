@@ -1,0 +1,150 @@
+import {
+  FREQUENCIES,
+  MAX_INTERVAL,
+  withRepeat,
+  type Due,
+  type RepeatPattern,
+} from '@notesort/core';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { firstWeekday } from '../../../adapters/clock/first-weekday';
+import { intervalWords, repeatWords } from '../../../components/tasks/repeat-words';
+import { Button, IconButton } from '../../../ui/button';
+import { formatShortDay, WEEKDAYS, weekFrom } from '../../../ui/calendar-format';
+import type { Glyph } from '../../../ui/icon';
+import { useOverlays } from '../../../ui/overlays';
+import { ChoiceRow, Row } from '../../../ui/row';
+import { Text } from '../../../ui/text';
+import { radius, size, space } from '../../../ui/tokens';
+import { Touchable } from '../../../ui/touchable';
+
+interface Props {
+  /** As it was when the sheet opened. Each change starts from it, so trying choices moves nothing. */
+  due: Due;
+  onChange: (due: Due) => void;
+}
+
+export function RepeatEditor({ due, onChange }: Props): ReactNode {
+  const { closeSheet } = useOverlays();
+  const [{ repeat, dueDate }, setEdited] = useState(due);
+  function change(pattern: RepeatPattern | null): void {
+    const edited = withRepeat(due, pattern);
+    setEdited(edited);
+    onChange(edited);
+  }
+  return (
+    <>
+      <View role="radiogroup" aria-label="Repeat">
+        <ChoiceRow label="Never" chosen={!repeat} onPress={() => change(null)} />
+        {FREQUENCIES.map((freq) => {
+          const plain = { freq, interval: 1, weekdays: [] };
+          const chosen = repeat?.freq === freq;
+          return (
+            <ChoiceRow
+              key={freq}
+              label={repeatWords(plain)}
+              chosen={chosen}
+              onPress={() => change(chosen ? repeat : plain)}
+            />
+          );
+        })}
+      </View>
+      {repeat && <IntervalRow pattern={repeat} onChange={change} />}
+      {repeat?.freq === 'weekly' && <WeekdayChoice pattern={repeat} onChange={change} />}
+      <View style={styles.end}>
+        <Text variant="secondary" color="pencil" aria-live="polite" style={styles.summary}>
+          {repeat ? `${repeatWords(repeat)}, from` : 'Once, on'} {formatShortDay(dueDate)}
+        </Text>
+        <Button kind="primary" label="OK" onPress={closeSheet} />
+      </View>
+    </>
+  );
+}
+
+interface PartProps {
+  pattern: RepeatPattern;
+  onChange: (pattern: RepeatPattern) => void;
+}
+
+function IntervalRow({ pattern, onChange }: PartProps): ReactNode {
+  function step(label: string, glyph: Glyph, interval: number): ReactNode {
+    const disabled = interval < 1 || interval > MAX_INTERVAL;
+    return (
+      <IconButton
+        label={label}
+        glyph={glyph}
+        color={disabled ? 'rule' : 'ink'}
+        disabled={disabled}
+        onPress={() => onChange({ ...pattern, interval })}
+      />
+    );
+  }
+  return (
+    <Row label={`Every ${intervalWords(pattern)}`}>
+      {step('More often', Minus, pattern.interval - 1)}
+      {step('Less often', Plus, pattern.interval + 1)}
+    </Row>
+  );
+}
+
+function WeekdayChoice({ pattern, onChange }: PartProps): ReactNode {
+  const { weekdays } = pattern;
+  function toggle(weekday: number): void {
+    const others = weekdays.filter((chosen) => chosen !== weekday);
+    if (!weekdays.includes(weekday)) onChange({ ...pattern, weekdays: [...others, weekday] });
+    else if (others.length > 0) onChange({ ...pattern, weekdays: others });
+  }
+  return (
+    <View role="group" aria-label="Days of the week" style={styles.week}>
+      {weekFrom(firstWeekday()).map((weekday) => {
+        const chosen = weekdays.includes(weekday);
+        return (
+          <Touchable
+            key={weekday}
+            role="checkbox"
+            aria-checked={chosen}
+            aria-label={WEEKDAYS[weekday]}
+            onPress={() => toggle(weekday)}
+            style={styles.weekday(chosen)}
+          >
+            <Text variant="annotation" color={chosen ? 'slip' : 'ink'} numberOfLines={1}>
+              {WEEKDAYS[weekday]?.slice(0, 3)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  week: {
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
+  weekday: (chosen: boolean) => ({
+    flex: 1,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: chosen ? theme.colors.accent : theme.colors.rule,
+    backgroundColor: chosen ? theme.colors.accent : 'transparent',
+  }),
+  end: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    padding: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.rule,
+  },
+  summary: { flex: 1 },
+}));

@@ -1,0 +1,35 @@
+import { formatter } from './date-format';
+
+/** Sunday is 0. */
+export const WEEKDAYS = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+] as const;
+
+const timeZone = 'UTC';
+const asMonth = formatter({ timeZone, month: 'long', year: 'numeric' });
+const asLongDay = formatter({ timeZone, weekday: 'long', day: 'numeric', month: 'long' });
+const asShortDay = formatter({ timeZone, weekday: 'short', day: 'numeric', month: 'short' });
+const asFullDate = formatter({ timeZone, day: 'numeric', month: 'short', year: 'numeric' });
+
+/** "January 2027" */
+export const formatMonth = (day: string): string => asMonth(new Date(day));
+
+/** "Wednesday 6 January" */
+export const formatLongDay = (day: string): string => asLongDay(new Date(day));
+
+/** "Wed 6 Jan" */
+export const formatShortDay = (day: string): string => asShortDay(new Date(day));
+
+/** "6 Jan 2027" */
+export const formatFullDate = (day: string): string => asFullDate(new Date(day));
+
+/** The numbers of the weekdays, in the order of a week that begins on `first`. */
+export function weekFrom(first: number): number[] {
+  return WEEKDAYS.map((_, place) => (first + place) % 7);
+}

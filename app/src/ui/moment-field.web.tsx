@@ -1,0 +1,38 @@
+import { FIRST_DAY, LAST_DAY } from '@notesort/core';
+import { useState, type ReactNode } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
+
+import type { MomentFieldProps } from './moment-field-props';
+import { radius, size, space, typeScale } from './tokens';
+
+/** The browser's own field. What is half typed stays in it, and is dropped on leaving. */
+export function MomentField({ label, mode, value, onChange }: MomentFieldProps): ReactNode {
+  const { theme, rt } = useUnistyles();
+  const [typed, setTyped] = useState<string>();
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      required
+      {...(mode === 'date' && { min: FIRST_DAY, max: LAST_DAY })}
+      value={typed ?? value}
+      onChange={({ target }) => {
+        setTyped(target.value);
+        if (target.validity.valid) onChange(target.value);
+      }}
+      onBlur={() => setTyped(undefined)}
+      style={{
+        boxSizing: 'border-box',
+        height: size.touch,
+        padding: `0 ${space.sm}px`,
+        border: 'none',
+        borderRadius: radius.chip,
+        background: 'transparent',
+        color: theme.colors.ink,
+        colorScheme: rt.colorScheme === 'dark' ? 'dark' : 'light',
+        fontFamily: typeScale.annotation.fontFamily,
+        fontSize: typeScale.body.fontSize,
+      }}
+    />
+  );
+}
