@@ -1,6 +1,7 @@
 import type { Core } from '@notesort/core';
 import { useEffect, type ReactNode } from 'react';
 
+import { useReminderResponses } from '../components/tasks/use-reminder-responses';
 import { CoreProvider, useCore } from '../data/core-provider';
 import { problemMessage } from '../data/problem-message';
 import { useSettings } from '../data/use-settings';
@@ -25,6 +26,7 @@ export function RunningApp({ core }: { core: Core }): ReactNode {
 function Background(): null {
   useAccent(useSettings()?.theme ?? 'coral');
   useBackgroundJobs();
+  useReminderResponses();
   return null;
 }
 

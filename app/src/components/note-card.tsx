@@ -13,6 +13,7 @@ import { CategoryBadge } from './category-badge';
 import { CategoryGuesses } from './category-guesses';
 import { DueChip } from './due-chip';
 import { PriorityDot } from './priority-dot';
+import { WithTickBox } from './tasks/tick-box';
 import { WrittenAt } from './written-at';
 
 interface Props {
@@ -41,7 +42,9 @@ export const NoteCard = memo(function NoteCard({ note, query, compact = false }:
       onPress={open}
       style={styles.card(compact)}
     >
-      <CardText note={note} query={query} compact={compact} onOpen={open} />
+      <WithTickBox note={note}>
+        <CardText note={note} query={query} compact={compact} onOpen={open} />
+      </WithTickBox>
       <CardMedia note={note} query={query} />
       <View style={styles.footer}>
         <View style={styles.facts}>

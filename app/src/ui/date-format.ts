@@ -3,7 +3,7 @@ import { getCountry, uses24HourClock } from 'react-native-localize';
 // The interface is in English; the order of day and month, and the clock, follow the device.
 const locale = `en-${getCountry()}`;
 
-function formatter(options: Intl.DateTimeFormatOptions): (moment: Date) => string {
+export function formatter(options: Intl.DateTimeFormatOptions): (moment: Date) => string {
   let format: Intl.DateTimeFormat | undefined;
   return (moment) => (format ??= new Intl.DateTimeFormat(locale, options)).format(moment);
 }

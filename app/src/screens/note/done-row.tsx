@@ -7,7 +7,8 @@ import { SwitchRow } from '../../ui/row';
 
 export function DoneRow({ note }: { note: Note }): ReactNode {
   const { run } = useCommands();
-  if (note.category !== 'task') return null;
+  // A habit is never done for good; it is ticked beside its streak.
+  if (note.category !== 'task' || (note.repeat && !note.done)) return null;
   return (
     <SwitchRow
       label="Done"

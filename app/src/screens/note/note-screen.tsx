@@ -10,6 +10,7 @@ import { ScrollColumn, StackScreen } from '../../ui/screen';
 import { CategoryRow } from './category-row';
 import { DeleteButton } from './delete-button';
 import { DoneRow } from './done-row';
+import { DueSection } from './due/due-section';
 import { PriorityRow } from './priority-row';
 import { TagsSection } from './tags-section';
 import { TextSection } from './text-section';
@@ -43,6 +44,7 @@ function Sections({ note }: { note: Note }): ReactNode {
         <DoneRow note={note} />
         <PriorityRow note={note} />
       </Group>
+      <DueSection note={note} />
       <TagsSection note={note} />
     </ScrollColumn>
   );

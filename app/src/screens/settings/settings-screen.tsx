@@ -4,6 +4,7 @@ import { ScrollColumn, TabScreen } from '../../ui/screen';
 import { AboutSection } from './about-section';
 import { AppearanceSection } from './appearance-section';
 import { ManualSortNotice } from './manual-sort-notice';
+import { RemindersSection } from './reminders-section';
 import { SortingSection } from './sorting-section';
 
 export function SettingsScreen(): ReactNode {
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactNode {
         <AppearanceSection />
         <SortingSection />
         <ManualSortNotice />
+        <RemindersSection />
         <AboutSection />
       </ScrollColumn>
     </TabScreen>

@@ -1,0 +1,1 @@
+export { UndatedScreen as default } from '../screens/today/undated-screen';
