@@ -6,6 +6,9 @@ export interface Address {
   readonly url: string;
 }
 
+/** A visit to a link, and three more if it fails. */
+export const LINK_TRIES = 4;
+
 const CANDIDATE = /(?:https?:\/\/|www\.)[^\s<>"“”«»，。、！？；（）「」]+/gi;
 const TRAILING_PUNCTUATION = `.,;:!?'’*…`;
 const OPENERS = '([{';
@@ -53,4 +56,21 @@ export function isBareAddress(text: string): boolean {
   const [address] = findAddresses(text);
   if (!address) return false;
   return /^[\s<>()[\]"'“”.,;!?]*$/.test(text.slice(0, address.start) + text.slice(address.end));
+}
+
+const PARTS = /^https?:\/\/(?:[^/?#\\]*@)?(?:www\.)?([^/?#\\]*)([^?#]*)(?:\?([^#]*))?(#.*)?$/i;
+
+/** What tells one page from another. The scheme, a login and a leading `www.` do not. */
+export interface AddressParts {
+  /** In lower case, with its port. */
+  readonly host: string;
+  readonly path: string;
+  readonly query: string;
+  readonly fragment: string;
+}
+
+/** Null unless it is an http or https address, which are the only ones to open or fetch. */
+export function partsOf(url: string): AddressParts | null {
+  const [, host, path = '', query = '', fragment = ''] = PARTS.exec(url) ?? [];
+  return host ? { host: host.toLowerCase(), path, query, fragment } : null;
 }

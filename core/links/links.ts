@@ -1,0 +1,78 @@
+import { sql } from 'drizzle-orm';
+import type { Job } from '../jobs/job';
+import { LINK_TRIES, partsOf } from '../model/address';
+import type { Note } from '../model/note';
+import { UserError } from '../model/user-error';
+import { readSettings } from '../settings/settings';
+import type { Context } from '../store/context';
+import { editNotes, requireNotes } from '../store/edit-notes';
+import { updateNotes } from '../store/write-notes';
+import { toLinkTitle } from './link-title';
+import type { PreviewStatus } from './preview-stage';
+import { firstSavedWith } from './saved-before';
+import { createVisits, type VisitPorts } from './visits';
+
+export interface Links {
+  status(): Promise<PreviewStatus>;
+  /** "Load preview" and "Retry": the user allows a visit to the note's link. */
+  loadPreview(id: string): Promise<void>;
+  /** Later visits leave this title alone. A blank one hands the title back to the page. */
+  setTitle(id: string, title: string): Promise<void>;
+  /** The oldest note, not deleted, that links to the same page. */
+  firstSavedWith(url: string): Promise<Note | null>;
+  /** How many notes that are not deleted have a link. */
+  count(): Promise<number>;
+  /** Like the core's `settled`, but it also waits for pages. */
+  settled(): Promise<void>;
+}
+
+interface Parts {
+  readonly links: Links;
+  readonly job: Job;
+  readonly stop: () => Promise<void>;
+}
+
+export function createLinks(
+  context: Context,
+  ports: VisitPorts & { readonly jobsSettled: () => Promise<void> },
+): Parts {
+  const { store } = context;
+  const visits = createVisits(context, ports);
+
+  const links: Links = {
+    status: async () => ((await store.read(readSettings)).linkPreviews ? visits.reach() : 'off'),
+    loadPreview: (id) =>
+      store.write(async (tx) => {
+        const [note] = (await requireNotes(tx, [id])) as [Note];
+        if (!partsOf(note.url ?? '')) throw new UserError('bad-input', 'That note has no link.');
+        visits.release(note);
+        // Retry is one visit more, and leaves the automatic ones as they are.
+        const linkTries = note.linkState === 'failed' ? note.linkTries + 1 : LINK_TRIES;
+        await updateNotes(tx, [{ note, patch: { linkState: 'fetching', linkTries } }]);
+      }),
+    async setTitle(id, title) {
+      const linkTitle = toLinkTitle(title);
+      await editNotes(context, [id], ({ url }) =>
+        url === null ? {} : { linkTitle, linkTitleEdited: linkTitle !== null },
+      );
+    },
+    firstSavedWith: (url) => store.read((db) => firstSavedWith(db, url)),
+    async count() {
+      const rows = await store.read((db) =>
+        db.values<[number]>(
+          sql`SELECT count(*) FROM notes WHERE url IS NOT NULL AND deletedAt IS NULL`,
+        ),
+      );
+      return rows[0]?.[0] ?? 0;
+    },
+    async settled() {
+      for (let before = -1; before !== visits.begun();) {
+        before = visits.begun();
+        await visits.ended();
+        await ports.jobsSettled();
+      }
+    },
+  };
+
+  return { links, job: visits.job, stop: visits.stop };
+}
