@@ -6,12 +6,13 @@ import { setImmediate } from 'node:timers/promises';
 import { createCore, explainStorageError, systemClock, UserError, type Core } from '@notesort/core';
 import { mediaFolder } from './adapters/media-folder';
 import { openNodeSql } from './adapters/node-sql';
+import { previewer } from './adapters/previewer';
 import { processRegion } from './adapters/region';
 import { shiftedClock } from './adapters/shifted-clock';
 import type { SharedOptions } from './options';
 import { reportFailure } from './output';
 
-async function openCore({ data, now }: SharedOptions): Promise<Core> {
+async function openCore({ data, now, offline }: SharedOptions): Promise<Core> {
   const file = join(data, 'notes.db');
   try {
     mkdirSync(data, { recursive: true, mode: 0o700 });
@@ -20,6 +21,7 @@ async function openCore({ data, now }: SharedOptions): Promise<Core> {
       clock: now ? shiftedClock(now) : systemClock,
       region: processRegion,
       media: mediaFolder(join(data, 'media')),
+      previewer: offline ? undefined : previewer({ thumbnails: false }),
       newId: randomUUID,
       pause: () => setImmediate(),
       systemSorter: null,
@@ -47,9 +49,9 @@ export async function withCore(
   }
 }
 
-/** For commands that read notes, which should find them sorted. */
+/** For commands that read notes, which should find them sorted and never wait for a page. */
 export const withSettledCore: typeof withCore = (options, command) =>
-  withCore(options, async (core) => {
+  withCore({ ...options, offline: true }, async (core) => {
     await core.settled();
     await command(core);
   });

@@ -3,6 +3,7 @@ import { createDates, type Dates } from './dates/dates';
 import type { Job, WakeReason } from './jobs/job';
 import { createRunner } from './jobs/runner';
 import { watchClock } from './jobs/watch-clock';
+import { createLinks, type Links } from './links/links';
 import type { MediaFiles } from './media';
 import { createDraft, type Draft } from './notes/draft';
 import { finishAbandonedEdits } from './notes/edit-text';
@@ -28,6 +29,7 @@ export interface Core {
   readonly dates: Dates;
   readonly reminders: Reminders;
   readonly calendar: Calendar;
+  readonly links: Links;
   readonly photos: Photos;
   readonly media: Pick<MediaFiles, 'uri'>;
   readonly search: Search;
@@ -46,7 +48,7 @@ export interface Core {
   watch(refresh: () => Promise<unknown>): () => void;
   /** Hears of failures in the background. The work is tried again by itself. */
   onProblem(listener: (problem: unknown) => void): () => void;
-  /** Resolves when no job has anything left to do. */
+  /** Resolves when no job has anything left to do. It does not wait for links' pages. */
   settled(): Promise<void>;
   close(): Promise<void>;
 }
@@ -69,6 +71,12 @@ export async function createCore(ports: Ports): Promise<Core> {
     wake: runner.wake,
     report,
   });
+  const { links, ...visits } = createLinks(context, {
+    ...ports,
+    refresh: () => runner.wake('commit'),
+    jobsSettled: runner.settled,
+    report,
+  });
   const settings = createSettings(context);
   const { photos, jobs: mediaJobs } = createPhotos(context, ports);
   const unstarted: Job[] = [
@@ -77,6 +85,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     dateJob,
     remindJob,
     sortJob,
+    visits.job,
     ...mediaJobs,
   ];
 
@@ -88,6 +97,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     dates,
     reminders,
     calendar: createCalendar(context, ports, settings),
+    links,
     photos,
     media: ports.media,
     search: createSearch(context),
@@ -108,6 +118,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     settled: runner.settled,
     async close() {
       await runner.stop();
+      await visits.stop();
       await store.close();
     },
   };

@@ -13,6 +13,7 @@ export * from './model/user-error';
 
 export * from './calendar';
 export * from './dates';
+export * from './links';
 export * from './media';
 export * from './photos';
 export * from './reminders';

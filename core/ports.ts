@@ -1,5 +1,6 @@
 import type { CalendarPorts } from './calendar/calendar';
 import type { RegionPort } from './dates/region';
+import type { LinkPorts } from './links/previewer';
 import type { MediaPort } from './media';
 import type { ReminderPorts } from './reminders/reminders';
 import type { SortingPorts } from './sorting/sorting';
@@ -8,7 +9,13 @@ import type { Clock } from './time/clock';
 
 /** What a client gives the core. Each capability declares its own part. */
 export interface Ports
-  extends CalendarPorts, MediaPort, RegionPort, ReminderPorts, Omit<SortingPorts, 'report'> {
+  extends
+    CalendarPorts,
+    LinkPorts,
+    MediaPort,
+    RegionPort,
+    ReminderPorts,
+    Omit<SortingPorts, 'report'> {
   readonly sql: Sql;
   readonly clock: Clock;
   /** A random UUID. */

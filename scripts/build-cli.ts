@@ -9,8 +9,10 @@ const root = fileURLToPath(new URL('..', import.meta.url));
 export async function buildCli(folder: string): Promise<string> {
   const outfile = join(folder, 'notesort.js');
   await build({
-    entryPoints: [join(root, 'cli/main.ts')],
-    outfile,
+    entryPoints: { notesort: join(root, 'cli/main.ts') },
+    outdir: folder,
+    // What few commands need, such as fetching, is not even parsed by the others.
+    splitting: true,
     bundle: true,
     minify: true,
     keepNames: true,

@@ -29,7 +29,7 @@ function textOf(line: string, { jsonl }: AddOptions): string {
 async function save(core: Core, texts: readonly string[], options: AddOptions): Promise<void> {
   if (texts.length === 0) return;
   const ids = await core.notes.captureMany(texts);
-  await core.settled();
+  await core.links.settled();
   await printNotes(await core.notes.getMany(ids), options);
 }
 

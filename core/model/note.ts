@@ -61,7 +61,8 @@ export interface NoteFields {
   /** The downloaded thumbnail, relative to the app's media folder. */
   readonly linkThumbPath: string | null;
   readonly linkState: 'none' | 'fetching' | 'ok' | 'failed';
-  readonly linkFailures: number;
+  /** The visits that this device may still make to the link. Never imported or synced. */
+  readonly linkTries: number;
 }
 
 export interface Note extends NoteFields {

@@ -1,4 +1,4 @@
-import { isBareAddress, linkOf } from '../model/address';
+import { isBareAddress, LINK_TRIES, linkOf } from '../model/address';
 import { AWAITING_SORT, suggest } from '../model/filing';
 import type { NoteFields, NotePatch } from '../model/note';
 import { isBlank } from '../model/note-text';
@@ -19,14 +19,15 @@ export function sortingFor(note: NoteFields): NotePatch {
 function linkFor(note: NoteFields): NotePatch {
   const url = linkOf(note.text);
   if (url === note.url) return {};
+  const bare = isBareAddress(note.text);
   return {
     url,
     linkTitle: null,
     linkTitleEdited: false,
     linkThumbUrl: null,
     linkThumbPath: null,
-    linkState: isBareAddress(note.text) ? 'fetching' : 'none',
-    linkFailures: 0,
+    linkState: bare ? 'fetching' : 'none',
+    linkTries: bare ? LINK_TRIES : 0,
   };
 }
 

@@ -34,7 +34,7 @@ CREATE TABLE notes (
   linkThumbUrl TEXT,
   linkThumbPath TEXT,
   linkState TEXT NOT NULL,
-  linkFailures INTEGER NOT NULL,
+  linkTries INTEGER NOT NULL,
   editedFrom TEXT,
   text TEXT NOT NULL,
   shelf TEXT NOT NULL GENERATED ALWAYS AS (CASE
@@ -53,6 +53,9 @@ CREATE INDEX notes_by_category ON notes (shelf, category, pinned, createdAt);
 CREATE INDEX notes_by_change ON notes (change);
 CREATE INDEX notes_deleted ON notes (deletedAt) WHERE deletedAt IS NOT NULL;
 CREATE INDEX notes_in_edit ON notes (seq) WHERE editedFrom IS NOT NULL;
+CREATE INDEX notes_to_visit ON notes (seq) WHERE linkTries > 0;
+CREATE INDEX notes_by_url ON notes (url COLLATE NOCASE) WHERE url IS NOT NULL AND deletedAt IS NULL;
+CREATE INDEX notes_with_link ON notes (createdAt) WHERE url IS NOT NULL AND deletedAt IS NULL;
 CREATE INDEX notes_to_read ON notes (origin) WHERE dueUnreadAt IS NOT NULL;
 CREATE INDEX notes_to_sort ON notes (classifyState, origin)
   WHERE classifyState <> 'done' AND deletedAt IS NULL;

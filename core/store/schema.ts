@@ -44,7 +44,7 @@ export const notes = sqliteTable('notes', {
   linkThumbUrl: text(),
   linkThumbPath: text(),
   linkState: text().$type<NoteFields['linkState']>().notNull(),
-  linkFailures: integer().notNull(),
+  linkTries: integer().notNull(),
   editedFrom: text(),
   text: text().notNull(),
   shelf: text()

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { media } from '../adapters/media/media';
 import { clock } from '../adapters/clock/clock';
 import { createDeviceCalendar } from '../adapters/device-calendar/device-calendar';
+import { onReconnect, previewer } from '../adapters/links/previewer';
 import { createNotifier } from '../adapters/notifier/notifier';
 import { pause } from '../adapters/pause/pause';
 import { region } from '../adapters/region/region';
@@ -19,6 +20,7 @@ async function open(): Promise<Core> {
     deviceCalendar: createDeviceCalendar(clock),
     region,
     media,
+    previewer,
     newId: randomUUID,
     pause,
     systemSorter,
@@ -27,6 +29,7 @@ async function open(): Promise<Core> {
   AppState.addEventListener('change', (state) => {
     if (state === 'active') core.wake('foreground');
   });
+  onReconnect(() => core.wake('network'));
   return core;
 }
 
