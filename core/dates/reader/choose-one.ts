@@ -1,4 +1,4 @@
-import type { Part } from './part';
+import { TAKEN, type Part } from './part';
 import { isAboutMoving } from './vocabulary';
 
 interface Candidate {
@@ -23,18 +23,20 @@ const PREFERENCES: readonly ((part: Part) => boolean)[] = [
   (part) =>
     !part.after.startsWith("'s") &&
     !/\b(?:for|about|re|of)(?: [a-z']+){0,3} (?:§+ (?:at )?)?$/.test(lead(part)),
-  (part) => /\b(?:by|before|due|deadline):?(?: on| the)* $/.test(lead(part)),
+  (part) => /\b(?:by|before|due|deadline):?(?: on| the| §+)* $/.test(lead(part)),
+  // `proofread tonight, she submits Monday`
+  ({ words, before }) => /^(?:today|tonight|tomorrow)$/.test(words) && !before.includes(TAKEN),
 ];
+
+/** `tue or thu`, `8am and 8pm` */
+export const hasAlternative = ({ after }: Part): boolean =>
+  /^,? (?:or|and|[&+]) (?:on |at |the )*§/.test(after);
 
 /** The candidate that the note is due on, or null if it names several and favours none. */
 export function chooseOne<One extends Candidate>(candidates: readonly One[]): One | null {
   let left = candidates;
   const agree = (): boolean => left.every(({ value }) => value === left[0]?.value);
-  if (
-    !agree() &&
-    left.some(({ part }) => /^,? (?:or|and|[&+]) (?:on |at |the )*§/.test(part.after))
-  )
-    return null;
+  if (!agree() && left.some(({ part }) => hasAlternative(part))) return null;
   for (const isPreferred of PREFERENCES) {
     if (agree()) break;
     const preferred = left.filter(({ part }) => isPreferred(part));

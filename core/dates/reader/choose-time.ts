@@ -1,11 +1,11 @@
 import { ofKind, touch, type ClockTime, type DayPart, type Part } from './part';
-import { chooseOne } from './choose-one';
+import { chooseOne, hasAlternative } from './choose-one';
 
 const HOUR = 60;
 export const DAY = 24 * HOUR;
 
 const MORNING_THINGS =
-  /\b(?:morning|mornings|breakfast|wake|get up|school run|drop[ -]?off|stand-?up|coffee|sunrise)\b/;
+  /\b(?:morning|mornings|breakfast|wake|get up|school run|drop[ -]?off|stand-?up|coffee|sunrise|opens?)\b/;
 const EVENING_THINGS =
   /\b(?:evening|evenings|night|nights|nightly|dinner|supper|drinks|pub|bar|party|movie|film|cinema|concert|gig|theatre|theater|bed|bedtime|quiz)\b/;
 const DAYTIME_THINGS =
@@ -56,11 +56,8 @@ export function chooseTime(
     part,
     value: minutesOf(part.meaning, dayPart, setting),
   }));
-  const besideDay = times.filter(({ part }) => days.some((day) => touch(day, part)));
-  const chosen =
-    chooseOne(times) ??
-    (besideDay.length === 1 && !/^ (?:or|and|&) /.test(besideDay[0]?.part.after ?? '')
-      ? besideDay[0]
-      : null);
+  const isList = times.some(({ part }) => hasAlternative(part));
+  const besideDay = isList ? [] : times.filter(({ part }) => days.some((day) => touch(day, part)));
+  const chosen = chooseOne(times) ?? (besideDay.length === 1 ? besideDay[0] : null);
   return chosen && chosen.value !== null ? { part: chosen.part, minutes: chosen.value } : null;
 }

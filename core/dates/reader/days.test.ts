@@ -24,6 +24,8 @@ describe('today and tomorrow', () =>
     report eod => 01-06
     slides by EOD friday => 01-08
     I need to call the vet today => 01-06
+    I promised Mum I'd ring tonight => 01-06
+    get Starbucks Tomorrow => 01-07
     🎂 order cake tomorrow 🎉 => 01-07
     Groceries↵milk↵eggs↵tomorrow => 01-07
   `));
@@ -119,6 +121,9 @@ describe('days of the month', () =>
     library books due 19th => 01-19
     on the 3rd move the car => 02-03
     piano exam 21st => 01-21
+    storage payment due 3rd => 02-03
+    pay water by the 15 => 01-15
+    give notice no later than the 15th => 01-15
     book table for the 14th => 01-14
     dentist fri 15th => 01-15
     vet mon 8th => 02-08
@@ -196,6 +201,8 @@ describe('of several days, the one that the note is due on', () =>
     move dentist from tue to thu => 01-07
     dentist friday not thursday => 01-08
     emailed yesterday, chase friday => 01-08
+    proofread tonight, she submits Monday => 01-06
+    clear desk by 4pm Friday as movers come on Saturday => 01-08 16:00
     dentist tue or thu
     gym friday, dentist monday
     Thu 15 Jan dinner

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../../model/time';
-import { DAY_OF_MONTH_FORM, NAMED_DAY_FORMS, NTH_WEEKDAY_FORMS } from './forms/days';
+import { DAY_OF_MONTH_FORMS, NAMED_DAY_FORMS, NTH_WEEKDAY_FORMS } from './forms/days';
 import { REPEAT_FORMS } from './forms/repeats';
 import { SPAN_FORMS } from './forms/spans';
 import { findDates, findTimes } from './forms/standard';
@@ -78,7 +78,7 @@ function takeAll(text: string, today: LocalDate, dayFirst: () => boolean): Found
   );
   if (MAY_HOLD_TIME.test(rest)) take(findTimes(rest));
   if (MAY_HOLD_DATE.test(rest)) take(findDates(rest, dayFirst));
-  takeForms(DAY_OF_MONTH_FORM, ...TERSE_TIME_FORMS);
+  takeForms(...DAY_OF_MONTH_FORMS, ...TERSE_TIME_FORMS);
   return found;
 }
 

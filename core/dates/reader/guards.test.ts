@@ -8,6 +8,7 @@ describe('words that are also days and months', () =>
     sun cream
     buy sun hat
     sit in the sun
+    catch the evening sun
     tomatoes need full sun
     see the midnight sun
     update sat nav
@@ -105,6 +106,8 @@ describe('names of works', () =>
     find the film 3:10 to Yuma
     Find the book Six Days in June
     watch High Noon
+    order from tgi fridays
+    find a book called the fourth of july
     Play Sunday Morning Coming Down
     look for the album Live at 9:30 Club
     find the show Tuesdays with Morrie
@@ -137,6 +140,7 @@ describe('what has happened, and how things are', () =>
     I walked to town on Sunday
     baby arrived 2:14am
     bought the sofa 4 Dec
+    filter last changed 3 Nov
     waiting since tuesday
     sunday was the happiest day
     today I learned to whistle

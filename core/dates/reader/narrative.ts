@@ -26,7 +26,7 @@ const PAST_BEFORE = new RegExp(
     `\\b(?:${ALWAYS_PAST})\\b`,
     `(?:^ ?|\\b${SUBJECT} )(?:${PAST})\\b`,
     `\\b(?:${PAST}) (?:on |at )?$`,
-    `\\b${SUBJECT} ${REGULAR_PAST}\\b`,
+    `\\b(?:${SUBJECT} ${REGULAR_PAST}|last [a-z]+ed)\\b`,
     `^ ?${REGULAR_PAST} (?:$|(?:the|a|my|our|it|up|out|on|at|in|with)\\b)`,
   ].join('|'),
 );
@@ -35,7 +35,7 @@ const PAST_AFTER = new RegExp(
 );
 const WENT_TO = /\b(went|drove|flew|spoke|talked|walked|listened|came|got) (?:back )?(?:to|for)\b/;
 const LOOKS_AHEAD =
-  /\b(?:due|by|before|until|next|will|won't|needs?|must|should|to|expires?|deadline|for|coming|going|gonna|again)\b|'ll\b/;
+  /\b(?:due|by|before|until|next|will|won't|needs?|must|should|to|expires?|deadline|for|coming|going|gonna|again)\b|'ll\b|i'd\b/;
 const STILL_TO_COME = /^(?:tomorrow|next|in |within|day after)/;
 
 const MOOD =

@@ -20,6 +20,7 @@ describe('daily', () =>
     run every second day => 01-06 daily/2
     iron tablet alternate days => 01-06 daily/2
     drops once a day => 01-06 daily
+    pills 8am and 8pm daily => 01-06 daily
     meditate every day starting monday => 01-11 daily
     antibiotics 8pm daily until friday => 01-06 20:00 daily
   `));
@@ -66,6 +67,7 @@ describe('monthly and yearly', () =>
     rent every 1st => 02-01 monthly
     rent monthly on the 3rd => 02-03 monthly
     payroll 25th monthly => 01-25 monthly
+    pay on 15 of each month => 01-15 monthly
     pay card 15th of each month 9am => 01-15 09:00 monthly
     savings every month on the 6th at 8am => 02-06 08:00 monthly
     invoice last day of every month => 01-31 monthly

@@ -61,6 +61,8 @@ describe('a time alone is the next one', () =>
     alarm for three hundred and thirty pm => 01-06 15:30
     pills at 12am => 01-07 00:00
     lunch 12pm => 01-06 12:00
+    alarm 7 30 am => 01-07 07:30
+    bus at 0815 => 01-07 08:15
   `));
 
 describe('a range gives its start', () =>
@@ -78,6 +80,7 @@ describe('midnight and the small hours', () =>
   cases(`
     pay water bill by midnight => 01-06 23:59
     essay due friday by midnight => 01-08 23:59
+    apply sunday midnight => 01-10 23:59
     tickets tonight at midnight => 01-07 00:00
     meteors tonight at 2am => 01-07 02:00
   `));

@@ -20,8 +20,10 @@ const AFTER_GETTING = new RegExp(
   `\\b(?:[Ww]atch|[Rr]ead|[Ss]ee|[Ss]how(?: me)?|[Bb]uy|[Gg]et|purchase|stream) (?:the )?(${TITLE_SO_FAR})`,
 );
 
+const JUST_NAMED = new RegExp(`\\b(?:${WORK}) (?:called|titled|named) (?:the )?$`);
+
 const PART_OF_DAY = '(?:Night|Morning|Evening|Afternoon)';
-const DATE_WORD = `(?:[AP]M\\b|At\\b|${PART_OF_DAY}|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|Mon|Tue|Wed|Thu|Fri|Sat|Sun)`;
+const DATE_WORD = `(?:[AP]M\\b|(?:At|To|On|With|For|About)\\b|${PART_OF_DAY}|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|Mon|Tue|Wed|Thu|Fri|Sat|Sun)`;
 const GOES_ON = new RegExp(
   `^(?:'s)? (?:(?:${PART_OF_DAY}|of|the|and) ){0,2}(?!${DATE_WORD})[A-Z][a-z]`,
 );
@@ -36,6 +38,7 @@ export function isInTitle(part: Part, { cased }: PlainText): boolean {
     cased.slice(end, end + 40),
   ];
   const isNumber = /^\d/.test(own) && !/[a-z]{3}|[ap]m/i.test(own);
+  if (JUST_NAMED.test(part.before)) return true;
   if (!isNumber && !/[A-Z][a-z]/.test(own)) return false;
 
   const sinceKind = AFTER_KIND_OF_WORK.exec(before)?.[1];
@@ -49,6 +52,7 @@ export function isInTitle(part: Part, { cased }: PlainText): boolean {
     if (sinceKind && meaning.kind === 'date' && /^[A-Z]/.test(part.written) && / of /.test(words))
       return true;
     if (hasDateCue(before) || words.startsWith('on ') || before.endsWith(' for ')) return false;
+    if (sinceSeeking !== undefined && /^(?:Next|This) /.test(own)) return true;
     if (sinceKind === undefined)
       return (goesOn && sinceVerb !== undefined) || NIGHT_OF_SOMETHING.test(after);
     return (
@@ -67,5 +71,10 @@ export function isInTitle(part: Part, { cased }: PlainText): boolean {
   if (/(?:^|[.!?:\n] ?)$/.test(before))
     return goesOn && /^ \S+ [A-Z]/.test(after) && !/\d/.test(after);
   const namesNextWord = /\b[A-Z]\w+ $/.test(before) && !endsPhrase(part.after);
-  return goesOn || namesNextWord || sinceSeeking !== undefined || !!sinceVerb;
+  return (
+    goesOn ||
+    namesNextWord ||
+    sinceSeeking !== undefined ||
+    / (?:of|the|and) $/.test(sinceVerb ?? '')
+  );
 }

@@ -23,7 +23,7 @@ export const monthNumber = (name = ''): number => MONTH_STARTS.indexOf(name.slic
 
 const LITTLE_WORDS =
   'at|on|to|for|with|w|and|or|then|so|but|if|in|from|about|re|before|after|until|is|that|please|pls|' +
-  'sharp|latest|i|we|my|the|called|named|labell?ed|remind|can|could|will|would|thanks';
+  'regarding|because|when|as|sharp|latest|i|we|my|the|called|named|labell?ed|remind|can|could|will|would|thanks';
 
 const PHRASE_END = new RegExp(
   `^(?: ?(?:$|[\\n${TAKEN}|_()!?;]|[,.:](?!\\d))| [-@+&] | (?:${LITTLE_WORDS})\\b)`,
@@ -39,11 +39,13 @@ export const startsClause = (before: string): boolean => /(?:^|[\n|.,:;!?(*-]) ?
 
 /** A word that only a date or a time would follow. */
 export const hasDateCue = (before: string): boolean =>
-  /\b(?:on|by|due|before|until|this|next|starting|deadline|expires?):? (?:the )?$/.test(before);
+  /\b(?:on|by|due|before|until|later than|this|next|starting|deadline|expires?):? (?:the )?$/.test(
+    before,
+  );
 
 /** The word before labels a number, as in `ch. 3/4` or `seat 9a`. */
 export const isLabelled = (before: string): boolean =>
-  /(?:#|\b(?:ch|chap|chapters?|pp?|pg|pages?|parts?|exp|expiry|sections?|sec|steps?|units?|lessons?|modules?|ex|exercises?|questions?|q|ep|episodes?|season|vol|verses?|v|ver|version|no|number|room|rm|flat|apt|suite|seat|row|gate|platform|bus|route|size|grade|level|score|scored|rated|rating|ratio|odds|bp|psalm|genesis|romans|proverbs|corinthians|pace|pb|timestamp)[.:]?) ?$/.test(
+  /(?:#|\b(?:ch|chap|chapters?|pp|p(?=\.)|pg|pages?|parts?|exp|expiry|sections?|sec|steps?|units?|lessons?|modules?|ex|exercises?|questions?|q|ep|episodes?|season|vol|verses?|v|ver|version|no|number|room|rm|flat|apt|suite|seat|row|gate|platform|bus|route|size|grade|level|score|scored|rated|rating|ratio|odds|bp|psalm|genesis|romans|proverbs|corinthians|pace|pb|timestamp)[.:]?) ?$/.test(
     before,
   );
 

@@ -20,8 +20,8 @@ export function cases(table: string, writtenAt?: string, dayFirst?: boolean) {
     .trim()
     .split('\n')
     .map((line) => line.trim().split(' => '))
-    .map(([text, reading = 'none']) => [text, reading]);
-  test.each(rows)('%s => %s', (text, reading) => {
+    .map(([text = '', reading = 'none']) => [text, reading]);
+  test.each(rows)('%s => %s', (text = '', reading) => {
     expect(read(text.replaceAll('↵', '\n'), writtenAt, dayFirst)).toBe(reading);
   });
 }

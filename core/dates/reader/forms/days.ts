@@ -73,17 +73,18 @@ function trustToday({ before, after }: Surroundings): Trust {
   return isNowadays || /\b(?:as of|earlier|ago|usa|even|still) $/.test(before) ? 'no' : 'sure';
 }
 
+function trustTomorrow({ before, written }: Surroundings): Trust {
+  const isTheFuture = /\b(?:no|better|brighter|(?:world|leaders|cities|jobs) of) $/.test(before);
+  const isName = /^tomo$/i.test(written) && /\b(?:at|with|to|call|ask) $/.test(before);
+  return isTheFuture || isName ? 'no' : 'sure';
+}
+
 export const NAMED_DAY_FORMS: readonly Form[] = [
   { pattern: 'day after tomorrow', read: (_, today) => day(addDays(today, 2)) },
   {
     pattern: 'tomorrow',
     read: (_, today) => day(addDays(today, 1)),
-    trust: ({ before, written }) =>
-      /\b(?:no|of|better|brighter) $/.test(before) && !/\b(?:end|morning|ahead) of $/.test(before)
-        ? 'no'
-        : /^tomo$/i.test(written) && /\b(?:at|with|to|call|ask) $/.test(before)
-          ? 'no'
-          : 'sure',
+    trust: trustTomorrow,
   },
   { pattern: 'today', read: (_, today) => day(today), trust: trustToday },
   { pattern: 'tonight|this eve', read: (_, today) => day(today, 'night') },
@@ -130,7 +131,7 @@ export const NAMED_DAY_FORMS: readonly Form[] = [
     read: ([, ...month], today) => dayInMonth(1, month, today),
   },
   {
-    pattern: `([12]?\\d|3[01])${ORDINAL} (?:day )?(?:of )?(?:(?:the |this )?month|(next) month)`,
+    pattern: `([12]?\\d|3[01])${ORDINAL} (?:day )?(?:of (?:the )?|(?=this|next))(?:(?:this )?month|(next) month)`,
     read: ([, number, next], today) =>
       Number(number) > 0 ? dayInMonth(Number(number), [next], today) : null,
   },
@@ -148,9 +149,7 @@ export const NAMED_DAY_FORMS: readonly Form[] = [
     pattern,
     read: () => ({ kind: 'date', month, day: dayOfMonth }),
     trust: ({ before, after }) =>
-      hasDateCue(before) &&
-      !/\b(?:this|next|the|every) $/.test(before) &&
-      (endsClause(after) || endsPhrase(after))
+      hasDateCue(before) && !/\b(?:this|next|the) $/.test(before) && endsPhrase(after)
         ? 'sure'
         : 'no',
   })),
@@ -169,7 +168,7 @@ function trustOrdinal({ words, written, before, after }: Surroundings): Trust {
     return 'no';
   }
   // Low and spelled-out ordinals mostly put things in order: `do this first`, `get a 2nd`.
-  const isDayLike = parseInt(words) > 3 && /\d/.test(written);
+  const isDayLike = parseInt(words) > (/\d/.test(written) ? 3 : 10);
   if (hasDateCue(before) && (isDayLike || /the $/.test(before))) {
     return endsPhrase(after) || isDayLike || /(?:^|[.\n] ?|\bme )on the $/.test(before)
       ? 'sure'
@@ -177,14 +176,25 @@ function trustOrdinal({ words, written, before, after }: Surroundings): Trust {
   }
   if (!endsPhrase(after)) return isDayLike && /§,? (?:the )?$/.test(before) ? 'beside' : 'no';
   if (!/\d/.test(written)) return /\bthe $/.test(before) ? 'beside' : 'no';
-  if (/\bfor the $/.test(before)) return 'sure';
+  if (/\b(?:for the|due) $/.test(before)) return 'sure';
   return isDayLike && endsClause(after) && !/\b(?:is|in|to|of|at|\w+ed) (?:the )?$/.test(before)
     ? 'sure'
     : 'beside';
 }
 
-export const DAY_OF_MONTH_FORM: Form = {
-  pattern: `([1-9]|[12]\\d|3[01])${ORDINAL}(?! thing)`,
-  read: ([, number]) => ({ kind: 'day-of-month', day: Number(number) }),
-  trust: trustOrdinal,
-};
+const DAY_NUMBER = '([1-9]|[12]\\d|3[01])';
+
+export const readDayOfMonth: Form['read'] = ([, number]) => ({
+  kind: 'day-of-month',
+  day: Number(number),
+});
+
+export const DAY_OF_MONTH_FORMS: readonly Form[] = [
+  { pattern: `${DAY_NUMBER}${ORDINAL}(?! thing)`, read: readDayOfMonth, trust: trustOrdinal },
+  {
+    // `on 15 of each month`, `by the 15`
+    pattern: `${DAY_NUMBER}(?:(?= of §)|(?<=\\b(?:on|by|due) the \\d\\d))`,
+    read: readDayOfMonth,
+    trust: ({ after }) => (endsPhrase(after) || after.startsWith(' of §') ? 'sure' : 'no'),
+  },
+];

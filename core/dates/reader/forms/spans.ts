@@ -60,7 +60,7 @@ function shift(groups: readonly (string | undefined)[], sign: 1 | -1): Meaning {
 /** `in 20 minutes` also says how long a thing takes, or how long ago it last happened. */
 function trustSpan({ words, before, after }: Surroundings): Trust {
   const isDuration =
-    /\b(?:(?:\d+ ?(?:k|km|miles?|times|pages|words|kg|lbs)|once|twice|times|marathon|rome|world|paris|learn \w+|cooks|bakes|dries|sets|charges) |(?:\w+est|haven't|hasn't|havent|1th time|can(?! you)|could(?! you))\b[^.,;\n]*)$/.test(
+    /\b(?:(?:\d+ ?(?:k|km|miles?|times|pages|words|kg|lbs)|once|twice|times|marathon|learn \w+|cooks|bakes|dries|sets|charges) |(?:\w+est|haven't|hasn't|havent|1th time|can(?! you)|could(?! you))\b[^.,;\n]*)$/.test(
       before,
     );
   const isRate = /\d \w+ $/.test(before) && /^in an? (?:day|week|month|year)$/.test(words);

@@ -24,7 +24,7 @@ export function clockTime(hour: string, minute = '0', half?: string): Meaning | 
 }
 
 const hasTimeCue = (before: string): boolean =>
-  /(?:@ ?|\b(?:at|by|before|after|around|until|(?:alarm|reminder) for) (?:about |around )?)$/.test(
+  /(?:@ ?|\b(?:at|by|before|after|around|until|(?:alarm|reminder|remind me) for) (?:about |around )?)$/.test(
     before,
   );
 
@@ -45,7 +45,8 @@ export function trustLooseTime({ words, written, before, after }: Surroundings):
     if (!endsPhrase(after))
       return /§,? (?:at|@) ?$/.test(before) || /(?:^|\bme )at $/.test(before) ? 'beside' : 'no';
     const mayBeAmount =
-      /\b(?:after|around|until) $/.test(before) || (parseInt(words) > 12 && !/ for $/.test(before));
+      /\b(?:after|around|until) $/.test(before) ||
+      (parseInt(words) > 12 && !words.startsWith('0') && !/ for $/.test(before));
     return mayBeAmount || (/^one$/i.test(written) && !asksForReminder(before)) ? 'beside' : 'sure';
   }
   if (isBareNumber && !/^0\d{3}$/.test(words))
@@ -54,10 +55,11 @@ export function trustLooseTime({ words, written, before, after }: Surroundings):
       : 'no';
   const isRoundTime = /^\d+:\d[05]\b/.test(words) || /ish$|clock$/.test(words);
   const isAppointment = /^\d+\.\d[05]$/.test(words) && APPOINTMENT.test(before);
+  const isNamed =
+    /\b(?:in|is|of|was|the) $/.test(before) &&
+    !/^ (?:meeting|call|appt|appointment|class)/.test(after);
   const standsAlone = endsClause(after) || (before + after).includes(TAKEN);
-  return (isRoundTime || isAppointment) && standsAlone && !/\b(?:in|is|of|was|the) $/.test(before)
-    ? 'sure'
-    : 'beside';
+  return (isRoundTime || isAppointment) && standsAlone && !isNamed ? 'sure' : 'beside';
 }
 
 const PART_OF_DAY: Readonly<Record<string, DayPart>> = {
@@ -68,6 +70,11 @@ const PART_OF_DAY: Readonly<Record<string, DayPart>> = {
 
 /** These are read before the standard times, which would take `12` from `12 noon`. */
 export const NAMED_TIME_FORMS: readonly Form[] = [
+  {
+    // Dictation writes `7 30 am`. In `jan 7 10 am` the second number is the hour.
+    pattern: '(\\d{1,2}) (0[05]|1[3-9]|[2-5]\\d) ?([ap]m)',
+    read: ([, hour = '', minute, half]) => clockTime(hour, minute, half),
+  },
   {
     pattern: '(?:12(?::00)? ?)?noon',
     read: () => clockTime('12', '0', 'pm'),
@@ -82,17 +89,19 @@ export const NAMED_TIME_FORMS: readonly Form[] = [
           : 'beside',
   },
   {
-    pattern: '(?:(by|before|due|until) )?(?:12(?::00)? ?)?midnight',
-    // A deadline stays on its own day.
-    read: ([, deadline]) => ({
+    pattern: '(?:(at) )?(?:12(?::00)? ?)?midnight',
+    // `by midnight` and `Sunday midnight` are deadlines, which stay on their own day.
+    read: ([, at]) => ({
       kind: 'time',
-      hour: deadline ? 23 : 24,
-      minute: deadline ? 59 : 0,
+      hour: at ? 24 : 23,
+      minute: at ? 0 : 59,
       exact: true,
     }),
     trust: ({ words, before, after }) => {
       if (!endsPhrase(after) || before.endsWith('the ')) return 'no';
-      return /^(?:by|before|due|12)/.test(words) || hasTimeCue(before) ? 'sure' : 'beside';
+      return /^(?:at|12)/.test(words) || hasTimeCue(before) || before.endsWith('due ')
+        ? 'sure'
+        : 'beside';
     },
   },
 ];

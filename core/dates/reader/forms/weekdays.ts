@@ -8,6 +8,7 @@ import {
   WEEKDAY,
   weekdayNumber,
 } from '../vocabulary';
+import { readDayOfMonth } from './days';
 
 const WORKING_DAYS = [1, 2, 3, 4, 5];
 const WEEKEND = [6, 0];
@@ -31,11 +32,11 @@ function range([, which, from, to]: readonly (string | undefined)[]): Meaning {
 
 /** What comes before `sun`, `sat` or `wed` when they are a noun or a verb. */
 const AS_A_WORD =
-  /(?:'|\b(?:the|a|of|in|some|more|no|much|full|partial|direct|little|enough|winter|summer|noon|midnight|hot|get|gets|need|needs|like|likes|love|loves|avoid|and|i|he|she|we|they|it|will|who|just|be|newly|was|have|has) )$/;
+  /(?:'|\bthe §+ |\b(?:the|a|of|in|some|more|no|much|full|partial|direct|little|enough|winter|summer|noon|midnight|hot|get|gets|need|needs|like|likes|love|loves|avoid|and|i|he|she|we|they|it|will|who|just|be|newly|was|have|has) )$/;
 
 function trustWeekdays({ words, written, before, after }: Surroundings): Trust {
   if (
-    /\b(?:black|cyber|good|easter|palm|ash|shrove|super|taco|casual|since|last|that|1|any|\dth|\d(?:st|nd|rd)) $/.test(
+    /\b(?:black|cyber|good|easter|palm|ash|shrove|super|taco|ruby|tgi|casual|since|last|that|1|any|\dth|\d(?:st|nd|rd)) $/.test(
       before,
     )
   ) {
@@ -77,7 +78,7 @@ export const WEEKDAY_FORMS: readonly Form[] = [
   {
     // In `fri 15` the number is too high for an hour on most clocks.
     pattern: `(1[3-9]|2\\d|3[01])(?<=\\b${WEEKDAY} \\d\\d)(?![:./-]\\d| (?:of )?${MONTH}\\b)`,
-    read: ([, day]) => ({ kind: 'day-of-month', day: Number(day) }),
+    read: readDayOfMonth,
     trust: ({ after }) => (endsPhrase(after) ? 'beside' : 'no'),
   },
   {

@@ -1,0 +1,56 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useToday } from '../../data/use-today';
+import { Chip, ChipTarget } from '../../ui/chip';
+import { space } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { dueWords } from './due-words';
+import type { TypedDate } from './use-typed-date';
+
+interface Props {
+  date: TypedDate;
+  /** Called after a tap, so that typing can go on. */
+  onToggled: () => void;
+}
+
+/** The date that the note being typed will get. A tap dismisses it, and another brings it back. */
+export function TypedDateChip({ date: { due, dismissed, toggle }, onToggled }: Props): ReactNode {
+  const today = useToday();
+  const words = due && dueWords(due, today);
+  useAnnouncement(words ? (dismissed ? 'No date' : `Due ${words}`) : undefined);
+  return (
+    <View role="status" style={due && styles.row}>
+      {words && (
+        <ChipTarget
+          aria-label={dismissed ? `No date. Use ${words}` : `Due ${words}. Dismiss`}
+          onPress={() => {
+            toggle();
+            onToggled();
+          }}
+        >
+          {dismissed ? (
+            <Chip look="dashed" glyph={CalendarOff} label="No date" endGlyph={Undo2} />
+          ) : (
+            <Chip
+              color="accent"
+              glyph={due.repeat ? Repeat : Calendar}
+              label={words}
+              endGlyph={X}
+            />
+          )}
+        </ChipTarget>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingLeft: space.md + 2, paddingBottom: space.md },
+});
