@@ -8,3 +8,19 @@ export interface Photo {
   readonly height: number;
   readonly createdAt: Instant;
 }
+
+export const MAX_PHOTOS = 10;
+
+export const TOO_MANY_PHOTOS = `A note can have up to ${MAX_PHOTOS} photos.`;
+
+const THUMBNAIL_PREFIX = 'small-';
+
+/** Where a photo's small copy is. One that came from a backup or another device may have none. */
+export function thumbnailPathOf(localPath: string): string {
+  return THUMBNAIL_PREFIX + localPath;
+}
+
+/** The photo that a file is the small copy of, or the file itself. */
+export function originalPathOf(path: string): string {
+  return path.startsWith(THUMBNAIL_PREFIX) ? path.slice(THUMBNAIL_PREFIX.length) : path;
+}

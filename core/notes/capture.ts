@@ -1,7 +1,9 @@
 import { hashtagsOf } from '../model/hashtags';
 import type { Note } from '../model/note';
 import { textProblem } from '../model/note-text';
-import type { Photo } from '../model/photo';
+import { MAX_PHOTOS, TOO_MANY_PHOTOS, type Photo } from '../model/photo';
+import { UserError } from '../model/user-error';
+import { takeDraftPhotos } from '../photos/photo-holder';
 import type { Context } from '../store/context';
 import { notesById } from '../store/read-notes';
 import { photos } from '../store/schema';
@@ -12,8 +14,11 @@ import { clearDraft } from './draft';
 import { newNote } from './new-note';
 
 export interface CaptureOptions {
-  /** Photos whose files are already stored. With one, the text may be blank. */
-  readonly photos?: readonly Photo[];
+  /**
+   * Photos whose files are already stored, or those that wait in the capture field. With one, the
+   * text may be blank.
+   */
+  readonly photos?: readonly Photo[] | 'draft';
   /** The user dismissed the date that the text suggested. */
   readonly noDate?: boolean;
 }
@@ -31,12 +36,12 @@ export function createCapture(context: Context): Capture {
   async function save(
     tx: Db,
     texts: readonly string[],
-    options: CaptureOptions,
+    options: { readonly noDate?: boolean; readonly hasPhoto?: boolean },
   ): Promise<string[]> {
     const now = clock.now();
     const [at, local] = [now.toISOString(), clock.toLocal(now)];
     const added = texts.map((text) => {
-      const problem = textProblem(text, !!options.photos?.length);
+      const problem = textProblem(text, options.hasPhoto);
       if (problem) throw problem;
       const note = newNote(newId(), text, at, local);
       return options.noDate ? { ...note, dueSource: 'user' as const } : note;
@@ -51,12 +56,13 @@ export function createCapture(context: Context): Capture {
   }
 
   return {
-    capture: (text, options = {}) =>
+    capture: (text, { photos: given = [], noDate } = {}) =>
       store.write(async (tx) => {
-        const [noteId] = (await save(tx, [text], options)) as [string];
-        if (options.photos?.length) {
-          await tx.insert(photos).values(options.photos.map((photo) => ({ ...photo, noteId })));
-        }
+        const attached = given === 'draft' ? await takeDraftPhotos(tx) : given;
+        if (attached.length > MAX_PHOTOS) throw new UserError('bad-input', TOO_MANY_PHOTOS);
+        const hasPhoto = attached.length > 0;
+        const [noteId] = (await save(tx, [text], { noDate, hasPhoto })) as [string];
+        if (hasPhoto) await tx.insert(photos).values(attached.map((one) => ({ ...one, noteId })));
         await clearDraft(tx);
         return (await notesById(tx, [noteId]))[0] as Note;
       }),
