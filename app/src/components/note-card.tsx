@@ -11,6 +11,7 @@ import { CardTags } from './card-tags';
 import { CardText } from './card-text';
 import { CategoryBadge } from './category-badge';
 import { CategoryGuesses } from './category-guesses';
+import { DateSuggestionChip } from './dates/date-suggestion';
 import { DueChip } from './due-chip';
 import { PriorityDot } from './priority-dot';
 import { WithTickBox } from './tasks/tick-box';
@@ -51,6 +52,7 @@ export const NoteCard = memo(function NoteCard({ note, query, compact = false }:
           <CategoryBadge note={note} />
           <CategoryGuesses note={note} />
           <DueChip note={note} />
+          <DateSuggestionChip note={note} />
           <PriorityDot note={note} />
           <CardTags note={note} query={query} />
         </View>

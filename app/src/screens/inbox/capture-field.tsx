@@ -4,6 +4,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Platform, View, type TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { TypedDateChip } from '../../components/dates/typed-date-chip';
 import { FieldError } from '../../ui/field-error';
 import { GrowingInput } from '../../ui/growing-input';
 import { Icon } from '../../ui/icon';
@@ -34,6 +35,7 @@ export function CaptureField({ onSaved }: { onSaved: (note: Note) => void }): Re
             onBlur={() => setFocused(false)}
             style={styles.input}
           />
+          <TypedDateChip date={capture.date} onToggled={() => input.current?.focus()} />
         </View>
         <SaveButton
           ready={capture.text !== ''}

@@ -1,12 +1,14 @@
 import { textProblem, type Note } from '@notesort/core';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { useTypedDate, type TypedDate } from '../../components/dates/use-typed-date';
 import { useCore } from '../../data/core-provider';
 import { problemMessage } from '../../data/problem-message';
 
 export interface Capture {
   text: string;
   problem: string | undefined;
+  date: TypedDate;
   type: (text: string) => void;
   save: () => void;
 }
@@ -23,6 +25,7 @@ export function useCapture(onSaved: (note: Note) => void): Capture {
   const core = useCore();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<string>();
+  const date = useTypedDate(text);
   // Events can come faster than renders, so they read the text from here.
   const latest = useRef('');
   const savedAt = useRef(-Infinity);
@@ -43,9 +46,15 @@ export function useCapture(onSaved: (note: Note) => void): Capture {
 
   function type(next: string): void {
     show(next);
+    if (next === '') date.forget();
     const refusal = textProblem(next);
     setProblem(refusal?.code === 'text-too-long' ? refusal.message : undefined);
     core.draft.save(next).catch(report);
+  }
+
+  function saved(note: Note): void {
+    date.forget();
+    onSaved(note);
   }
 
   function save(): void {
@@ -57,11 +66,13 @@ export function useCapture(onSaved: (note: Note) => void): Capture {
 
     show('');
     savedAt.current = performance.now();
-    core.notes.capture(written).then(onSaved, (error: unknown) => {
-      type(joinLines(written, latest.current));
-      report(error);
-    });
+    core.notes
+      .capture(written, { noDate: date.isDismissedIn(written) })
+      .then(saved, (error: unknown) => {
+        type(joinLines(written, latest.current));
+        report(error);
+      });
   }
 
-  return { text, problem, type, save };
+  return { text, problem, date, type, save };
 }

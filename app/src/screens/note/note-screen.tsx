@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { ReactNode } from 'react';
 
+import { DateSuggestion } from '../../components/dates/date-suggestion';
 import { useLive } from '../../data/use-live';
 import { EmptyState } from '../../ui/empty-state';
 import { Group } from '../../ui/group';
@@ -44,6 +45,7 @@ function Sections({ note }: { note: Note }): ReactNode {
         <DoneRow note={note} />
         <PriorityRow note={note} />
       </Group>
+      <DateSuggestion note={note} />
       <DueSection note={note} />
       <TagsSection note={note} />
     </ScrollColumn>
