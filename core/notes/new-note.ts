@@ -38,7 +38,7 @@ export function newNote(id: string, text: string, at: Instant, local: LocalTime)
     linkThumbUrl: null,
     linkThumbPath: null,
     linkState: 'none',
-    linkFailures: 0,
+    linkTries: 0,
   };
   return Object.assign(blank, fromText(blank, local));
 }
