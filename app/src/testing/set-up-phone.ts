@@ -16,3 +16,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('../boot/start-core', () => ({ startCore: jest.fn() }));
+
+for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  const spec = `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`;
+  jest.doMock(spec, () => ({ open: jest.fn(), dismiss: jest.fn() }));
+}
