@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import open from 'open';
+import { previewer } from '../adapters/previewer';
 import type { SharedOptions } from '../options';
 import { addressOf, startWebServer } from '../server/web-server';
 
@@ -11,7 +12,12 @@ export interface ServeOptions extends SharedOptions {
 export async function serve(options: ServeOptions): Promise<void> {
   // Developers point this at their own export of the app.
   const root = process.env.NOTESORT_WEB_ROOT ?? fileURLToPath(new URL('web', import.meta.url));
-  const url = addressOf(await startWebServer({ port: options.port, root })).href;
+  const server = await startWebServer({
+    port: options.port,
+    root,
+    previewer: options.offline ? undefined : previewer({ thumbnails: true }),
+  });
+  const url = addressOf(server).href;
   console.log(options.json ? JSON.stringify({ url }) : `Notesort is at ${url} (Ctrl-C stops it)`);
   if (!options.open) return;
   const browser = await open(url);

@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { UserError } from '@notesort/core';
+import { PREVIEW_PATH, UserError, type Previewer } from '@notesort/core';
 import sirv from 'sirv';
+import { reportFailure } from '../output';
+import { answerPreview } from './preview-endpoint';
 
 // Browser storage belongs to an origin. At another host name or port the notes would seem gone.
 const HOST = '127.0.0.1';
@@ -12,6 +14,8 @@ export interface WebServerOptions {
   readonly port: number;
   /** The folder that holds the built web app. */
   readonly root: string;
+  /** Fetches for the web app. Without one, the app is told that it is offline. */
+  readonly previewer?: Previewer;
 }
 
 export function addressOf(server: Server): URL {
@@ -23,7 +27,8 @@ function isForUs(request: IncomingMessage, address: URL): boolean {
 }
 
 /** Serves the web app on loopback. Any other name for this machine is sent to the one origin. */
-export async function startWebServer({ port, root }: WebServerOptions): Promise<Server> {
+export async function startWebServer(options: WebServerOptions): Promise<Server> {
+  const { port, root, previewer } = options;
   const files = sirv(root, {
     single: true,
     etag: true,
@@ -35,7 +40,12 @@ export async function startWebServer({ port, root }: WebServerOptions): Promise<
     response.setHeader('X-Content-Type-Options', 'nosniff');
     response.setHeader('Content-Security-Policy', "frame-ancestors 'none'");
     response.setHeader('Referrer-Policy', 'no-referrer');
-    if (isForUs(request, address)) files(request, response);
+    if (request.url === PREVIEW_PATH) {
+      answerPreview(request, response, { own: address, previewer }).catch((failure: unknown) => {
+        reportFailure(failure);
+        response.destroy();
+      });
+    } else if (isForUs(request, address)) files(request, response);
     else response.writeHead(307, { Location: address.href }).end();
   });
   try {

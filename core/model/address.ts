@@ -9,6 +9,16 @@ export interface Address {
 /** A visit to a link, and three more if it fails. */
 export const LINK_TRIES = 4;
 
+/** A link of which nothing is known, and which is not visited unasked. */
+export const NO_PREVIEW = {
+  linkTitle: null,
+  linkTitleEdited: false,
+  linkThumbUrl: null,
+  linkThumbPath: null,
+  linkState: 'none',
+  linkTries: 0,
+} as const;
+
 const CANDIDATE = /(?:https?:\/\/|www\.)[^\s<>"“”«»，。、！？；（）「」]+/gi;
 const TRAILING_PUNCTUATION = `.,;:!?'’*…`;
 const OPENERS = '([{';

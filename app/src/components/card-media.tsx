@@ -1,27 +1,43 @@
-import type { Note } from '@notesort/core';
+import { isBareAddress, type Note } from '@notesort/core';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Chip } from '../ui/chip';
-import { HighlightedText } from './highlighted-text';
+import { radius, space } from '../ui/tokens';
+import { hostOf } from './links/address-label';
+import { LinkSummary } from './links/link-summary';
 
-function hostOf(url: string): string {
-  return url.replace(/^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*).*$/is, '$1');
+/** Such a card shows its link's headline in place of its text. */
+export function isOnlyLink(note: Note): boolean {
+  return note.url !== null && isBareAddress(note.text);
 }
 
-/** A link's headline and host. */
-export function CardMedia({ note, query }: { note: Note; query?: string }): ReactNode {
-  if (note.url === null) return null;
+interface Props {
+  note: Note;
+  query?: string;
+  compact?: boolean;
+}
+
+/** The link inside a longer note: its host, or its preview once that is loaded. */
+export function CardMedia({ note, query, compact }: Props): ReactNode {
+  if (note.url === null || isOnlyLink(note)) return null;
+  if (note.linkTitle === null && note.linkThumbPath === null) {
+    return <Chip look="bare" glyph={Link} label={hostOf(note.url)} />;
+  }
   return (
-    <View style={styles.link}>
-      {note.linkTitle && (
-        <HighlightedText variant="strong" numberOfLines={2} text={note.linkTitle} query={query} />
-      )}
-      <Chip look="bare" glyph={Link} label={hostOf(note.url)} />
+    <View style={styles.inset}>
+      <LinkSummary note={note} query={query} shape={compact ? 'tile' : 'inset'} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ link: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create((theme) => ({
+  inset: {
+    padding: space.sm,
+    borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: theme.colors.rule,
+  },
+}));

@@ -1,0 +1,19 @@
+import { isBareAddress, linkOf, type Note } from '@notesort/core';
+import { useState, type ReactNode } from 'react';
+
+import { LinkSection } from './link-section';
+
+/** Puts the note's link before its text if it is all there is, and otherwise after. */
+export function WithLink({ note, children }: { note: Note; children: ReactNode }): ReactNode {
+  // Decided once, so that the text does not move while it is being typed.
+  const [leads] = useState(() => isBareAddress(note.text));
+  const url = linkOf(note.text) ?? (leads ? note.url : null);
+  const section = url !== null && <LinkSection note={note} url={url} />;
+  return (
+    <>
+      {leads && section}
+      {children}
+      {!leads && section}
+    </>
+  );
+}
