@@ -9,7 +9,10 @@ const MONDAY = 1;
 /** A date without a year that passed this recently means that day, and not next year's. */
 const JUST_PASSED_DAYS = { thisYear: 45, lastYear: 5 };
 
-export type DayName = Part<'day' | 'date' | 'day-of-month' | 'weekdays' | 'week'>;
+type DayName = Part<'day' | 'date' | 'day-of-month' | 'weekdays' | 'week'>;
+
+export const dayNames = (parts: readonly Part[]): DayName[] =>
+  ofKind(parts, 'day', 'date', 'day-of-month', 'weekdays', 'week');
 
 export interface DaySetting {
   readonly text: string;

@@ -1,13 +1,15 @@
 import type { RepeatRule } from '../../model/due';
 import type { LocalDate } from '../../model/time';
+import { firstOccurrenceFrom } from '../../tasks/repeat';
 import { addMonths, weekdayOf } from '../../time/calendar-days';
-import { chooseDay, type DayName, type DaySetting } from './choose-day';
+import { chooseDay, dayNames, type DaySetting } from './choose-day';
 import { dateIn, nextDate, nextDayOfMonth, nextWeekday } from './next-day';
 import { ofKind, type Part } from './part';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
-const isStart = ({ before }: Part): boolean =>
+const isStart = ({ before, meaning }: Part): boolean =>
+  !(meaning.kind === 'weekdays' && meaning.weekdays.length > 1) &&
   /\b(?:start(?:ing|s)?|beginning|from|as of)(?: on| from)?(?: the)? $/.test(before);
 const isEnd = ({ before }: Part): boolean =>
   /\b(?:until|through|ending|ends)(?: on)?(?: the)? $/.test(before);
@@ -35,79 +37,117 @@ export interface Repeating {
   readonly repeat: RepeatRule;
 }
 
+type Frequency = RepeatRule['freq'];
+
+/** The words of a note that say on which days it repeats. */
+interface Pattern {
+  readonly repeats: readonly Part<'repeat'>[];
+  readonly weekdays: readonly Part<'weekdays'>[];
+  readonly excepted: readonly Part<'except'>[];
+  readonly daysOfMonth: readonly Part<'day-of-month'>[];
+  readonly dates: readonly Part<'date'>[];
+}
+
+const weekdaysOf = (parts: readonly Part<'weekdays' | 'except'>[]): number[] =>
+  parts.flatMap(({ meaning }) => meaning.weekdays);
+
+/** Null where the words only say `recurring`, and leave how often to the days. */
+function statedFrequency({ repeats, weekdays, excepted }: Pattern): Frequency | 'doubtful' | null {
+  const stated = new Set(repeats.flatMap(({ meaning }) => meaning.freq ?? []));
+  // `each day Monday to Friday`
+  const isByWeekday =
+    excepted.length > 0 ||
+    stated.has('weekly') ||
+    weekdays.some((part) => part.meaning.weekdays.length > 1 || isRoutine(part, true));
+  if (isByWeekday && stated.delete('daily')) stated.add('weekly');
+  return stated.size > 1 ? 'doubtful' : ([...stated][0] ?? null);
+}
+
+function impliedFrequency({ weekdays, dates, daysOfMonth }: Pattern): Frequency | null {
+  if (weekdays.length > 0) return 'weekly';
+  if (dates.length > 0) return 'yearly';
+  return daysOfMonth.length > 0 ? 'monthly' : null;
+}
+
+/** `the 1st and 15th of every month`, `monthly on Friday`, `every Mon and every other Fri`. */
+function needsAnotherRule(freq: Frequency, pattern: Pattern): boolean {
+  const { repeats, weekdays, daysOfMonth, dates } = pattern;
+  const intervals = new Set(repeats.map(({ meaning }) => meaning.interval));
+  const onlyWeekdays = weekdays.length > 0 && dates.length + daysOfMonth.length === 0;
+  return (
+    daysOfMonth.length > 1 ||
+    (weekdays.length > 1 && intervals.size > 1) ||
+    (onlyWeekdays && (freq === 'monthly' || freq === 'yearly'))
+  );
+}
+
+/** The parts that give a rule of this frequency its days. Any other day is where it starts. */
+function definingParts(freq: Frequency, pattern: Pattern): readonly Part[] {
+  if (freq === 'weekly') return pattern.weekdays;
+  if (freq === 'monthly') return pattern.daysOfMonth;
+  return freq === 'yearly' ? pattern.dates.filter(({ meaning }) => !meaning.year) : [];
+}
+
+/** The rule whose first occurrence is the earliest on or after `from`. */
+function ruleFrom(
+  from: LocalDate,
+  startDay: LocalDate,
+  freq: Frequency,
+  pattern: Pattern,
+): RepeatRule | null {
+  const interval = Math.max(1, ...pattern.repeats.map(({ meaning }) => meaning.interval));
+  const rule = { freq, weekdays: [], interval, anchor: from };
+  const [{ meaning: named } = { meaning: null }] = definingParts(freq, pattern);
+  if (named?.kind === 'day-of-month') {
+    return { ...rule, anchor: anchorFor(nextDayOfMonth(named.day, from), named.day, interval) };
+  }
+  if (named?.kind === 'date') {
+    const anchor = nextDate(named.month, named.day, from);
+    return anchor ? { ...rule, anchor } : null;
+  }
+  if (freq !== 'weekly') return rule;
+  const left = weekdaysOf(pattern.excepted);
+  const unnamed = left.length > 0 ? EVERY_DAY : [weekdayOf(startDay)];
+  const wanted = named ? weekdaysOf(pattern.weekdays) : unnamed;
+  const weekdays = EVERY_DAY.filter((day) => wanted.includes(day) && !left.includes(day));
+  const [anchor] = weekdays.map((weekday) => nextWeekday(weekday, from)).sort();
+  return anchor ? { ...rule, weekdays, anchor } : null;
+}
+
 /** The repeat that the note names, with its first day. `doubtful` voids the note's other dates. */
 export function chooseRepeat(
   parts: readonly Part[],
   setting: DaySetting,
 ): Repeating | 'doubtful' | null {
-  const repeats = ofKind(parts, 'repeat');
-  const names: DayName[] = ofKind(parts, 'day', 'date', 'day-of-month', 'weekdays', 'week').filter(
-    (part) => !isEnd(part),
-  );
-  const starts = names.filter(
-    (part) =>
-      isStart(part) && !(part.meaning.kind === 'weekdays' && part.meaning.weekdays.length > 1),
-  );
+  const names = dayNames(parts).filter((part) => !isEnd(part));
+  const starts = names.filter(isStart);
   const others = names.filter((part) => !starts.includes(part));
-  const onWeekdays = ofKind(others, 'weekdays');
+  const pattern: Pattern = {
+    repeats: ofKind(parts, 'repeat'),
+    excepted: ofKind(parts, 'except'),
+    weekdays: ofKind(others, 'weekdays'),
+    daysOfMonth: ofKind(others, 'day-of-month'),
+    dates: ofKind(others, 'date'),
+  };
   const isHabitual =
     ofKind(names, 'week').length === 0 &&
-    onWeekdays.some((part) => isRoutine(part, setting.isTimed));
-  if (repeats.length === 0 && !isHabitual) return null;
+    pattern.weekdays.some((part) => isRoutine(part, setting.isTimed));
+  if (pattern.repeats.length === 0 && !isHabitual) return null;
 
-  const [onDate] = ofKind(others, 'date');
-  const onDays = ofKind(others, 'day-of-month');
-  const stated = new Set(repeats.flatMap(({ meaning }) => meaning.freq ?? []));
-  const excepted = ofKind(parts, 'except');
-  const named = onWeekdays.flatMap(({ meaning }) => meaning.weekdays);
-  const isByWeekday =
-    excepted.length > 0 ||
-    named.length > 1 ||
-    stated.has('weekly') ||
-    onWeekdays.some((part) => isRoutine(part, true));
-  if (isByWeekday && stated.delete('daily')) stated.add('weekly');
-  if (stated.size > 1 || onDays.length > 1) return 'doubtful';
-  const implied =
-    named.length > 0 ? 'weekly' : onDate ? 'yearly' : onDays.length > 0 ? 'monthly' : null;
+  const onlyTimed = names.length === 0 && setting.isTimed;
   const freq =
-    [...stated][0] ?? implied ?? (names.length === 0 && setting.isTimed ? 'daily' : null);
+    statedFrequency(pattern) ?? impliedFrequency(pattern) ?? (onlyTimed ? 'daily' : null);
   if (!freq) return null;
+  if (freq === 'doubtful' || needsAnotherRule(freq, pattern)) return 'doubtful';
   if (freq === 'yearly' && names.length === 0) return 'doubtful';
-  if (freq !== 'weekly' && freq !== 'daily' && named.length > 0 && !onDate && onDays.length === 0)
-    return 'doubtful';
-  const interval = Math.max(1, ...repeats.map(({ meaning }) => meaning.interval));
 
-  const defines = (part: DayName): boolean =>
-    (freq === 'weekly' && part.meaning.kind === 'weekdays') ||
-    (freq === 'monthly' && part.meaning.kind === 'day-of-month') ||
-    (freq === 'yearly' && part.meaning.kind === 'date' && !part.meaning.year);
-  const startNames = starts.length > 0 ? starts : others.filter((part) => !defines(part));
+  const defining = definingParts(freq, pattern);
+  const startNames = starts.length > 0 ? starts : others.filter((part) => !defining.includes(part));
   const start = chooseDay(startNames, setting);
   if (startNames.length > 0 && !start) return 'doubtful';
   const from = start && start.date > setting.from ? start.date : setting.from;
-
-  let date: LocalDate | null = from;
-  let anchor = from;
-  let weekdays: number[] = [];
-  if (freq === 'weekly') {
-    const left = excepted.flatMap(({ meaning }) => meaning.weekdays);
-    const wanted =
-      named.length > 0
-        ? named
-        : left.length > 0
-          ? EVERY_DAY
-          : [weekdayOf(start?.date ?? setting.today)];
-    weekdays = EVERY_DAY.filter((weekday) => wanted.includes(weekday) && !left.includes(weekday));
-    date = weekdays.map((weekday) => nextWeekday(weekday, from)).sort()[0] ?? null;
-    anchor = date ?? from;
-  } else if (freq === 'monthly' && onDays[0]) {
-    date = nextDayOfMonth(onDays[0].meaning.day, from);
-    anchor = anchorFor(date, onDays[0].meaning.day, interval);
-  } else if (freq === 'yearly' && onDate && !onDate.meaning.year) {
-    date = nextDate(onDate.meaning.month, onDate.meaning.day, from);
-    anchor = date ?? from;
-  }
-  if (!date) return 'doubtful';
-  const used = [...repeats, ...excepted, ...others.filter(defines), ...(start?.parts ?? [])];
-  return { parts: used, date, repeat: { freq, weekdays, interval, anchor } };
+  const repeat = ruleFrom(from, start?.date ?? setting.today, freq, pattern);
+  if (!repeat) return 'doubtful';
+  const used = [...pattern.repeats, ...pattern.excepted, ...defining, ...(start?.parts ?? [])];
+  return { parts: used, date: firstOccurrenceFrom(repeat, from), repeat };
 }

@@ -26,7 +26,11 @@ interface Setting {
 }
 
 /** Minutes from the start of the day named, or null if morning and evening are equally likely. */
-function minutesOf(time: ClockTime, dayPart: DayPart | undefined, setting: Setting): number | null {
+function minutesMeant(
+  time: ClockTime,
+  dayPart: DayPart | undefined,
+  setting: Setting,
+): number | null {
   const { text, todayFrom, namesDay } = setting;
   const hour = time.hour % 12;
   const [early, late] = [hour * HOUR + time.minute, (hour + 12) * HOUR + time.minute];
@@ -54,7 +58,7 @@ export function chooseTime(
   const days = ofKind(parts, 'day', 'date', 'day-of-month', 'weekdays', 'repeat');
   const times = ofKind(parts, 'time').map((part) => ({
     part,
-    value: minutesOf(part.meaning, dayPart, setting),
+    value: minutesMeant(part.meaning, dayPart, setting),
   }));
   const isList = times.some(({ part }) => hasAlternative(part));
   const besideDay = isList ? [] : times.filter(({ part }) => days.some((day) => touch(day, part)));

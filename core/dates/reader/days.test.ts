@@ -17,6 +17,7 @@ describe('today and tomorrow', () =>
     prep for tomorrow's interview => 01-07
     return boots day after tomorrow => 01-08
     pay gas bill today => 01-06
+    book the trip in March tomorrow => 01-07
     Today: post parcel => 01-06
     send invoice 2day => 01-06
     top up meter tonite => 01-06

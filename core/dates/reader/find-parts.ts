@@ -1,5 +1,6 @@
 import type { LocalDate } from '../../model/time';
-import { DAY_OF_MONTH_FORMS, NAMED_DAY_FORMS, NTH_WEEKDAY_FORMS } from './forms/days';
+import { NAMED_DAY_FORMS, UNKNOWN_DAY_FORMS } from './forms/days';
+import { DAY_OF_MONTH_FORMS, NTH_WEEKDAY_FORMS, PLACE_IN_MONTH_FORMS } from './forms/days-of-month';
 import { REPEAT_FORMS } from './forms/repeats';
 import { SPAN_FORMS } from './forms/spans';
 import { findDates, findTimes } from './forms/standard';
@@ -73,12 +74,13 @@ function takeAll(text: string, today: LocalDate, dayFirst: () => boolean): Found
     ...REPEAT_FORMS,
     ...SPAN_FORMS,
     ...NAMED_DAY_FORMS,
+    ...PLACE_IN_MONTH_FORMS,
     ...WEEKDAY_FORMS,
     ...NAMED_TIME_FORMS,
   );
   if (MAY_HOLD_TIME.test(rest)) take(findTimes(rest));
   if (MAY_HOLD_DATE.test(rest)) take(findDates(rest, dayFirst));
-  takeForms(...DAY_OF_MONTH_FORMS, ...TERSE_TIME_FORMS);
+  takeForms(...DAY_OF_MONTH_FORMS, ...UNKNOWN_DAY_FORMS, ...TERSE_TIME_FORMS);
   return found;
 }
 

@@ -38,3 +38,5 @@ export function nextWeekday(weekday: number, from: LocalDate): LocalDate {
 export function timeOfDay(minutes: number): string {
   return `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 }
+
+export const minutesOf = (time: string): number => parseInt(time) * 60 + Number(time.slice(3));

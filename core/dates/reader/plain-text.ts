@@ -1,4 +1,4 @@
-import { HOUR_WORDS, MINUTE_WORDS, NUMBER_WORDS, numberOf, SPELLINGS } from './spellings';
+import { HOUR_WORDS, MINUTE_WORDS, NUMBER_WORDS, numberOf, standardSpelling } from './spellings';
 
 /** Only the start of a long note is read: a date further down is rarely what it is due on. */
 export const READ_LIMIT = 300;
@@ -45,7 +45,7 @@ function respell(match: RegExpExecArray): string {
   // A letter of another alphabet must still join its word, and a symbol such as € its number.
   if (token > '~')
     return MARKS.get(token) ?? (/[À-ɏͰ-ӿ]/.test(token) ? 'x' : /[¢-¥€°]/.test(token) ? '$' : '|');
-  const standard = SPELLINGS.get(token.toLowerCase());
+  const standard = standardSpelling(token.toLowerCase());
   if (!standard) return token;
   return /^[A-Z]/.test(token) ? standard.charAt(0).toUpperCase() + standard.slice(1) : standard;
 }

@@ -1,13 +1,13 @@
 import type { Due, DueReading } from '../../model/due';
 import { dateOf, timeOf, type LocalDate, type LocalTime } from '../../model/time';
 import { addDays } from '../../time/calendar-days';
-import { chooseDay, type DaySetting } from './choose-day';
+import { chooseDay, dayNames, type DaySetting } from './choose-day';
 import { chooseOne } from './choose-one';
 import { chooseRepeat } from './choose-repeat';
 import { chooseTime, DAY } from './choose-time';
 import { findParts } from './find-parts';
-import { timeOfDay } from './next-day';
-import { ofKind, type Part } from './part';
+import { minutesOf, timeOfDay } from './next-day';
+import { ofKind, touch, type Part } from './part';
 import { toPlainText } from './plain-text';
 import { asksForReminder } from './vocabulary';
 
@@ -31,31 +31,44 @@ function once(parts: readonly Part[], date: LocalDate, minutes: number | null): 
   return { parts, dueDate: addDays(date, days), dueTime, repeat: null };
 }
 
-/** A note that names no day: `in 20 minutes`, `at 5pm`, `remind me in the evening`. */
-function withoutDay(parts: readonly Part[], text: string, now: Moment): Decided | null {
+/** `remind me in the evening` */
+function onlyDayPart(parts: readonly Part[], text: string, now: Moment): Decided | null {
   const [dayPart] = ofKind(parts, 'day-part');
   if (!dayPart || !asksForReminder(text) || !/^in the /.test(dayPart.words)) return null;
   const isTomorrow = dayPart.meaning.dayPart === 'morning' && now.minutes >= 5 * 60;
   return once([dayPart], addDays(now.today, isTomorrow ? 1 : 0), null);
 }
 
+/** Moves a date by the `2 days before` or `30 min before` that stands ahead of its words. */
+function shifted(due: Decided, parts: readonly Part[]): Decided | null {
+  const shift = ofKind(parts, 'shift').find(({ start }) =>
+    due.parts.some((part) => part.start > start),
+  );
+  if (!shift) return due;
+  const timeFollows = ofKind(due.parts, 'time').some(({ start }) => start > shift.start);
+  const minutes =
+    due.dueTime === null
+      ? null
+      : minutesOf(due.dueTime) + (timeFollows ? shift.meaning.minutes : 0);
+  const moved = once([shift, ...due.parts], addDays(due.dueDate, shift.meaning.days), minutes);
+  if (!due.repeat) return moved;
+  return moved.dueDate === due.dueDate ? { ...moved, repeat: due.repeat } : null;
+}
+
 function decide(parts: readonly Part[], text: string, now: Moment): Decided | null {
   const { today } = now;
-  const names = ofKind(parts, 'day', 'date', 'day-of-month', 'weekdays', 'week');
+  const names = dayNames(parts);
   const namesDay = names.length > 0;
   const isToday = names.every(({ meaning }) => meaning.kind === 'day' && meaning.date === today);
-  const repeats = ofKind(parts, 'repeat').length > 0;
-  const todayFrom = isToday && !repeats ? now.minutes : null;
+  const todayFrom = isToday && ofKind(parts, 'repeat').length === 0 ? now.minutes : null;
   const time = chooseTime(parts, { text, todayFrom, namesDay });
-  const timeParts = time ? [time.part, ...ofKind(parts, 'day-part')] : [];
-  const hasPassed = time !== null && time.minutes <= now.minutes;
+  const dayParts = ofKind(parts, 'day-part');
+  const timeParts = time ? [time.part, ...dayParts] : [];
   const setting: DaySetting = {
     text,
     today,
-    from: hasPassed ? addDays(today, 1) : today,
-    isTimed:
-      time !== null ||
-      ofKind(parts, 'day-part').some(({ meaning }) => meaning.dayPart !== 'morning'),
+    from: time && time.minutes <= now.minutes ? addDays(today, 1) : today,
+    isTimed: time !== null || dayParts.some(({ meaning }) => meaning.dayPart !== 'morning'),
   };
 
   const repeating = chooseRepeat(parts, setting);
@@ -63,28 +76,26 @@ function decide(parts: readonly Part[], text: string, now: Moment): Decided | nu
   if (repeating) {
     // A repeat rings on the days that it names, so its midnight is the last minute of the day.
     const minutes = time && (time.minutes === DAY ? DAY - 1 : time.minutes % DAY);
-    const due = once([...repeating.parts, ...timeParts], repeating.date, minutes);
-    return { ...due, repeat: repeating.repeat };
+    const first = once([...repeating.parts, ...timeParts], repeating.date, minutes);
+    return { ...first, repeat: repeating.repeat };
   }
 
-  const ahead = chooseOne(
-    ofKind(parts, 'minutes-ahead').map((part) => ({ part, value: part.meaning.minutes })),
-  );
+  const spans = ofKind(parts, 'minutes-ahead');
+  const ahead = chooseOne(spans.map((part) => ({ part, value: part.meaning.minutes })));
   if (ahead && (isToday || asksForReminder(ahead.part.before))) {
     return once([ahead.part], today, now.minutes + ahead.value);
   }
 
-  const day = namesDay ? chooseDay(names, setting) : null;
-  if (namesDay && !day) return null;
-  if (!day && ofKind(parts, 'nothing').length > 0) return null;
-  if (!day && !time) return withoutDay(parts, text, now);
-
-  const used = [...(day?.parts ?? []), ...timeParts];
-  const shift = ofKind(parts, 'shift').find((part) => used.some(({ start }) => start > part.start));
-  const date = addDays(day?.date ?? setting.from, shift && day ? shift.meaning.days : 0);
-  const minutes =
-    time && time.minutes + (shift && time.part.start > shift.start ? shift.meaning.minutes : 0);
-  return once(shift ? [shift, ...used] : used, date, minutes);
+  const unknown = ofKind(parts, 'nothing');
+  if (!namesDay) {
+    if (unknown.length > 0) return null;
+    return time ? once(timeParts, setting.from, time.minutes) : onlyDayPart(parts, text, now);
+  }
+  const day = chooseDay(names, setting);
+  const isQualified = (part: Part): boolean =>
+    part.meaning.kind !== 'day' && unknown.some((other) => touch(part, other));
+  if (!day || day.parts.some(isQualified)) return null;
+  return once([...day.parts, ...timeParts], day.date, time && time.minutes);
 }
 
 /** `Mon-Fri 9am-5pm` */
@@ -120,8 +131,8 @@ export function readDue(
   if (parts.length === 0 || ofKind(parts, 'unsupported').length > 0 || isTimetable(parts))
     return null;
 
-  const [hour = 0, minute = 0] = timeOf(writtenAt).split(':').map(Number);
-  const decided = decide(parts, plain.lower, { today, minutes: hour * 60 + minute });
+  const named = decide(parts, plain.lower, { today, minutes: minutesOf(timeOf(writtenAt)) });
+  const decided = named && shifted(named, parts);
   if (!decided || decided.dueDate < today) return null;
   if (parseInt(decided.dueDate) - parseInt(today) > MAX_YEARS_AHEAD) return null;
 

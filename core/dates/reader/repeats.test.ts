@@ -57,6 +57,7 @@ describe('weekly', () =>
     descale every 6 weeks => 01-06 weekly/6 3
     haircut every 4 wks on sat => 01-09 weekly/4 6
     walk every day except sunday => 01-06 weekly 1,2,3,4,5,6
+    leave 30 min before class every monday 6pm => 01-11 17:30 weekly 1
     piano every monday starting feb 1 => 02-01 weekly 1
     physio every week from friday => 01-08 weekly 5
   `));
@@ -109,6 +110,8 @@ describe('a repeat that no rule can hold is never bent into one', () =>
     book club 2nd tuesday of every month => 01-12
     renew passport every 10 years
     every 0 days
+    swim every monday and every other friday
+    pay 2 days before the 1st of every month
   `));
 
 test('monthly on the 31st keeps that day, though it is first due on 28 February', () => {

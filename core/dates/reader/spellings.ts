@@ -1,14 +1,8 @@
 const VARIANTS: Readonly<Record<string, string>> = {
   today: '2day tdy todays toady',
   tonight: 'tonite tonights tonigt tonght tnite tnight 2nite 2night',
-  tomorrow:
-    'tmr tmrw tmw tmro tmrow tmoro tomo tomoz tomorow tommorow tommorrow tomorro tomorrw tomrrow ' +
-    'tommrow tomoro tomm tomorrows 2moro 2morrow 2mrw 2moz',
-  tuesday: 'tusday teusday tuseday',
-  wednesday: 'weds wendsday wensday wednsday wedensday wedsday',
-  thursday: 'thrusday thurday thusday',
-  friday: 'firday fridy',
-  saturday: 'saterday saturady satuday',
+  tomorrow: 'tmr tmw tmro tmoro tomo tomoz tomorro tomoro tomm tomorrows 2moro 2morrow 2mrw 2moz',
+  wednesday: 'weds',
   february: 'febuary',
   '12th': 'twelveth twelth',
   'monday wednesday friday': 'mwf',
@@ -42,12 +36,30 @@ const VARIANTS: Readonly<Record<string, string>> = {
   through: 'thru',
 };
 
-/** Terse and mistyped words, each with its standard spelling. */
-export const SPELLINGS: ReadonlyMap<string, string> = new Map(
+const SPELLINGS: ReadonlyMap<string, string> = new Map(
   Object.entries(VARIANTS).flatMap(([standard, variants]) =>
     variants.split(' ').map((variant) => [variant, standard] as const),
   ),
 );
+
+/** A mistyped day must not leave its time to fall on today, so these take any near miss. */
+const NEAR_MISSES: readonly (readonly [RegExp, string])[] = [
+  [/^t[oa]?m+[oa]?r+[oa]?w+$/, 'tomorrow'],
+  [/^m[on]{1,3}d(?:ay|ya)$/, 'monday'],
+  [/^t[ues]{2,4}d(?:ay|ya|y)$/, 'tuesday'],
+  [/^we[dnes]{2,5}d(?:ay|ya|y)$/, 'wednesday'],
+  [/^th[urs]{1,4}d(?:ay|ya|y)$/, 'thursday'],
+  [/^f[ri]{1,3}d(?:ay|ya|y)$/, 'friday'],
+  [/^sa[turea]{2,4}d(?:ay|ya|y)$/, 'saturday'],
+  [/^s[un]{1,3}d(?:ay|ya)$/, 'sunday'],
+];
+
+/** The standard spelling of a terse or mistyped word in lower case. */
+export function standardSpelling(word: string): string | undefined {
+  const listed = SPELLINGS.get(word);
+  if (listed || !/(?:d[ay]{1,2}|w)$/.test(word)) return listed;
+  return NEAR_MISSES.find(([pattern, standard]) => word !== standard && pattern.test(word))?.[1];
+}
 
 const CARDINALS = (
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen ' +

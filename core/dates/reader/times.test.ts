@@ -7,6 +7,10 @@ describe('a time with its day', () =>
   cases(`
     dentist tue 3pm => 01-12 15:00
     Dentist Tue 3PM => 01-12 15:00
+    dentist thrsday 3pm => 01-07 15:00
+    dentist wendsday 3pm => 01-06 15:00
+    dentist tomarrow 3pm => 01-07 15:00
+    call Frida 3pm => 01-06 15:00
     essay due 5pm mon => 01-11 17:00
     tmrw 9a => 01-07 09:00
     PT 5p tues => 01-12 17:00
@@ -105,6 +109,19 @@ describe('a doubtful time leaves the day alone', () =>
     seat 9a tomorrow => 01-07
     dentist fri 15 => 01-15
     call at 25:00 tomorrow => 01-07
+  `));
+
+describe('a time on an unknown day is not set for today', () =>
+  cases(`
+    dentist next month at 3pm
+    party in March at 7pm
+    lunch on Easter at 1pm
+    call in a few days at 4pm
+    dentist on 12 at 3pm
+    dentist friday after next 3pm
+    dentist friday week
+    renew in March on the 5th
+    renew march 3 next year
   `));
 
 describe('late in the evening', () =>

@@ -8,7 +8,7 @@ import {
   WEEKDAY,
   weekdayNumber,
 } from '../vocabulary';
-import { readDayOfMonth } from './days';
+import { readDayOfMonth } from './days-of-month';
 
 const WORKING_DAYS = [1, 2, 3, 4, 5];
 const WEEKEND = [6, 0];
@@ -34,44 +34,37 @@ function range([, which, from, to]: readonly (string | undefined)[]): Meaning {
 const AS_A_WORD =
   /(?:'|\bthe §+ |\b(?:the|a|of|in|some|more|no|much|full|partial|direct|little|enough|winter|summer|noon|midnight|hot|get|gets|need|needs|like|likes|love|loves|avoid|and|i|he|she|we|they|it|will|who|just|be|newly|was|have|has) )$/;
 
-function trustWeekdays({ words, written, before, after }: Surroundings): Trust {
-  if (
-    /\b(?:black|cyber|good|easter|palm|ash|shrove|super|taco|ruby|tgi|casual|since|last|that|1|any|\dth|\d(?:st|nd|rd)) $/.test(
-      before,
-    )
-  ) {
-    return /\d(?:st|nd|rd|th)? $/.test(before) && !/\b[1-5](?:st|nd|rd|th) $/.test(before)
-      ? 'sure'
-      : 'no';
-  }
-  if (
-    /^(?:\.com| (?:roast|best|paper|times|driver|blues|scaries|league)\b)/.test(after) &&
-    !hasDateCue(before)
-  )
-    return 'no';
-  if (
-    /days\b/.test(words) &&
-    /\b(?:hate|love|like|dread|of|than|about|these|those|are) $/.test(before)
-  )
-    return 'no';
-  // `prep mondays meeting` has lost its apostrophe.
-  if (/days$/.test(words) && !endsPhrase(after) && !/^ \d/.test(after)) {
-    const isRoutine = /(?:\bon|§) $/.test(before) || startsClause(before);
-    if (!isRoutine || /^ (?:are|were|suck)\b/.test(after)) return 'no';
-  }
-  if (
-    /\b(?:a|an) (?:\w+ )?$/.test(before) &&
-    !/\b(?:a|an) (?:\w+ )$/.test(before) &&
-    !/^ (?:§|alarm|reminder)/.test(after)
-  )
-    return 'no';
-  if (!/^(?:sun|sat|wed|mon)$/.test(words)) return 'sure';
-  if (hasDateCue(before) && !/the $/.test(before)) return 'sure';
+function trustShortName({ words, written, before, after }: Surroundings): Trust {
+  if (hasDateCue(before) && !before.endsWith('the ')) return 'sure';
   if (AS_A_WORD.test(before)) return 'no';
   if (written === 'SAT') return 'beside';
   if (startsClause(before)) return /^ ?[:,-]/.test(after) || words === 'mon' ? 'sure' : 'beside';
   const mayBeVerb = words === 'sat' && !endsClause(after) && !/^ (?:with|w|for|to)\b/.test(after);
   return endsPhrase(after) && !mayBeVerb ? 'sure' : 'beside';
+}
+
+/** Tells `timesheet fridays` from `I hate mondays`, and from `prep mondays meeting`. */
+function trustPlural({ before, after }: Surroundings): Trust {
+  const isTopic =
+    /\b(?:hate|love|like|dread|of|than|about|these|those|are) $/.test(before) ||
+    /^ (?:are|were|suck)\b/.test(after);
+  const standsApart = endsPhrase(after) || /(?:\bon|§) $/.test(before) || startsClause(before);
+  return standsApart && !isTopic ? 'sure' : 'no';
+}
+
+/** `Black Friday`, `any Monday`, `a Sunday roast`. */
+const SOME_OTHER_DAY =
+  /\b(?:black|cyber|good|easter|palm|ash|shrove|super|taco|ruby|tgi|casual|since|that|any|an?) $/;
+const NAMED_AFTER_A_DAY = /^ (?:roast|best|paper|times|driver|blues|scaries|league)\b/;
+
+function trustWeekdays(around: Surroundings): Trust {
+  const { words, before, after } = around;
+  const isAppointment =
+    /\ban? $/.test(before) && /^ (?:§|alarm|reminder|meeting|appointment)/.test(after);
+  if (SOME_OTHER_DAY.test(before) && !isAppointment) return 'no';
+  if (NAMED_AFTER_A_DAY.test(after) && !hasDateCue(before)) return 'no';
+  if (words.endsWith('days')) return trustPlural(around);
+  return /^(?:sun|sat|wed|mon)$/.test(words) ? trustShortName(around) : 'sure';
 }
 
 export const WEEKDAY_FORMS: readonly Form[] = [
