@@ -1,4 +1,4 @@
-import { isBareAddress, LINK_TRIES, linkOf } from '../model/address';
+import { isBareAddress, LINK_TRIES, linkOf, NO_PREVIEW } from '../model/address';
 import { AWAITING_SORT, suggest } from '../model/filing';
 import type { NoteFields, NotePatch } from '../model/note';
 import { isBlank } from '../model/note-text';
@@ -19,16 +19,8 @@ export function sortingFor(note: NoteFields): NotePatch {
 function linkFor(note: NoteFields): NotePatch {
   const url = linkOf(note.text);
   if (url === note.url) return {};
-  const bare = isBareAddress(note.text);
-  return {
-    url,
-    linkTitle: null,
-    linkTitleEdited: false,
-    linkThumbUrl: null,
-    linkThumbPath: null,
-    linkState: bare ? 'fetching' : 'none',
-    linkTries: bare ? LINK_TRIES : 0,
-  };
+  if (!isBareAddress(note.text)) return { url, ...NO_PREVIEW };
+  return { url, ...NO_PREVIEW, linkState: 'fetching', linkTries: LINK_TRIES };
 }
 
 /** What follows from a note's text once the user has finished writing it. */

@@ -13,6 +13,7 @@ import { CategoryBadge } from './category-badge';
 import { CategoryGuesses } from './category-guesses';
 import { DateSuggestionChip } from './dates/date-suggestion';
 import { DueChip } from './due-chip';
+import { PreviewChip } from './links/preview-chip';
 import { PriorityDot } from './priority-dot';
 import { WithTickBox } from './tasks/tick-box';
 import { WrittenAt } from './written-at';
@@ -46,7 +47,7 @@ export const NoteCard = memo(function NoteCard({ note, query, compact = false }:
       <WithTickBox note={note}>
         <CardText note={note} query={query} compact={compact} onOpen={open} />
       </WithTickBox>
-      <CardMedia note={note} query={query} />
+      <CardMedia note={note} query={query} compact={compact} />
       <View style={styles.footer}>
         <View style={styles.facts}>
           <CategoryBadge note={note} />
@@ -54,6 +55,7 @@ export const NoteCard = memo(function NoteCard({ note, query, compact = false }:
           <DueChip note={note} />
           <DateSuggestionChip note={note} />
           <PriorityDot note={note} />
+          <PreviewChip note={note} />
           <CardTags note={note} query={query} />
         </View>
         {!compact && (

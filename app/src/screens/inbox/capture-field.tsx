@@ -10,6 +10,7 @@ import { GrowingInput } from '../../ui/growing-input';
 import { Icon } from '../../ui/icon';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { RepeatedLink } from './repeated-link';
 import { useCapture } from './use-capture';
 
 export function CaptureField({ onSaved }: { onSaved: (note: Note) => void }): ReactNode {
@@ -46,6 +47,7 @@ export function CaptureField({ onSaved }: { onSaved: (note: Note) => void }): Re
         />
       </View>
       <FieldError message={capture.problem} />
+      <RepeatedLink text={capture.text} />
     </View>
   );
 }

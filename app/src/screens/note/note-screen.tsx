@@ -12,6 +12,7 @@ import { CategoryRow } from './category-row';
 import { DeleteButton } from './delete-button';
 import { DoneRow } from './done-row';
 import { DueSection } from './due/due-section';
+import { WithLink } from './link/with-link';
 import { PriorityRow } from './priority-row';
 import { TagsSection } from './tags-section';
 import { TextSection } from './text-section';
@@ -39,7 +40,9 @@ export function NoteScreen(): ReactNode {
 function Sections({ note }: { note: Note }): ReactNode {
   return (
     <ScrollColumn>
-      <TextSection note={note} />
+      <WithLink note={note}>
+        <TextSection note={note} />
+      </WithLink>
       <Group>
         <CategoryRow note={note} />
         <DoneRow note={note} />

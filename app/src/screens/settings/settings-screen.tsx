@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollColumn, TabScreen } from '../../ui/screen';
 import { AboutSection } from './about-section';
 import { AppearanceSection } from './appearance-section';
+import { LinksSection } from './links-section';
 import { ManualSortNotice } from './manual-sort-notice';
 import { RemindersSection } from './reminders-section';
 import { SortingSection } from './sorting-section';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
         <SortingSection />
         <ManualSortNotice />
         <RemindersSection />
+        <LinksSection />
         <AboutSection />
       </ScrollColumn>
     </TabScreen>
