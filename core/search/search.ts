@@ -20,6 +20,9 @@ const MAX_QUERY_LENGTH = 1000;
 /** A common word fills a page from the newest notes sooner than the index can list its matches. */
 const SCANNED_FIRST = 1000;
 
+/** With more hits than this, walking the notes by age finds a page sooner than sorting the hits. */
+const MOST_HITS_SORTED = 500;
+
 export interface SearchOptions extends NoteFilter, PageRequest {
   /** True by default. */
   readonly includeDone?: boolean;
@@ -43,10 +46,10 @@ function containsAll(words: readonly string[]): SQL {
 function candidates(words: readonly string[]): SQL {
   const phrases = words.filter(isIndexed).map((word) => `"${word.replaceAll('"', '""')}"`);
   if (phrases.length > 0) {
-    return sql`SELECT rowid FROM search_index WHERE search_index MATCH ${phrases.join(' ')}`;
+    return sql`SELECT rowid AS hit FROM search_index WHERE search_index MATCH ${phrases.join(' ')}`;
   }
   const word = words.reduce((best, next) => (next.length >= best.length ? next : best));
-  return sql`SELECT doc FROM search_trigrams
+  return sql`SELECT DISTINCT doc AS hit FROM search_trigrams
     WHERE term >= ${word} AND term <= ${word + '\u{10ffff}\u{10ffff}'}`;
 }
 
@@ -58,23 +61,24 @@ async function findNotes(
 ): Promise<Note[]> {
   const listed = sql`deletedAt IS NULL AND ${NEWEST_FIRST.after(after)}`;
   const wanted = sql`${matchesFilter(filter)} AND ${includeDone ? sql`1` : sql`NOT done`}`;
-  const firstPage = sql`${NEWEST_FIRST.by} LIMIT ${count}`;
   const byAge = sql`notes INDEXED BY notes_by_age`;
 
-  const [edge] = await db.values<[string, number]>(
-    sql`SELECT createdAt, seq FROM ${byAge} WHERE ${listed}
-      ${NEWEST_FIRST.by} LIMIT 1 OFFSET ${SCANNED_FIRST}`,
-  );
-  const scanned = edge ? sql`(createdAt, seq) > (${edge[0]}, ${edge[1]})` : sql`1`;
+  // The subquery yields its rows in order, so the scan stops as soon as the page is full.
   let found = await db.values<[number]>(
-    sql`SELECT seq FROM ${byAge}
-      WHERE ${listed} AND ${scanned} AND ${wanted} AND ${containsAll(words)} ${firstPage}`,
+    sql`SELECT seq FROM (SELECT seq AS recent FROM ${byAge} WHERE ${listed}
+        ${NEWEST_FIRST.by} LIMIT ${SCANNED_FIRST})
+      CROSS JOIN notes ON seq = recent WHERE ${wanted} AND ${containsAll(words)} LIMIT ${count}`,
   );
-  if (edge && found.length < count) {
+  if (found.length < count) {
+    const [hitCount, hits] = await db.get<[number, string]>(
+      sql`SELECT count(*), json_group_array(hit) FROM (${candidates(words)})`,
+    );
+    const source =
+      hitCount > MOST_HITS_SORTED ? sql`${byAge} WHERE +seq` : sql`notes NOT INDEXED WHERE seq`;
     const short = words.filter((word) => !isIndexed(word));
     found = await db.values<[number]>(
-      sql`SELECT seq FROM notes NOT INDEXED WHERE seq IN (${candidates(words)})
-        AND ${listed} AND ${wanted} AND ${containsAll(short)} ${firstPage}`,
+      sql`SELECT seq FROM ${source} IN (SELECT value FROM json_each(${hits}))
+        AND ${listed} AND ${wanted} AND ${containsAll(short)} ${NEWEST_FIRST.by} LIMIT ${count}`,
     );
   }
   return selectNotes(db, sql`WHERE seq IN ${listOf(found.flat())} ${NEWEST_FIRST.by}`);
