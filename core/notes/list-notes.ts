@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { CATEGORIES, type Category } from '../model/category';
 import type { Note, Shelf } from '../model/note';
 import type { Context } from '../store/context';
@@ -13,7 +13,6 @@ import {
   type PageRequest,
 } from '../store/note-pages';
 import { notesById, selectNotes } from '../store/read-notes';
-import { noteCounts } from '../store/schema';
 
 /** `all` also counts the notes that are still waiting for a category. */
 export type NoteCounts = Readonly<Record<Category | 'all', number>>;
@@ -27,7 +26,21 @@ export interface NoteLists {
   /** Newest first. On a shelf, pinned notes come before the others. */
   list(filter?: NoteFilter, page?: PageRequest): Promise<NotePage>;
   /** Of one shelf or, without one, of every note that is not deleted. */
-  counts(shelf?: Shelf): Promise<NoteCounts>;
+  counts(shelf?: Shelf, narrowed?: Pick<NoteFilter, 'tagId' | 'has'>): Promise<NoteCounts>;
+  /** Every note that the filter lets through, to select them all. */
+  ids(filter: NoteFilter): Promise<string[]>;
+}
+
+type CountRow = [category: Category | '', count: number];
+
+/** Whole shelves are counted by triggers; only a narrower filter goes through its notes. */
+function countsQuery(filter: NoteFilter): SQL {
+  if (filter.tagId !== undefined || filter.has) {
+    return sql`SELECT coalesce(category, ''), count(*) FROM notes
+      WHERE ${matchesFilter(filter)} GROUP BY 1`;
+  }
+  const shelves = filter.shelf ? sql`shelf = ${filter.shelf}` : sql`shelf <> 'deleted'`;
+  return sql`SELECT category, count FROM note_counts WHERE ${shelves}`;
 }
 
 export function createNoteLists({ store }: Context): NoteLists {
@@ -49,18 +62,19 @@ export function createNoteLists({ store }: Context): NoteLists {
         ${order.by} LIMIT ${limit + 1}`;
       return toPage(await store.read((db) => selectNotes(db, clauses)), limit);
     },
-    async counts(shelf) {
+    async ids(filter) {
+      const query = sql`SELECT id FROM notes WHERE ${matchesFilter(filter)}`;
+      return (await store.read((db) => db.values<[string]>(query))).flat();
+    },
+    async counts(shelf, narrowed) {
       const rows = await store.read((db) =>
-        db
-          .select()
-          .from(noteCounts)
-          .where(shelf ? eq(noteCounts.shelf, shelf) : sql`shelf <> 'deleted'`),
+        db.values<CountRow>(countsQuery({ ...narrowed, shelf })),
       );
       const counts = Object.fromEntries(['all', ...CATEGORIES].map((key) => [key, 0])) as Record<
         keyof NoteCounts,
         number
       >;
-      for (const { category, count } of rows) {
+      for (const [category, count] of rows) {
         counts.all += count;
         if (category !== '') counts[category] += count;
       }

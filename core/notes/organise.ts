@@ -13,6 +13,10 @@ export interface Organising {
   /** Hands notes back to the model. */
   sortAutomatically(ids: readonly string[]): Promise<Undo>;
   setPriority(ids: readonly string[], priority: Priority | null): Promise<Undo>;
+  /** An archived note leaves the Inbox and stays in Search. For a link this is "read". */
+  setArchived(ids: readonly string[], archived: boolean): Promise<Undo>;
+  setPinned(ids: readonly string[], pinned: boolean): Promise<Undo>;
+  /** Moves notes to Recently Deleted. */
   remove(ids: readonly string[]): Promise<Undo>;
 }
 
@@ -28,6 +32,11 @@ export function createOrganising(context: Context): Organising {
         ...sortingFor({ ...note, categorySource: 'none' }),
       })),
     setPriority: (ids, priority) => editNotes(context, ids, () => ({ priority })),
+    setArchived: (ids, archived) =>
+      editNotes(context, ids, (note, now) => ({
+        archivedAt: archived ? (note.archivedAt ?? now.toISOString()) : null,
+      })),
+    setPinned: (ids, pinned) => editNotes(context, ids, () => ({ pinned })),
     remove: (ids) =>
       editNotes(context, ids, (note, now) => ({ deletedAt: note.deletedAt ?? now.toISOString() })),
   };

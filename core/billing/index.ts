@@ -1,0 +1,2 @@
+export type { Access, Appearance, AppearanceChoice } from './access';
+export type { Billing, Entitlement, Product } from './billing';

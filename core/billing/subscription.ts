@@ -1,0 +1,34 @@
+import { readSettings } from '../settings/settings';
+import type { Context } from '../store/context';
+import { decideAccess, type Access } from './access';
+import type { Billing, Entitlement, Product } from './billing';
+import { createLocalBilling } from './local-billing';
+
+export interface Subscription {
+  /** What is unlocked at this moment. As a live query it is checked at launch and foreground. */
+  access(): Promise<Access>;
+  /** The plans as they are offered to this user: only a first-timer's has a trial. */
+  plans(): Promise<Product[]>;
+  purchase(productId: string): Promise<Access>;
+  restore(): Promise<Access>;
+}
+
+export function createSubscription(
+  context: Context,
+  billing: Billing = createLocalBilling(context),
+): Subscription {
+  async function accessWith(entitlement: Entitlement | null): Promise<Access> {
+    return decideAccess(await context.store.read(readSettings), entitlement, context.clock.now());
+  }
+
+  return {
+    access: async () => accessWith(await billing.currentEntitlement()),
+    async plans() {
+      const firstTime = (await billing.currentEntitlement()) === null;
+      const products = await billing.getProducts();
+      return products.map((product) => ({ ...product, trial: product.trial && firstTime }));
+    },
+    purchase: async (productId) => accessWith(await billing.purchase(productId)),
+    restore: async () => accessWith(await billing.restore()),
+  };
+}

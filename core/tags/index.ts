@@ -1,0 +1,2 @@
+export { completeHashtag, unfinishedHashtag } from './complete-hashtag';
+export type { TagUse } from './list-tags';

@@ -1,0 +1,54 @@
+import { sql } from 'drizzle-orm';
+import { tagKey, type Tag } from '../model/tag';
+import type { Context } from '../store/context';
+
+export interface TagUse extends Tag {
+  /** Notes that carry it and are not deleted. */
+  readonly count: number;
+}
+
+/** Each leaves out tags that only deleted notes carry. */
+export interface TagLists {
+  /** By name. */
+  list(): Promise<Tag[]>;
+  uses(): Promise<TagUse[]>;
+  /** Tags that hold what was typed: first those that start with it, then the last used. */
+  suggest(typed: string): Promise<Tag[]>;
+}
+
+const SUGGESTIONS = 12;
+
+const CARRIERS = sql`FROM note_tags JOIN notes ON notes.id = noteId
+  WHERE tagId = tags.id AND deletedAt IS NULL`;
+const IN_USE = sql`FROM tags WHERE EXISTS (SELECT 1 ${CARRIERS})`;
+
+export function createTagLists({ store }: Context): TagLists {
+  return {
+    list: async () =>
+      (
+        await store.read((db) =>
+          db.values<[string, string]>(sql`SELECT id, name ${IN_USE} ORDER BY key`),
+        )
+      ).map(([id, name]) => ({ id, name })),
+    async uses() {
+      const rows = await store.read((db) =>
+        db.values<[string, string, number]>(
+          sql`SELECT id, name, (SELECT count(*) ${CARRIERS}) ${IN_USE} ORDER BY key`,
+        ),
+      );
+      return rows.map(([id, name, count]) => ({ id, name, count }));
+    },
+    async suggest(typed) {
+      const part = tagKey(typed.replace(/^\s*#/, ''));
+      const rows = await store.read((db) =>
+        db.values<[string, string]>(
+          sql`SELECT id, name ${IN_USE} AND instr(key, ${part})
+            ORDER BY instr(key, ${part}) > 1,
+              (SELECT max(rowid) FROM note_tags WHERE tagId = tags.id) DESC
+            LIMIT ${SUGGESTIONS}`,
+        ),
+      );
+      return rows.map(([id, name]) => ({ id, name }));
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import { eq } from 'drizzle-orm';
+import { parseTagName, tagKey } from '../model/tag';
+import { UserError } from '../model/user-error';
+import type { Context } from '../store/context';
+import type { Undo } from '../store/edit-notes';
+import { tags, tombstones } from '../store/schema';
+import type { Db } from '../store/store';
+import { eraseRecords } from '../store/tombstones';
+import { notesTagged, tagNotes, touchNotes, untagNotes } from './retag';
+
+/** Each is one transaction with one undo. None alters a note's text, hashtags included. */
+export interface TagManaging {
+  /** Taking the name of another tag merges into that one. */
+  rename(tagId: string, name: string): Promise<Undo>;
+  merge(tagId: string, intoTagId: string): Promise<Undo>;
+  /** Takes the tag off every note. The notes stay. */
+  erase(tagId: string): Promise<Undo>;
+}
+
+type TagRow = typeof tags.$inferSelect;
+/** Takes a step back, within a later transaction. */
+type Reversal = (tx: Db) => Promise<unknown>;
+
+async function requireTag(db: Db, id: string): Promise<TagRow> {
+  const [tag] = await db.select().from(tags).where(eq(tags.id, id));
+  if (!tag) throw new UserError('bad-input', 'That tag no longer exists.');
+  return tag;
+}
+
+/** Now, or just after the last change if the clock has been set back. */
+function nextTime({ clock }: Context, tag: TagRow): string {
+  return new Date(Math.max(clock.now().getTime(), Date.parse(tag.updatedAt) + 1)).toISOString();
+}
+
+async function erase(tx: Db, context: Context, tag: TagRow): Promise<Reversal> {
+  const carriers = await touchNotes(tx, context, await notesTagged(tx, tag.name));
+  const deletedAt = nextTime(context, tag);
+  await eraseRecords(tx, 'tag', [{ id: tag.id, deletedAt }]);
+  return async (later) => {
+    const updatedAt = nextTime(context, { ...tag, updatedAt: deletedAt });
+    const back = await later
+      .insert(tags)
+      .values({ ...tag, updatedAt })
+      .onConflictDoNothing()
+      .returning();
+    if (back.length > 0) await later.delete(tombstones).where(eq(tombstones.id, tag.id));
+    await tagNotes(later, context, carriers, tag.name);
+  };
+}
+
+async function merge(tx: Db, context: Context, tag: TagRow, into: TagRow): Promise<Reversal> {
+  if (tag.id === into.id) throw new UserError('bad-input', 'Choose another tag to merge into.');
+  const gained = await tagNotes(tx, context, await notesTagged(tx, tag.name), into.name);
+  const bringBack = await erase(tx, context, tag);
+  return async (later) => {
+    await untagNotes(later, context, gained, into.name);
+    await bringBack(later);
+  };
+}
+
+async function rename(tx: Db, context: Context, tag: TagRow, name: string): Promise<Reversal> {
+  const key = tagKey(name);
+  const [taken] = await tx.select().from(tags).where(eq(tags.key, key));
+  if (taken && taken.id !== tag.id) return merge(tx, context, tag, taken);
+  const updatedAt = nextTime(context, tag);
+  await tx.update(tags).set({ name, key, updatedAt }).where(eq(tags.id, tag.id));
+  // A backup names a note's tags, so the note is newer than its copy under the old name.
+  await touchNotes(tx, context, await notesTagged(tx, name));
+  return async (later) => rename(later, context, await requireTag(later, tag.id), tag.name);
+}
+
+export function createTagManaging(context: Context): TagManaging {
+  async function change(
+    tagId: string,
+    work: (tx: Db, tag: TagRow) => Promise<Reversal>,
+  ): Promise<Undo> {
+    const reverse = await context.store.write(async (tx) => work(tx, await requireTag(tx, tagId)));
+    return async () => {
+      await context.store.write(reverse);
+    };
+  }
+
+  return {
+    rename: (tagId, typed) =>
+      change(tagId, (tx, tag) => rename(tx, context, tag, parseTagName(typed))),
+    merge: (tagId, intoTagId) =>
+      change(tagId, async (tx, tag) => merge(tx, context, tag, await requireTag(tx, intoTagId))),
+    erase: (tagId) => change(tagId, (tx, tag) => erase(tx, context, tag)),
+  };
+}

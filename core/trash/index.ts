@@ -1,0 +1,1 @@
+export { DAYS_IN_TRASH, daysLeft } from './retention';
