@@ -1,4 +1,6 @@
+import { createSubscription, type Subscription } from './billing/subscription';
 import { createCalendar, type Calendar } from './calendar/calendar';
+import { createChecklists, type Checklists } from './checklists/checklists';
 import { createDates, type Dates } from './dates/dates';
 import type { Job, WakeReason } from './jobs/job';
 import { createRunner } from './jobs/runner';
@@ -20,11 +22,15 @@ import { openStore } from './store/store';
 import { createTags, type Tags } from './tags/tags';
 import { createTasks, type Tasks } from './tasks/tasks';
 import type { Clock } from './time/clock';
+import { eraseExpired } from './trash/erase-notes';
+import { createTrash, type Trash } from './trash/trash';
 
 export interface Core {
   readonly notes: Notes;
   readonly draft: Draft;
   readonly tags: Tags;
+  readonly checklists: Checklists;
+  readonly trash: Trash;
   readonly tasks: Tasks;
   readonly dates: Dates;
   readonly reminders: Reminders;
@@ -35,6 +41,7 @@ export interface Core {
   readonly search: Search;
   readonly sorting: Sorting;
   readonly settings: SettingsApi;
+  readonly subscription: Subscription;
   readonly clock: Clock;
 
   /** Starts the background jobs. Call it after the first screen has drawn. */
@@ -85,6 +92,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     dateJob,
     remindJob,
     sortJob,
+    eraseExpired(context),
     visits.job,
     ...mediaJobs,
   ];
@@ -93,6 +101,8 @@ export async function createCore(ports: Ports): Promise<Core> {
     notes: createNotes(context),
     draft: createDraft(context),
     tags: createTags(context),
+    checklists: createChecklists(context),
+    trash: createTrash(context),
     tasks: createTasks(context),
     dates,
     reminders,
@@ -103,6 +113,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     search: createSearch(context),
     sorting,
     settings,
+    subscription: createSubscription(context),
     clock,
 
     start: () => unstarted.splice(0).forEach(runner.add),

@@ -11,13 +11,17 @@ export * from './model/tag';
 export * from './model/time';
 export * from './model/user-error';
 
+export * from './billing';
 export * from './calendar';
+export * from './checklists';
 export * from './dates';
 export * from './links';
 export * from './media';
 export * from './photos';
 export * from './reminders';
+export * from './tags';
 export * from './tasks';
+export * from './trash';
 
 export type { CaptureOptions } from './notes/capture';
 export type { NoteCounts } from './notes/list-notes';

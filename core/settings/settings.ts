@@ -12,6 +12,8 @@ const settingsSchema = z.object({
   theme: z.catch(z.enum(THEMES), 'coral'),
   layout: z.catch(z.enum(LAYOUTS), 'list'),
   sorting: z.catch(z.enum(SORTING_CHOICES), 'automatic'),
+  /** Single-key shortcuts in the browser, which speech input can set off by accident. */
+  shortcuts: z.catch(z.boolean(), true),
   linkPreviews: z.catch(z.boolean(), true),
   calendarOverlay: z.catch(z.boolean(), false),
   /** Null shows every calendar of the device. */

@@ -50,6 +50,7 @@ CREATE TABLE notes (
 CREATE INDEX notes_by_age ON notes (createdAt) WHERE deletedAt IS NULL;
 CREATE INDEX notes_by_shelf ON notes (shelf, pinned, createdAt);
 CREATE INDEX notes_by_category ON notes (shelf, category, pinned, createdAt);
+CREATE INDEX notes_shelved_with_link ON notes (shelf, pinned, createdAt) WHERE url IS NOT NULL;
 CREATE INDEX notes_by_change ON notes (change);
 CREATE INDEX notes_deleted ON notes (deletedAt) WHERE deletedAt IS NOT NULL;
 CREATE INDEX notes_in_edit ON notes (seq) WHERE editedFrom IS NOT NULL;

@@ -19,12 +19,13 @@ export interface Store {
   close(): Promise<void>;
 }
 
-// FULL puts each commit on the disk before it is acknowledged.
+// FULL puts each commit on the disk before it is acknowledged. Without secure_delete, an erased
+// note could still be read from the file's free pages.
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
-  PRAGMA secure_delete = FAST;
+  PRAGMA secure_delete = ON;
   PRAGMA cache_size = -16000;`;
 
 /** Opens and migrates the database. `beforeCommit` ends every transaction that is not quiet. */
