@@ -1,4 +1,4 @@
-import type { Note } from '@notesort/core';
+import { isBlank, type Note } from '@notesort/core';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,6 +14,7 @@ import { CategoryGuesses } from './category-guesses';
 import { DateSuggestionChip } from './dates/date-suggestion';
 import { DueChip } from './due-chip';
 import { PreviewChip } from './links/preview-chip';
+import { CardPhotos } from './photos/card-photos';
 import { PriorityDot } from './priority-dot';
 import { WithTickBox } from './tasks/tick-box';
 import { WrittenAt } from './written-at';
@@ -45,9 +46,12 @@ export const NoteCard = memo(function NoteCard({ note, query, compact = false }:
       style={styles.card(compact)}
     >
       <WithTickBox note={note}>
-        <CardText note={note} query={query} compact={compact} onOpen={open} />
+        {!isBlank(note.text) && (
+          <CardText note={note} query={query} compact={compact} onOpen={open} />
+        )}
       </WithTickBox>
       <CardMedia note={note} query={query} compact={compact} />
+      <CardPhotos note={note} compact={compact} onOpen={open} />
       <View style={styles.footer}>
         <View style={styles.facts}>
           <CategoryBadge note={note} />

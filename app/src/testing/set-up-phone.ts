@@ -15,6 +15,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
 jest.mock('../boot/start-core', () => ({ startCore: jest.fn() }));
 
 for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {

@@ -11,10 +11,12 @@ import { Icon } from '../../ui/icon';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { RepeatedLink } from './repeated-link';
+import { AddPhotoButton, DraftPhotos, useDraftPhotos } from './draft-photos';
 import { useCapture } from './use-capture';
 
 export function CaptureField({ onSaved }: { onSaved: (note: Note) => void }): ReactNode {
-  const capture = useCapture(onSaved);
+  const intake = useDraftPhotos();
+  const capture = useCapture(onSaved, intake);
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
 
@@ -22,6 +24,7 @@ export function CaptureField({ onSaved }: { onSaved: (note: Note) => void }): Re
     <View style={styles.capture}>
       <View style={styles.frame(focused)}>
         <View style={styles.entry}>
+          <DraftPhotos intake={intake} />
           <GrowingInput
             ref={input}
             label="New note"
@@ -38,15 +41,16 @@ export function CaptureField({ onSaved }: { onSaved: (note: Note) => void }): Re
           />
           <TypedDateChip date={capture.date} onToggled={() => input.current?.focus()} />
         </View>
+        <AddPhotoButton intake={intake} />
         <SaveButton
-          ready={capture.text !== ''}
+          ready={capture.text !== '' || intake.photos.length > 0}
           onPress={() => {
             capture.save();
             input.current?.focus();
           }}
         />
       </View>
-      <FieldError message={capture.problem} />
+      <FieldError message={capture.problem ?? intake.problem} />
       <RepeatedLink text={capture.text} />
     </View>
   );

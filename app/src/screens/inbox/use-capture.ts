@@ -2,6 +2,7 @@ import { textProblem, type Note } from '@notesort/core';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useTypedDate, type TypedDate } from '../../components/dates/use-typed-date';
+import type { PhotoIntake } from '../../components/photos/use-photo-intake';
 import { useCore } from '../../data/core-provider';
 import { problemMessage } from '../../data/problem-message';
 
@@ -21,7 +22,7 @@ function joinLines(...texts: string[]): string {
 }
 
 /** The capture field's text: kept as a draft, cleared at once by a save, put back if that fails. */
-export function useCapture(onSaved: (note: Note) => void): Capture {
+export function useCapture(onSaved: (note: Note) => void, intake: PhotoIntake): Capture {
   const core = useCore();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<string>();
@@ -29,6 +30,9 @@ export function useCapture(onSaved: (note: Note) => void): Capture {
   // Events can come faster than renders, so they read the text from here.
   const latest = useRef('');
   const savedAt = useRef(-Infinity);
+
+  const hasPhoto = intake.photos.length + intake.arriving > 0;
+  if (hasPhoto && problem === textProblem('')?.message) setProblem(undefined);
 
   const show = useCallback((next: string) => {
     latest.current = next;
@@ -60,14 +64,21 @@ export function useCapture(onSaved: (note: Note) => void): Capture {
   function save(): void {
     const written = latest.current;
     if (written === '' && performance.now() - savedAt.current < DOUBLE_TAP_MS) return;
-    const refusal = textProblem(written);
+    const refusal = textProblem(written, hasPhoto);
+    intake.setProblem(undefined);
     setProblem(refusal?.message);
     if (refusal) return;
 
     show('');
     savedAt.current = performance.now();
-    core.notes
-      .capture(written, { noDate: date.isDismissedIn(written) })
+    const photosReady = hasPhoto ? core.photos.added() : Promise.resolve();
+    photosReady
+      .then(() =>
+        core.notes.capture(written, {
+          photos: hasPhoto ? 'draft' : [],
+          noDate: date.isDismissedIn(written),
+        }),
+      )
       .then(saved, (error: unknown) => {
         type(joinLines(written, latest.current));
         report(error);

@@ -13,6 +13,7 @@ import { DeleteButton } from './delete-button';
 import { DoneRow } from './done-row';
 import { DueSection } from './due/due-section';
 import { WithLink } from './link/with-link';
+import { PhotosSection } from './photos-section';
 import { PriorityRow } from './priority-row';
 import { TagsSection } from './tags-section';
 import { TextSection } from './text-section';
@@ -43,6 +44,7 @@ function Sections({ note }: { note: Note }): ReactNode {
       <WithLink note={note}>
         <TextSection note={note} />
       </WithLink>
+      <PhotosSection note={note} />
       <Group>
         <CategoryRow note={note} />
         <DoneRow note={note} />
