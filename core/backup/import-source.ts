@@ -24,7 +24,7 @@ export interface SourceFile {
 export interface ImportSource {
   readonly name: string;
   readonly isZip: boolean;
-  /** The file itself, or the zip's entries by path, without folders, hidden files and `__MACOSX`. */
+  /** The file itself, or the zip's entries, without folders, hidden files and `__MACOSX`. */
   readonly files: readonly SourceFile[];
   /**
    * The attachment that a note in `from` refers to: by its path relative to `from`, else by its

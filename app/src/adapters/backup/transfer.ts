@@ -1,0 +1,33 @@
+import type { BackupFormat, FileSink, PickedFile } from '@notesort/core';
+
+export const FILE_TYPES = {
+  json: { extension: 'json', mimeType: 'application/json', UTI: 'public.json' },
+  markdown: { extension: 'zip', mimeType: 'application/zip', UTI: 'public.zip-archive' },
+} as const;
+
+export interface Picked {
+  readonly files: readonly PickedFile[];
+  /** Removes any copy that was made for the app. */
+  discard(): void;
+}
+
+export interface Outgoing {
+  readonly sink: FileSink;
+  /** Gives the finished file to the user: by the share sheet, or as a download. */
+  deliver(): Promise<void>;
+}
+
+export interface FileDropListener {
+  onFiles(picked: Picked): void;
+  onHover(hovering: boolean): void;
+}
+
+/** How files get in and out of the app. */
+export interface Transfer {
+  /** No files if the user cancelled. */
+  pick(): Promise<Picked>;
+  /** Replaces the app's copy of the export before it. */
+  begin(name: string, format: BackupFormat): Promise<Outgoing>;
+  /** Only a browser has drops. Returns the way to stop listening. */
+  listenForDrops(listener: FileDropListener): () => void;
+}

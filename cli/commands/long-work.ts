@@ -1,0 +1,33 @@
+import type { Progress, WorkOptions } from '@notesort/core';
+
+const BAR_WIDTH = 30;
+const CLEAR_LINE = '\r\x1b[K';
+/** What a shell reports for a command that Ctrl-C ended. */
+const INTERRUPTED = 130;
+
+function drawBar({ step, percent }: Progress): void {
+  const filled = '█'.repeat(Math.round((percent * BAR_WIDTH) / 100));
+  process.stderr.write(
+    `${CLEAR_LINE}${step.padEnd(9)} ${filled.padEnd(BAR_WIDTH, '░')} ${percent}%`,
+  );
+}
+
+/** Runs work with a progress bar on a terminal. Ctrl-C cancels it, and it then gives null. */
+export async function longWork<Result>(
+  work: (options: WorkOptions) => Promise<Result | null>,
+): Promise<Result | null> {
+  const { isTTY } = process.stderr;
+  const controller = new AbortController();
+  const cancel = (): void => controller.abort();
+  process.once('SIGINT', cancel).once('SIGTERM', cancel);
+  const onProgress = isTTY ? drawBar : undefined;
+  const result = await work({ signal: controller.signal, onProgress }).finally(() => {
+    process.off('SIGINT', cancel).off('SIGTERM', cancel);
+    if (isTTY) process.stderr.write(CLEAR_LINE);
+  });
+  if (result === null) {
+    process.stderr.write('Cancelled. Nothing was changed.\n');
+    process.exitCode = INTERRUPTED;
+  }
+  return result;
+}

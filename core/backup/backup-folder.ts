@@ -1,0 +1,41 @@
+import { UserError } from '../model/user-error';
+import type { PickedFile } from './import-source';
+
+/** A file being written. Nobody sees it until `close`, and after `abort` nothing is left. */
+export interface FileSink {
+  /** The bytes may be reused once this resolves. */
+  write(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+  abort(): Promise<void>;
+}
+
+/** A place where automatic backups can be found. The core chooses every name. */
+export interface BackupShelf {
+  list(): Promise<string[]>;
+  open(name: string): Promise<PickedFile>;
+}
+
+/** The app's own folder for automatic backups, and for an import between its check and its save. */
+export interface BackupFolder extends BackupShelf {
+  create(name: string): Promise<FileSink>;
+  /** Does nothing if there is no such file. */
+  remove(name: string): Promise<void>;
+}
+
+/** Copies outside the app's storage, which outlive it. */
+export interface BackupCopies extends BackupShelf {
+  /** Copies that file of the backup folder. False if the place is out of reach for now. */
+  keep(name: string): Promise<boolean>;
+}
+
+/** Where the `notesort` server keeps the web app's copies. */
+export const BACKUPS_PATH = '/backups';
+
+/** A failure of the file system as the user should read it. */
+export function fileWriteError(cause: unknown): UserError {
+  return new UserError(
+    'storage-failed',
+    'The file could not be written. Storage may be full: free some space and try again.',
+    { cause },
+  );
+}

@@ -1,0 +1,84 @@
+import * as z from 'zod/mini';
+import type { Job } from '../jobs/job';
+import type { Context } from '../store/context';
+import { readDeviceValue, writeDeviceValue } from '../store/device-values';
+import { localNow } from '../time/clock';
+import { createAutomaticBackups, type AutomaticPorts } from './automatic-backups';
+import type { FileSink } from './backup-folder';
+import { backupsAmong, type AutomaticBackup } from './backup-names';
+import { exportBackup, type BackupFormat, type ExportSummary } from './export-backup';
+import type { Importer, PickedFile } from './import-source';
+import { importFiles, type ImportPorts } from './import/import-files';
+import type { ImportSummary } from './import/summary';
+import { changeCount } from './read-contents';
+import { runWork, type WorkOptions } from './work';
+
+const LAST_EXPORT = 'last-export';
+
+const lastExportSchema = z.object({
+  at: z.string(),
+  format: z.enum(['json', 'markdown']),
+  notes: z.number(),
+});
+export type LastExport = z.infer<typeof lastExportSchema>;
+
+export type BackupPorts = AutomaticPorts & Omit<ImportPorts, 'importers'>;
+
+/** `export`, `import` and `restore` resolve with null if they were cancelled. */
+export interface Backup {
+  export(
+    format: BackupFormat,
+    sink: FileSink,
+    options?: WorkOptions,
+  ): Promise<ExportSummary | null>;
+  /** `at` is the local time. */
+  lastExport(): Promise<LastExport | null>;
+  /** Merges all of the files or, with a `UserError`, none of them. */
+  import(files: readonly PickedFile[], options?: WorkOptions): Promise<ImportSummary | null>;
+  /** Those on this device and their copies elsewhere, newest first. */
+  automatic(): Promise<AutomaticBackup[]>;
+  /** Imports an automatic backup. */
+  restore(name: string, options?: WorkOptions): Promise<ImportSummary | null>;
+  /** The newest copy from before the storage was cleared, while no note has been written since. */
+  foundAfterLoss(): Promise<AutomaticBackup | null>;
+  /** Makes today's automatic backup now. For a client that ends before the job would. */
+  backUpIfDue(): Promise<void>;
+}
+
+export function createBackup(
+  context: Context,
+  ports: BackupPorts,
+  importers: readonly Importer[],
+): { backup: Backup; job: Job } {
+  const { store, clock } = context;
+  const { backupFolder, backupCopies, media } = ports;
+  const { backUpIfDue, job } = createAutomaticBackups(context, ports);
+  const copied = async (): Promise<string[]> => (await backupCopies?.list()) ?? [];
+
+  const backup: Backup = {
+    export: (format, sink, options = {}) =>
+      runWork(ports, options, async (work) => {
+        const summary = await exportBackup(context, { format, sink, media }, work);
+        const last: LastExport = { at: localNow(clock), format, notes: summary.notes };
+        await store.write((tx) => writeDeviceValue(tx, LAST_EXPORT, last));
+        return summary;
+      }),
+    lastExport: async () =>
+      lastExportSchema.safeParse(await store.read((db) => readDeviceValue(db, LAST_EXPORT))).data ??
+      null,
+    import: (files, options = {}) =>
+      runWork(ports, options, (work) => importFiles(context, { ...ports, importers }, files, work)),
+    automatic: async () => backupsAmong([...(await backupFolder.list()), ...(await copied())]),
+    async restore(name, options) {
+      const isHere = (await backupFolder.list()).includes(name);
+      const shelf = isHere ? backupFolder : (backupCopies ?? backupFolder);
+      return backup.import([await shelf.open(name)], options);
+    },
+    async foundAfterLoss() {
+      const isUntouched = (await store.read(changeCount)) === 0;
+      return isUntouched ? (backupsAmong(await copied())[0] ?? null) : null;
+    },
+    backUpIfDue,
+  };
+  return { backup, job };
+}

@@ -1,0 +1,124 @@
+import { UserError } from '../../model/user-error';
+import { localNow } from '../../time/clock';
+import type {
+  Importer,
+  ImportMoment,
+  ImportSource,
+  PickedFile,
+  SourceFile,
+} from '../import-source';
+import { looksLikeJsonBackup, readJsonBackup } from '../json/read-json';
+import { holdsNoteFiles, isTagsFile, readNoteFiles, readTagsFile } from '../markdown/read-markdown';
+import { notABackup } from '../not-a-backup';
+import { readHead } from '../read-file';
+import type { Work } from '../work';
+import { looksLikeZip, readZip } from '../zip/read-zip';
+import { asSourceFile, finderAmong, isHidden, watched } from './open-sources';
+import type { SourceStage, Stage } from './stage';
+import { stageForeign, type ForeignPorts } from './stage-foreign';
+
+const OWN_FORMAT = 'Notesort backup';
+const ATTACHMENT = /\.(?:jpe?g|png|gif|webp|heic|avif|3gp|m4a|mp3|aac|amr|pdf)$/i;
+
+export interface CheckPorts extends ForeignPorts {
+  readonly importers: readonly Importer[];
+}
+
+const stemOf = (name: string): string => name.replace(/\.[^.]*$/, '');
+
+/** Reads one source into the stage. Returns its format, or null if nothing recognises it. */
+async function readSource(
+  from: ImportSource,
+  tagsFile: SourceFile | undefined,
+  to: { readonly source: SourceStage; readonly stage: Stage },
+  ports: CheckPorts,
+): Promise<string | null> {
+  const { clock, importers } = ports;
+  const moment: ImportMoment = {
+    now: localNow(clock),
+    localTime: (instant) => clock.toLocal(new Date(instant)),
+  };
+
+  async function readForeign(source: ImportSource): Promise<string | null> {
+    for (const importer of importers) {
+      if (!(await importer.recognises(source))) continue;
+      await stageForeign(importer.name, importer.read(source, moment), to, ports);
+      return importer.name;
+    }
+    return null;
+  }
+
+  if (tagsFile || (await holdsNoteFiles(from))) {
+    if (tagsFile) await readTagsFile(tagsFile, to.source);
+    const others = await readNoteFiles(from, to.source);
+    if (others.length > 0) await readForeign({ ...from, files: others });
+    return OWN_FORMAT;
+  }
+
+  // A JSON backup may have been zipped for sending.
+  const only = from.files.length === 1 ? from.files[0] : undefined;
+  const head = only ? await readHead(only) : '';
+  const foreign = looksLikeJsonBackup(head) ? null : await readForeign(from);
+  if (foreign || !only || !/^\s*\{/.test(head)) return foreign;
+  await readJsonBackup(only, to.source);
+  return OWN_FORMAT;
+}
+
+function unknown({ size }: PickedFile): UserError {
+  return notABackup(
+    size === 0 ? 'the file is empty' : 'it is not from Notesort or from an app that it can read',
+  );
+}
+
+/** With several files, the message has to say which. */
+function naming(file: PickedFile, failure: unknown): unknown {
+  if (!(failure instanceof UserError) || failure.message.includes(file.name)) return failure;
+  return new UserError(failure.code, `${failure.message} (${file.name})`, { cause: failure });
+}
+
+/** Reads every file through, changing no note. Returns the formats that it found. */
+export async function checkFiles(
+  picked: readonly PickedFile[],
+  stage: Stage,
+  ports: CheckPorts,
+  work: Work,
+): Promise<string[]> {
+  work.begin(
+    'checking',
+    picked.reduce((sum, { size }) => sum + size, 0),
+  );
+  const files = picked.map((original) => {
+    const file = watched(original, work);
+    return { file, whole: asSourceFile(file) };
+  });
+  const findBeside = finderAmong(files.map(({ whole }) => whole));
+  const blame = (file: PickedFile, failure: unknown): unknown =>
+    files.length > 1 ? naming(file, failure) : failure;
+  const formats = new Set<string>();
+  const readStems = new Set<string>();
+  const unread: PickedFile[] = [];
+
+  for (const { file, whole } of files) {
+    const { name } = file;
+    const read = async (source: SourceStage): Promise<void> => {
+      const isZip = looksLikeZip(await readHead(whole));
+      const entries = isZip ? await readZip(file) : [];
+      const shown = isZip ? entries.filter((entry) => !isHidden(entry)) : [whole];
+      const from = { name, isZip, files: shown, find: isZip ? finderAmong(shown) : findBeside };
+      const format = await readSource(from, entries.find(isTagsFile), { source, stage }, ports);
+      if (format === null) return void unread.push(file);
+      formats.add(format);
+      readStems.add(stemOf(name));
+    };
+    await stage.fill(read).catch((failure: unknown) => {
+      throw blame(file, failure);
+    });
+  }
+
+  // Whoever picks a whole folder also picks its pictures, and Keep's HTML copy of each note.
+  const belongs = ({ name }: PickedFile): boolean =>
+    ATTACHMENT.test(name) || (name.endsWith('.html') && readStems.has(stemOf(name)));
+  const stranger = unread.find((file) => formats.size === 0 || !belongs(file));
+  if (stranger) throw blame(stranger, unknown(stranger));
+  return [...formats];
+}

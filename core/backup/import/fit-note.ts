@@ -1,0 +1,59 @@
+import { isBlank, isTooLong, MAX_TEXT_LENGTH } from '../../model/note-text';
+import { MAX_PHOTOS } from '../../model/photo';
+import { MAX_TAG_LENGTH } from '../../model/tag';
+import type { NoteRecord } from '../records';
+import { derivedId } from './derived-id';
+import type { Remarks } from './summary';
+
+/** Where a long text is best broken. */
+const BREAKS = ['\n\n', '\n', '. ', ' '];
+
+/** Parts within the limit that join into the text again. */
+export function splitText(text: string): string[] {
+  const parts: string[] = [];
+  let rest = text;
+  while (isTooLong(rest)) {
+    const most = rest.slice(0, MAX_TEXT_LENGTH).replace(/[\ud800-\udbff]$/, '');
+    const ends = BREAKS.map((mark) => most.lastIndexOf(mark) + mark.length);
+    const end = ends.find((at) => at > MAX_TEXT_LENGTH / 2) ?? most.length;
+    parts.push(rest.slice(0, end));
+    rest = rest.slice(end);
+  }
+  return [...parts, rest];
+}
+
+/** A label as a tag's name. Empty if there is nothing to it. */
+export function fitTagName(label: string, notKept: Remarks): string {
+  const name = label
+    .trim()
+    .replace(/^#\s*(?=\S)/, '')
+    .replace(/\s+/g, ' ');
+  const characters = [...name.slice(0, 4 * MAX_TAG_LENGTH)];
+  if (characters.length <= MAX_TAG_LENGTH) return name;
+  notKept.add({ reason: `Labels were shortened to ${MAX_TAG_LENGTH} characters`, what: name });
+  return characters.slice(0, MAX_TAG_LENGTH).join('').trimEnd();
+}
+
+/** The note itself or, if it has too much text or too many photos, several that share them. */
+export function fitNote(record: NoteRecord, notKept: Remarks): NoteRecord[] {
+  const photoIds = record.photoIds ?? [];
+  if (!isTooLong(record.text) && photoIds.length <= MAX_PHOTOS) return [record];
+
+  const texts = splitText(record.text).filter((part) => !isBlank(part));
+  const length = Math.max(1, texts.length, Math.ceil(photoIds.length / MAX_PHOTOS));
+  const excess = texts.length > 1 ? '20,000 characters' : `${MAX_PHOTOS} photos`;
+  notKept.add({ reason: `Notes with over ${excess} were split into several`, what: record.text });
+
+  const { id, createdAt, createdOn, updatedAt, archivedAt, tags, tagIds } = record;
+  const { category, categorySource, classifyState, done, doneAt } = record;
+  const filing = { category, categorySource, classifyState, done, doneAt, archivedAt };
+  return Array.from({ length }, (_, part) => ({
+    ...(part === 0 ? record : { ...filing, createdOn, updatedAt, tags, tagIds }),
+    id: part === 0 ? id : derivedId(id, 'part', part),
+    // A moment older each, so that a list, newest first, shows them in reading order.
+    createdAt: new Date(Date.parse(createdAt) - part).toISOString(),
+    text: texts[part] ?? '',
+    url: undefined,
+    photoIds: photoIds.slice(part * MAX_PHOTOS, (part + 1) * MAX_PHOTOS),
+  }));
+}

@@ -1,0 +1,102 @@
+import { toLinkTitle } from '../../links/link-title';
+import { isBareAddress, linkOf } from '../../model/address';
+import { hashtagsOf } from '../../model/hashtags';
+import { isBlank } from '../../model/note-text';
+import { dateOf, type Instant } from '../../model/time';
+import { UserError } from '../../model/user-error';
+import type { ImageSource } from '../../photos';
+import { prepareImage } from '../../photos/prepare-image';
+import type { Clock } from '../../time/clock';
+import type { ForeignImage, ForeignItem, ForeignNote } from '../foreign-note';
+import { dueRecord, type NoteRecord } from '../records';
+import { derivedId } from './derived-id';
+import type { SourceStage, Stage } from './stage';
+import type { PhotoContent } from './staged-photos';
+
+export interface ForeignPorts {
+  readonly clock: Clock;
+  /** Makes an image from another app ready to be drawn anew, as every stored photo is. */
+  readonly imageFromBytes: (name: string, bytes: Uint8Array) => ImageSource;
+}
+
+/** Nothing, for a date that a backup could not hold. */
+function usable(moment: Instant | undefined): Instant | undefined {
+  const instant = moment === undefined ? null : new Date(moment).toJSON();
+  return instant && /^[1-8]\d{3}-/.test(instant) ? instant : undefined;
+}
+
+function filingOf(note: ForeignNote): Partial<NoteRecord> {
+  if (note.isTask || note.done || note.due) return { category: 'task' };
+  if (isBareAddress(note.text)) return { category: 'reference', categorySource: 'model' };
+  return isBlank(note.text) ? { category: 'unclassified', categorySource: 'none' } : {};
+}
+
+function toRecord(id: string, note: ForeignNote, clock: Clock): NoteRecord {
+  const { text } = note;
+  const changedAt = usable(note.updatedAt);
+  const createdAt = usable(note.createdAt) ?? changedAt ?? clock.now().toISOString();
+  const updatedAt = changedAt && changedAt > createdAt ? changedAt : createdAt;
+  const written = clock.toLocal(new Date(createdAt));
+  const title = linkOf(text) && toLinkTitle(note.linkTitle ?? '');
+  return {
+    id,
+    text,
+    createdAt,
+    createdOn: dateOf(written),
+    updatedAt,
+    ...filingOf(note),
+    ...(note.due ? dueRecord.safeParse(note.due).data : { dueUnreadAt: written }),
+    ...(note.done && { done: true, doneAt: usable(note.doneAt) ?? updatedAt }),
+    ...(title && { linkTitle: title, linkState: 'ok' }),
+    archivedAt: note.archived ? updatedAt : undefined,
+    pinned: note.pinned,
+    priority: note.priority,
+    tags: [...(note.tags ?? []), ...hashtagsOf(text)],
+  };
+}
+
+/** Gives each item of one source an id that it will have again in any later import. */
+export async function stageForeign(
+  format: string,
+  items: AsyncIterable<ForeignItem>,
+  { source, stage }: { readonly source: SourceStage; readonly stage: Stage },
+  { clock, imageFromBytes }: ForeignPorts,
+): Promise<void> {
+  const timesSeen = new Map<string, number>();
+
+  async function redraw(image: ForeignImage, createdAt: Instant): Promise<PhotoContent | null> {
+    const original = imageFromBytes(image.name, await image.bytes());
+    try {
+      return { ...(await prepareImage(original)), createdAt };
+    } catch (problem) {
+      if (!(problem instanceof UserError)) throw problem;
+      const reason = 'Images that are damaged, too large or of an unknown kind were left out';
+      stage.notKept.add({ reason, what: image.name });
+      return null;
+    } finally {
+      original.discard();
+    }
+  }
+
+  for await (const item of items) {
+    if (item.kind === 'skipped') {
+      stage.skipped.add(item);
+      continue;
+    }
+    const first = derivedId(format, item.key);
+    const repeats = timesSeen.get(first) ?? 0;
+    timesSeen.set(first, repeats + 1);
+    const record = toRecord(repeats === 0 ? first : derivedId(first, repeats), item, clock);
+
+    item.notKept?.forEach(stage.notKept.add);
+    if (item.due && !record.dueDate) {
+      stage.notKept.add({ reason: 'Due dates that are not valid were left out', what: item.text });
+    }
+    for (const [at, image] of (item.images ?? []).entries()) {
+      const id = derivedId(record.id, 'photo', at, image.name);
+      await stage.photos.stage(id, () => redraw(image, record.createdAt));
+      if (stage.photos.get(id)) (record.photoIds ??= []).push(id);
+    }
+    await source.note(record, item.updatedAt ? 'dated' : 'undated');
+  }
+}

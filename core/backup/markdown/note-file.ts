@@ -1,0 +1,71 @@
+import { CORE_SCHEMA, dump, load } from 'js-yaml';
+import * as z from 'zod/mini';
+import { notABackup } from '../not-a-backup';
+import {
+  BACKUP_VERSION,
+  checkVersion,
+  noteRecord,
+  parseRecord,
+  photoRecord,
+  type NoteRecord,
+} from '../records';
+
+/** The ids and dates of the tags. Obsidian does not show a folder whose name starts with a dot. */
+export const TAGS_FILE = '.notesort/tags.json';
+
+const photoFile = z.extend(photoRecord, { file: z.nullish(z.string()) });
+const noteFile = z.extend(noteRecord, {
+  // An editor may drop the quotes around a tag such as 2027.
+  tags: z.nullish(z.array(z.coerce.string())),
+  photos: z.nullish(z.array(photoFile)),
+});
+
+export type PhotoFile = z.infer<typeof photoFile>;
+
+export interface NoteFile {
+  readonly record: NoteRecord;
+  readonly photos: readonly PhotoFile[];
+}
+
+const FRONT_MATTER = /^---\n([^]*?)\n---(?:\n|$)/;
+
+/** What follows the text: its photos, so that an editor shows them, and the last line break. */
+function endingFor(photos: readonly PhotoFile[]): string {
+  return `${photos.map(({ file }) => (file ? `\n\n![](${file})` : '')).join('')}\n`;
+}
+
+const isEmpty = (value: unknown): boolean =>
+  value === undefined || value === null || (Array.isArray(value) && value.length === 0);
+
+export function formatNoteFile({ record: { text, ...fields }, photos }: NoteFile): string {
+  const all = Object.entries({ notesort: BACKUP_VERSION, ...fields, photos });
+  const frontMatter = Object.fromEntries(all.filter(([, value]) => !isEmpty(value)));
+  return `---\n${dump(frontMatter, { lineWidth: -1, noRefs: true })}---\n${text}${endingFor(photos)}`;
+}
+
+/** Whether the text, or the start of it, has the front matter that an export writes. */
+export function looksLikeNoteFile(head: string): boolean {
+  return /^---\r?\n(?:(?!---).*\r?\n)*?notesort: *\d/.test(head.slice(0, 4096));
+}
+
+export function parseNoteFile(content: string, path: string): NoteFile {
+  // A carriage return is the note's own, unless something has put one on every line.
+  const plain = content.startsWith('---\r\n') ? content.replaceAll('\r\n', '\n') : content;
+  const [matched, yaml] = FRONT_MATTER.exec(plain) ?? [];
+  if (!matched || !yaml) throw notABackup(`${path} is cut short`);
+  let fields: Record<string, unknown>;
+  try {
+    fields = Object(load(yaml, { schema: CORE_SCHEMA }));
+  } catch (cause) {
+    throw notABackup(`the front matter of ${path} is damaged`, cause);
+  }
+  checkVersion(fields.notesort);
+  fields.text = plain.slice(matched.length);
+  const { photos: listed, ...record } = parseRecord(noteFile, fields, path);
+  const photos = listed ?? [];
+  const ending = [endingFor(photos), '\n'].find((end) => record.text.endsWith(end));
+  if (ending) record.text = record.text.slice(0, -ending.length);
+  record.photoIds = photos.map(({ id }) => id);
+  record.url ??= null;
+  return { record, photos };
+}

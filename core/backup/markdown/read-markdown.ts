@@ -1,0 +1,53 @@
+import type { ImportSource, SourceFile } from '../import-source';
+import type { SourceStage } from '../import/stage';
+import { jsonMembers } from '../json/json-members';
+import { notABackup } from '../not-a-backup';
+import { readBytes, readHead, readText } from '../read-file';
+import { checkVersion, parseRecord, tagRecord } from '../records';
+import { looksLikeNoteFile, parseNoteFile, TAGS_FILE } from './note-file';
+
+/** A vault that has lost its hidden folder is still known by one of its first notes. */
+const FILES_TO_TRY = 20;
+
+const isMarkdown = ({ path }: SourceFile): boolean => /\.md$/i.test(path);
+
+export const isTagsFile = ({ path }: SourceFile): boolean => `/${path}`.endsWith(`/${TAGS_FILE}`);
+
+export async function holdsNoteFiles({ files }: ImportSource): Promise<boolean> {
+  for (const file of files.filter(isMarkdown).slice(0, FILES_TO_TRY)) {
+    if (looksLikeNoteFile(await readHead(file))) return true;
+  }
+  return false;
+}
+
+export async function readTagsFile(file: SourceFile, stage: SourceStage): Promise<void> {
+  for await (const member of jsonMembers(file)) {
+    if (member.kind === 'value' && member.key === 'version') checkVersion(member.value);
+    if (member.kind === 'item' && member.key === 'tags') {
+      stage.tag(parseRecord(tagRecord, member.value, `a tag in ${TAGS_FILE}`));
+    }
+  }
+}
+
+/** Returns the Markdown files that an export did not write, such as notes added in Obsidian. */
+export async function readNoteFiles(
+  source: ImportSource,
+  stage: SourceStage,
+): Promise<SourceFile[]> {
+  const others: SourceFile[] = [];
+  for (const file of source.files.filter(isMarkdown)) {
+    const content = await readText(file);
+    if (!looksLikeNoteFile(content)) {
+      others.push(file);
+      continue;
+    }
+    const { record, photos } = parseNoteFile(content, file.path);
+    for (const { file: reference, ...photo } of photos) {
+      const image = reference ? source.find(reference, file) : undefined;
+      if (reference && !image && source.isZip) throw notABackup(`${reference} is missing`);
+      await stage.photo(photo, async () => (image ? readBytes(image) : null));
+    }
+    await stage.note(record);
+  }
+  return others;
+}

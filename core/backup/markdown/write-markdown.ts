@@ -1,0 +1,39 @@
+import type { ExportJob } from '../export-job';
+import { imageExtension } from '../image-extension';
+import { BACKUP_VERSION, type TagRecord } from '../records';
+import { zipWriter } from '../zip/write-zip';
+import { fileNamer } from './file-names';
+import { formatNoteFile, TAGS_FILE, type PhotoFile } from './note-file';
+
+/** A zip of one Markdown file a note and an `images` folder. */
+export async function writeMarkdown(job: ExportJob): Promise<void> {
+  const { exportedAt, localTime } = job;
+  const zip = zipWriter(job.output);
+  const encoder = new TextEncoder();
+  const nameFor = fileNamer();
+  const tags: TagRecord[] = [];
+
+  for await (const page of job.pages) {
+    tags.push(...page.tags);
+    for (const { note, record } of page.notes) {
+      const photos: PhotoFile[] = [];
+      for (const photo of note.photos) {
+        const { id, width, height, createdAt } = photo;
+        const bytes = await job.photoBytes(photo);
+        const file = bytes && `images/${id}.${imageExtension(bytes)}`;
+        if (bytes && file) await zip.add(file, bytes, localTime(createdAt));
+        photos.push({ id, file, width, height, createdAt });
+      }
+      const names = note.tags.map(({ name }) => name);
+      const content = formatNoteFile({
+        record: { ...record, tags: names, tagIds: null, photoIds: null },
+        photos,
+      });
+      const name = nameFor(note.linkTitle && note.text === note.url ? note.linkTitle : note.text);
+      await zip.add(name, encoder.encode(content), localTime(note.updatedAt));
+    }
+  }
+  const index = JSON.stringify({ version: BACKUP_VERSION, exportedAt, tags }, null, 2);
+  await zip.add(TAGS_FILE, encoder.encode(index), localTime(exportedAt));
+  await zip.finish();
+}

@@ -1,0 +1,118 @@
+import * as z from 'zod/mini';
+import { CATEGORIES } from '../model/category';
+import { FREQUENCIES } from '../model/due';
+import { PRIORITIES } from '../model/note';
+import { UserError } from '../model/user-error';
+import { notABackup } from './not-a-backup';
+
+// What a backup holds, in either format. docs/backup.md describes it for people.
+
+export const BACKUP_VERSION = 1;
+
+const MAX_INTERVAL = 1000;
+const MAX_LABEL_LENGTH = 20_000;
+
+const id = z.string().check(z.regex(/^[\w-]{1,64}$/));
+const label = z.string().check(z.maxLength(MAX_LABEL_LENGTH));
+const day = z.iso.date();
+const instant = z.iso.datetime({ offset: true });
+const localTime = z.iso.datetime({ local: true });
+const timeOfDay = z.iso.time();
+const webAddress = label.check(z.regex(/^https?:\/\//i));
+const category = z.enum(CATEGORIES);
+const wholeNumber = (least: number, most: number): z.ZodMiniInt =>
+  z.int().check(z.gte(least), z.lte(most));
+
+const repeat = z.object({
+  freq: z.enum(FREQUENCIES),
+  weekdays: z.nullish(z.readonly(z.array(wholeNumber(0, 6)))),
+  interval: z.nullish(wholeNumber(1, MAX_INTERVAL)),
+  anchor: z.nullish(day),
+});
+
+export const dueRecord = z.object({
+  dueDate: day,
+  dueTime: z.nullish(timeOfDay),
+  repeat: z.nullish(repeat),
+});
+
+/** Only the first four fields are required. Unknown fields are ignored. */
+export const noteRecord = z.object({
+  id,
+  text: z.string(),
+  createdAt: instant,
+  updatedAt: instant,
+  createdOn: z.nullish(day),
+  deletedAt: z.nullish(instant),
+  archivedAt: z.nullish(instant),
+  pinned: z.nullish(z.boolean()),
+  category: z.nullish(category),
+  categorySource: z.nullish(z.enum(['model', 'user', 'none'])),
+  classifyState: z.nullish(z.enum(['pending', 'done', 'unavailable', 'failed'])),
+  confidence: z.nullish(z.number().check(z.gte(0), z.lte(1))),
+  guesses: z.nullish(z.readonly(z.array(category))),
+  priority: z.nullish(z.enum(PRIORITIES)),
+  done: z.nullish(z.boolean()),
+  doneAt: z.nullish(instant),
+  dueDate: z.nullish(day),
+  dueTime: z.nullish(timeOfDay),
+  repeat: z.nullish(repeat),
+  dueSource: z.nullish(z.enum(['none', 'text', 'user'])),
+  dueReading: z.nullish(z.extend(dueRecord, { phrase: label, writtenAt: localTime })),
+  dueUnreadAt: z.nullish(localTime),
+  postponedFrom: z.nullish(day),
+  snoozedUntil: z.nullish(instant),
+  url: z.nullish(webAddress),
+  linkTitle: z.nullish(z.string()),
+  linkTitleEdited: z.nullish(z.boolean()),
+  linkThumbUrl: z.nullish(z.string()),
+  linkState: z.nullish(z.enum(['none', 'fetching', 'ok', 'failed'])),
+  completions: z.nullish(z.array(z.object({ occurrence: day, doneAt: instant }))),
+  tagIds: z.nullish(z.array(id)),
+  /** By name, in place of `tagIds`. */
+  tags: z.nullish(z.array(z.string())),
+  photoIds: z.nullish(z.array(id)),
+});
+
+export const tagRecord = z.object({
+  id,
+  name: z.string(),
+  createdAt: z.nullish(instant),
+  updatedAt: z.nullish(instant),
+});
+
+export const photoRecord = z.object({
+  id,
+  width: wholeNumber(1, 1e6),
+  height: wholeNumber(1, 1e6),
+  createdAt: instant,
+});
+
+export type NoteRecord = z.infer<typeof noteRecord>;
+export type TagRecord = z.infer<typeof tagRecord>;
+export type PhotoRecord = z.infer<typeof photoRecord>;
+export type DueRecord = z.infer<typeof dueRecord>;
+
+/** `where` names the record in the message: "note 3". */
+export function parseRecord<Shape>(
+  schema: z.ZodMiniType<Shape>,
+  value: unknown,
+  where: string,
+): Shape {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const field = result.error.issues[0]?.path.join('.');
+  throw notABackup(field ? `${where} has no valid “${field}”` : `${where} is not a record`);
+}
+
+export function checkVersion(version: unknown): void {
+  if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) {
+    throw notABackup('it has no valid “version”');
+  }
+  if (version > BACKUP_VERSION) {
+    throw new UserError(
+      'database-too-new',
+      'Update the app to import this backup. It was made by a newer version of Notesort.',
+    );
+  }
+}

@@ -1,0 +1,156 @@
+import CRC32 from 'crc-32';
+import { Inflate } from 'fflate';
+import type { PickedFile, SourceFile } from '../import-source';
+import { LIMITS } from '../limits';
+import { notABackup } from '../not-a-backup';
+import * as zip from './zip-format';
+
+/** Entries are small and lie in order, so one read of the file serves many. */
+const WINDOW_BYTES = 128 * 1024;
+/** Deflate expands about a thousandfold at most, which bounds what one slice can become. */
+const INFLATE_SLICE = 8 * 1024;
+const END_BYTES = 22;
+const LOCATOR_BYTES = 20;
+
+type ReadExactly = (start: number, length: number) => Promise<Uint8Array>;
+
+const damaged = (cause?: unknown): Error => notABackup('the zip is damaged or cut short', cause);
+
+function numberAt(bytes: Uint8Array, at: number, size: 2 | 4 | 8): number {
+  let value = 0;
+  for (let byte = size - 1; byte >= 0; byte--) value = value * 256 + (bytes[at + byte] ?? 0);
+  return value;
+}
+
+function windowOn(file: PickedFile): ReadExactly {
+  let window: Uint8Array = new Uint8Array(0);
+  let from = 0;
+  return async (start, length) => {
+    if (start + length > file.size) throw damaged();
+    if (start < from || start + length > from + window.length) {
+      [window, from] = [await file.read(start, start + Math.max(length, WINDOW_BYTES)), start];
+      if (window.length < length) throw damaged();
+    }
+    return window.subarray(start - from, start - from + length);
+  };
+}
+
+interface Placement {
+  readonly offset: number;
+  readonly packedSize: number;
+  readonly method: number;
+  readonly crc: number;
+}
+
+/** A class, so that a hundred thousand entries share their methods. */
+class ZipEntry implements SourceFile {
+  constructor(
+    readonly path: string,
+    readonly size: number,
+    private readonly placement: Placement,
+    private readonly read: ReadExactly,
+  ) {}
+
+  /** Never yields more than the size that the directory states. */
+  async *chunks(): AsyncGenerator<Uint8Array> {
+    let [length, crc] = [0, 0];
+    for await (const chunk of this.unpacked()) {
+      length += chunk.length;
+      if (length > this.size) break;
+      crc = CRC32.buf(chunk, crc);
+      yield chunk;
+    }
+    if (length !== this.size || crc !== this.placement.crc) {
+      throw notABackup(`${this.path} is damaged`);
+    }
+  }
+
+  private async *unpacked(): AsyncGenerator<Uint8Array> {
+    const { offset, packedSize, method } = this.placement;
+    if (method !== zip.STORED && method !== zip.DEFLATED) {
+      throw notABackup(`${this.path} is compressed in a way that Notesort cannot read`);
+    }
+    const header = await this.read(offset, 30);
+    if (numberAt(header, 0, 4) !== zip.LOCAL_HEADER) throw damaged();
+    const start = offset + 30 + numberAt(header, 26, 2) + numberAt(header, 28, 2);
+    const inflated: Uint8Array[] = [];
+    const inflater = method === zip.DEFLATED && new Inflate((chunk) => inflated.push(chunk));
+    const slice = inflater ? INFLATE_SLICE : WINDOW_BYTES;
+    for (let at = 0; at < packedSize; at += slice) {
+      const packed = await this.read(start + at, Math.min(slice, packedSize - at));
+      try {
+        if (inflater) inflater.push(packed, at + slice >= packedSize);
+        else inflated.push(packed);
+      } catch (cause) {
+        throw notABackup(`${this.path} is damaged`, cause);
+      }
+      yield* inflated.splice(0);
+    }
+  }
+}
+
+async function findDirectory(size: number, read: ReadExactly): Promise<[number, number]> {
+  const tailLength = Math.min(size, LOCATOR_BYTES + END_BYTES + zip.MAX_16);
+  const tail = await read(size - tailLength, tailLength);
+  let at = tailLength - END_BYTES;
+  while (at >= 0 && numberAt(tail, at, 4) !== zip.END) at--;
+  if (at < 0) throw damaged();
+  if (numberAt(tail, at - LOCATOR_BYTES, 4) !== zip.END_64_LOCATOR) {
+    return [numberAt(tail, at + 16, 4), numberAt(tail, at + 12, 4)];
+  }
+  const end = await read(numberAt(tail, at - LOCATOR_BYTES + 8, 8), 56);
+  if (numberAt(end, 0, 4) !== zip.END_64) throw damaged();
+  return [numberAt(end, 48, 8), numberAt(end, 40, 8)];
+}
+
+/** Replaces each value that did not fit in 32 bits by its long form. */
+function widen(values: readonly number[], extra: Uint8Array): number[] {
+  let at = 0;
+  while (at < extra.length && numberAt(extra, at, 2) !== zip.ZIP64_FIELD) {
+    at += 4 + numberAt(extra, at + 2, 2);
+  }
+  at -= 4;
+  return values.map((value) => (value === zip.MAX_32 ? numberAt(extra, (at += 8), 8) : value));
+}
+
+export function looksLikeZip(head: string): boolean {
+  return head.startsWith('PK\x03\x04') || head.startsWith('PK\x05\x06');
+}
+
+/** The files of a zip, in its own order. One past a limit is refused before any is unpacked. */
+export async function readZip(file: PickedFile): Promise<SourceFile[]> {
+  const read = windowOn(file);
+  const decoder = new TextDecoder();
+  const [start, length] = await findDirectory(file.size, read);
+  const entries: SourceFile[] = [];
+  let room = Math.max(LIMITS.zipAllowanceBytes, file.size * LIMITS.zipExpansion);
+  let packedRoom = file.size;
+
+  for (let at = start, count = 1; at < start + length; count++) {
+    if (count > LIMITS.zipEntries) throw notABackup('the zip holds more than a million files');
+    const header = await read(at, 46);
+    if (numberAt(header, 0, 4) !== zip.CENTRAL_HEADER) throw damaged();
+    const nameLength = numberAt(header, 28, 2);
+    const rest = await read(at + 46, nameLength + numberAt(header, 30, 2));
+    at += 46 + rest.length + numberAt(header, 32, 2);
+
+    if (numberAt(header, 8, 2) & zip.ENCRYPTED) throw notABackup('the zip has a password');
+    const [size = 0, packedSize = 0, offset = 0] = widen(
+      [24, 20, 42].map((field) => numberAt(header, field, 4)),
+      rest.subarray(nameLength),
+    );
+    room -= size;
+    if (room < 0) {
+      throw notABackup(`the zip expands to more than ${LIMITS.zipExpansion} times its size`);
+    }
+    // Entries that share their bytes would be read over and over.
+    packedRoom -= packedSize;
+    if (packedRoom < 0) throw damaged();
+
+    const path = decoder.decode(rest.subarray(0, nameLength)).replaceAll('\\', '/');
+    const [method, crc] = [numberAt(header, 10, 2), numberAt(header, 16, 4) | 0];
+    if (path.endsWith('/')) continue;
+    entries.push(new ZipEntry(path, size, { offset, packedSize, method, crc }, read));
+  }
+  return entries;
+}
