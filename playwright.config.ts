@@ -26,7 +26,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `node "${notesort}" --port ${port} --no-open --offline`,
+    command: `node "${notesort}" --port ${port} --data test-results/${port}/data --no-open --offline`,
     url: `http://127.0.0.1:${port}`,
     env: webRoot ? { NOTESORT_WEB_ROOT: webRoot } : {},
   },

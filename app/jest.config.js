@@ -2,6 +2,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 /** Packages that ship only as ES modules or untranspiled source. */
 const UNTRANSPILED = [
+  '@exodus/bytes',
   '@?expo',
   '@?react-native',
   '@shopify/flash-list',

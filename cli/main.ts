@@ -4,6 +4,8 @@ import { version } from '../package.json';
 import { add, type AddOptions } from './commands/add';
 import { changeNote } from './commands/change-note';
 import { done } from './commands/done';
+import { exportFile } from './commands/export';
+import { importFiles } from './commands/import';
 import { printPages, type ListOptions } from './commands/print-pages';
 import type { ServeOptions } from './commands/serve';
 import { today } from './commands/today';
@@ -87,6 +89,14 @@ command(
       changeNote(core, id, options, (note) => core.notes.file([note.id], category)),
     );
   },
+);
+
+command('import <files...>', 'merge in a backup, or the export of another app', importFiles);
+
+command(
+  'export <file>',
+  'write a backup: .json for JSON, .zip for Markdown',
+  ([file = ''], options) => exportFile(file, options),
 );
 
 // `notesort list | head` is no failure, and `add` must go on saving when nobody reads its output.

@@ -4,6 +4,8 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { createCore, explainStorageError, systemClock, UserError, type Core } from '@notesort/core';
+import { backupFolder } from './adapters/disk-files';
+import { imageFromBytes } from './adapters/image-from-bytes';
 import { mediaFolder } from './adapters/media-folder';
 import { openNodeSql } from './adapters/node-sql';
 import { previewer } from './adapters/previewer';
@@ -22,6 +24,8 @@ async function openCore({ data, now, offline }: SharedOptions): Promise<Core> {
       region: processRegion,
       media: mediaFolder(join(data, 'media')),
       previewer: offline ? undefined : previewer({ thumbnails: false }),
+      backupFolder: backupFolder(join(data, 'backups')),
+      imageFromBytes,
       newId: randomUUID,
       pause: () => setImmediate(),
       systemSorter: null,
@@ -34,20 +38,27 @@ async function openCore({ data, now, offline }: SharedOptions): Promise<Core> {
   }
 }
 
-/** Runs a command on the notes, while jobs finish whatever an interrupted one left undone. */
-export async function withCore(
+/** Runs a command on the notes, with no jobs beside it. */
+export async function withIdleCore(
   options: SharedOptions,
   command: (core: Core) => Promise<void>,
 ): Promise<void> {
   const core = await openCore(options);
   try {
-    core.onProblem(reportFailure);
-    core.start();
     await command(core);
   } finally {
     await core.close();
   }
 }
+
+/** Runs a command while jobs finish whatever an interrupted one left undone, then backs up. */
+export const withCore: typeof withIdleCore = (options, command) =>
+  withIdleCore(options, async (core) => {
+    core.onProblem(reportFailure);
+    core.start();
+    await command(core);
+    await core.backup.backUpIfDue();
+  });
 
 /** For commands that read notes, which should find them sorted and never wait for a page. */
 export const withSettledCore: typeof withCore = (options, command) =>

@@ -1,4 +1,5 @@
 import { createSubscription, type Subscription } from './billing/subscription';
+import { createBackup, type Backup } from './backup/backup';
 import { createCalendar, type Calendar } from './calendar/calendar';
 import { createChecklists, type Checklists } from './checklists/checklists';
 import { createDates, type Dates } from './dates/dates';
@@ -38,6 +39,7 @@ export interface Core {
   readonly links: Links;
   readonly photos: Photos;
   readonly media: Pick<MediaFiles, 'uri'>;
+  readonly backup: Backup;
   readonly search: Search;
   readonly sorting: Sorting;
   readonly settings: SettingsApi;
@@ -86,6 +88,7 @@ export async function createCore(ports: Ports): Promise<Core> {
   });
   const settings = createSettings(context);
   const { photos, jobs: mediaJobs } = createPhotos(context, ports);
+  const { backup, job: backupJob } = createBackup(context, ports, []);
   const unstarted: Job[] = [
     watchClock(clock, runner.wake),
     finishAbandonedEdits(context),
@@ -95,6 +98,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     eraseExpired(context),
     visits.job,
     ...mediaJobs,
+    backupJob,
   ];
 
   return {
@@ -110,6 +114,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     links,
     photos,
     media: ports.media,
+    backup,
     search: createSearch(context),
     sorting,
     settings,

@@ -12,6 +12,7 @@ export * from './model/time';
 export * from './model/user-error';
 
 export * from './billing';
+export * from './backup';
 export * from './calendar';
 export * from './checklists';
 export * from './dates';

@@ -1,3 +1,4 @@
+import type { BackupPorts } from './backup/backup';
 import type { CalendarPorts } from './calendar/calendar';
 import type { RegionPort } from './dates/region';
 import type { LinkPorts } from './links/previewer';
@@ -10,6 +11,7 @@ import type { Clock } from './time/clock';
 /** What a client gives the core. Each capability declares its own part. */
 export interface Ports
   extends
+    BackupPorts,
     CalendarPorts,
     LinkPorts,
     MediaPort,

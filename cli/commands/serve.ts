@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import open from 'open';
 import { previewer } from '../adapters/previewer';
@@ -15,6 +16,7 @@ export async function serve(options: ServeOptions): Promise<void> {
   const server = await startWebServer({
     port: options.port,
     root,
+    backups: join(options.data, 'browser-backups'),
     previewer: options.offline ? undefined : previewer({ thumbnails: true }),
   });
   const url = addressOf(server).href;

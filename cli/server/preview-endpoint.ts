@@ -6,14 +6,10 @@ import {
   type PreviewOutcome,
   type ServedPreview,
 } from '@notesort/core';
+import { isFromOwnPage } from './own-page';
 
 /** Holds the address of the longest note, however it is escaped. */
 const MAX_REQUEST_BYTES = 128 * 1024;
-
-/** A page of another site can send here, even under our name, but not with our origin. */
-function isFromOwnPage({ headers }: IncomingMessage, own: URL): boolean {
-  return headers.host === own.host && headers.origin === own.origin;
-}
 
 function refusalOf(request: IncomingMessage, own: URL): number | undefined {
   if (!isFromOwnPage(request, own)) return 403;

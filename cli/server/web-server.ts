@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { PREVIEW_PATH, UserError, type Previewer } from '@notesort/core';
+import { BACKUPS_PATH, PREVIEW_PATH, UserError, type Previewer } from '@notesort/core';
 import sirv from 'sirv';
 import { reportFailure } from '../output';
+import { answerBackups } from './backups-endpoint';
 import { answerPreview } from './preview-endpoint';
 
 // Browser storage belongs to an origin. At another host name or port the notes would seem gone.
@@ -14,6 +15,8 @@ export interface WebServerOptions {
   readonly port: number;
   /** The folder that holds the built web app. */
   readonly root: string;
+  /** The folder for copies of the web app's automatic backups. */
+  readonly backups?: string;
   /** Fetches for the web app. Without one, the app is told that it is offline. */
   readonly previewer?: Previewer;
 }
@@ -28,7 +31,7 @@ function isForUs(request: IncomingMessage, address: URL): boolean {
 
 /** Serves the web app on loopback. Any other name for this machine is sent to the one origin. */
 export async function startWebServer(options: WebServerOptions): Promise<Server> {
-  const { port, root, previewer } = options;
+  const { port, root, backups, previewer } = options;
   const files = sirv(root, {
     single: true,
     etag: true,
@@ -40,11 +43,14 @@ export async function startWebServer(options: WebServerOptions): Promise<Server>
     response.setHeader('X-Content-Type-Options', 'nosniff');
     response.setHeader('Content-Security-Policy', "frame-ancestors 'none'");
     response.setHeader('Referrer-Policy', 'no-referrer');
+    const breakOff = (failure: unknown): void => {
+      reportFailure(failure);
+      response.destroy();
+    };
     if (request.url === PREVIEW_PATH) {
-      answerPreview(request, response, { own: address, previewer }).catch((failure: unknown) => {
-        reportFailure(failure);
-        response.destroy();
-      });
+      answerPreview(request, response, { own: address, previewer }).catch(breakOff);
+    } else if (backups && request.url?.startsWith(BACKUPS_PATH)) {
+      answerBackups(request, response, { own: address, path: backups }).catch(breakOff);
     } else if (isForUs(request, address)) files(request, response);
     else response.writeHead(307, { Location: address.href }).end();
   });

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { imageFromBytes } from '../../cli/adapters/image-from-bytes';
 import { openNodeSql } from '../../cli/adapters/node-sql';
 import { createCore, keywordSorter, type Ports } from '../index';
 import { createFakeClock } from './fake-clock';
+import { createMemoryBackups } from './memory-backups';
 import { createMemoryMedia } from './memory-media';
 
 export const realWeights = () => readFile(join(__dirname, '../sorting/built-in/weights.bin'));
@@ -19,6 +21,8 @@ export async function createTestCore(
     sql: overrides.sql ?? openNodeSql(':memory:'),
     clock: overrides.clock ?? createFakeClock(),
     media: createMemoryMedia(),
+    backupFolder: createMemoryBackups(),
+    imageFromBytes,
     newId: randomUUID,
     pause: async () => {},
     systemSorter: keywordSorter,

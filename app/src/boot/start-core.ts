@@ -2,6 +2,7 @@ import { createCore, explainStorageError, type Core } from '@notesort/core';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { media } from '../adapters/media/media';
+import { backupPorts } from '../adapters/backup/backup-ports';
 import { clock } from '../adapters/clock/clock';
 import { createDeviceCalendar } from '../adapters/device-calendar/device-calendar';
 import { onReconnect, previewer } from '../adapters/links/previewer';
@@ -20,6 +21,7 @@ async function open(): Promise<Core> {
     deviceCalendar: createDeviceCalendar(clock),
     region,
     media,
+    ...backupPorts,
     previewer,
     newId: randomUUID,
     pause,
