@@ -25,7 +25,7 @@ const realNetwork: Network = {
 };
 
 async function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  await once(signal, 'abort');
+  if (!signal.aborted) await once(signal, 'abort');
   throw signal.reason;
 }
 

@@ -1,8 +1,6 @@
 import ipaddr from 'ipaddr.js';
 
 const LOCAL_NAME = /^[^.]*$|\.(?:localhost|localdomain|local|internal|lan|home|home\.arpa)$/;
-// A phone's `URL` leaves other letters as they are, and the system may then read them as digits.
-const PLAIN_NAME = /^[a-z0-9_.-]+$/;
 const GLOBAL_IPV6 = ipaddr.IPv6.parseCIDR('2000::/3');
 
 function isPublicAddress(address: ipaddr.IPv4 | ipaddr.IPv6): boolean {
@@ -14,9 +12,19 @@ function isPublicAddress(address: ipaddr.IPv4 | ipaddr.IPv6): boolean {
   return address.range() === 'unicast' && address.match(GLOBAL_IPV6);
 }
 
+/** A phone's `URL` leaves wide digits and unseen characters in a host, and the system folds them. */
+function asResolved(host: string): string {
+  return host
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/。/g, '.')
+    .replace(/^\[|\]$|\.$/g, '');
+}
+
 /** Whether a host name or an IP address is, by its spelling, anywhere but on the public internet. */
 export function isPrivateHost(host: string): boolean {
-  const bare = host.toLowerCase().replace(/^\[|\]$|\.$/g, '');
+  const bare = asResolved(host);
   if (ipaddr.isValid(bare)) return !isPublicAddress(ipaddr.parse(bare));
-  return LOCAL_NAME.test(bare) || !PLAIN_NAME.test(bare);
+  return LOCAL_NAME.test(bare);
 }

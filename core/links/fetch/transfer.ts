@@ -6,7 +6,6 @@ import { toWebUrl } from './web-url';
 export const TIME_LIMIT_MS = 8000;
 const MAX_REDIRECTS = 10;
 const REDIRECTS = [301, 302, 303, 307, 308];
-// Sites keep their Open Graph tags for clients that say what they are.
 const USER_AGENT = 'Mozilla/5.0 (compatible; Notesort link preview)';
 
 /** One request, as a streaming `fetch` takes it. */
@@ -65,7 +64,7 @@ async function request(send: Send, url: URL, wanted: Wanted): Promise<Arrival> {
     timeout: false,
     retry: 0,
   });
-  return { url, isPrivate, response };
+  return { url: target, isPrivate, response };
 }
 
 /**

@@ -7,11 +7,13 @@ function isOnline({ isConnected, isInternetReachable }: NetworkState): boolean {
   return isConnected !== false && isInternetReachable !== false;
 }
 
-/** A phone gives no way to look a name up, so a host is judged by its spelling. */
+/**
+ * A phone gives no way to look a name up, so a host is judged by its spelling. A public name is
+ * reached over https alone, which a private device behind that name has no certificate for.
+ */
 const send: Send = async (url, hop, admit) => {
   const isPrivate = isPrivateHost(url.hostname);
   admit(isPrivate);
-  // Neither system lets an app send plain http to the internet, and most sites answer https too.
   return fetch(isPrivate ? url.href : url.href.replace(/^http:/, 'https:'), hop);
 };
 
