@@ -12,10 +12,11 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { dueWords } from './due-words';
+import { dueWords, shortDueWords } from './due-words';
 
 interface Suggestion {
   words: string;
+  shortWords: string;
   /** What a tap does, as a sentence. */
   action: string;
   accept: () => void;
@@ -31,6 +32,7 @@ function useSuggestion(note: Note): Suggestion | null {
   const words = dueWords(due, today);
   return {
     words,
+    shortWords: shortDueWords(due, today),
     action: note.category === 'task' ? `Make it due ${words}` : `Make it a task due ${words}`,
     accept: () => runUndoable(`Due ${words}`, (core) => core.dates.acceptSuggestion(note.id)),
     dismiss: () => runUndoable('Date dismissed', (core) => core.dates.dismissSuggestion(note.id)),
@@ -43,7 +45,7 @@ export function DateSuggestionChip({ note }: { note: Note }): ReactNode {
   if (!suggestion) return null;
   return (
     <ChipTarget aria-label={suggestion.action} onPress={suggestion.accept}>
-      <Chip look="dashed" glyph={CalendarPlus} label={`${suggestion.words}?`} />
+      <Chip look="dashed" glyph={CalendarPlus} label={`${suggestion.shortWords}?`} />
     </ChipTarget>
   );
 }

@@ -11,7 +11,8 @@ import { useToday } from '../../data/use-today';
 import { Chip, ChipTarget } from '../../ui/chip';
 import { space } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { dueWords } from './due-words';
+import { repeatWords } from '../tasks/repeat-words';
+import { dueWords, firstDueWords } from './due-words';
 import type { TypedDate } from './use-typed-date';
 
 interface Props {
@@ -30,6 +31,7 @@ export function TypedDateChip({ date: { due, dismissed, toggle }, onToggled }: P
       {words && (
         <ChipTarget
           aria-label={dismissed ? `No date. Use ${words}` : `Due ${words}. Dismiss`}
+          style={styles.chips}
           onPress={() => {
             toggle();
             onToggled();
@@ -38,12 +40,17 @@ export function TypedDateChip({ date: { due, dismissed, toggle }, onToggled }: P
           {dismissed ? (
             <Chip look="dashed" glyph={CalendarOff} label="No date" endGlyph={Undo2} />
           ) : (
-            <Chip
-              color="accent"
-              glyph={due.repeat ? Repeat : Calendar}
-              label={words}
-              endGlyph={X}
-            />
+            <>
+              <Chip
+                color="accent"
+                glyph={Calendar}
+                label={firstDueWords(due, today)}
+                endGlyph={due.repeat ? undefined : X}
+              />
+              {due.repeat && (
+                <Chip color="accent" glyph={Repeat} label={repeatWords(due.repeat)} endGlyph={X} />
+              )}
+            </>
           )}
         </ChipTarget>
       )}
@@ -53,4 +60,5 @@ export function TypedDateChip({ date: { due, dismissed, toggle }, onToggled }: P
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingLeft: space.md + 2, paddingBottom: space.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });
