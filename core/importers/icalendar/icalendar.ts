@@ -1,0 +1,155 @@
+import ICAL from 'ical.js';
+import type { ForeignImage, ForeignItem } from '../../backup/foreign-note';
+import type { ImportMoment, SourceFile } from '../../backup/import-source';
+import { notABackup } from '../../backup/not-a-backup';
+import { readText } from '../../backup/read-file';
+import type { Priority } from '../../model/note';
+import { paragraphs, withLineFeeds } from '../reading/compose-text';
+import { fileImporter } from '../reading/file-importer';
+import { base64Image, isImageType } from '../reading/images';
+import { REASONS, remarks, skipped } from '../reading/remarks';
+import { TaskProperties } from './properties';
+import { scheduleOf } from './schedule';
+import { zonesOf } from './zones';
+
+const NOT_TASKS = new Set(['vevent', 'vjournal']);
+
+/** The parser ends a component at any `END`, so a line that is lost would join two tasks. */
+function refuseIfUnbalanced(text: string, { path }: SourceFile): void {
+  const open: string[] = [];
+  for (const [, word = '', written = ''] of text.matchAll(/^(BEGIN|END):(.*)$/gim)) {
+    const name = written.trim().toUpperCase();
+    if (word.toUpperCase() === 'BEGIN') open.push(name);
+    else if (open.pop() !== name)
+      throw notABackup(`in ${path}, END:${name.slice(0, 20)} is out of place`);
+  }
+  if (open.length > 0)
+    throw notABackup(`${path} is cut short, before END:${open[0]?.slice(0, 20)}`);
+}
+
+/** What is in each calendar of the file. A file may also hold tasks with no calendar around them. */
+function componentsIn(text: string): ICAL.Component[] {
+  const parsed: unknown[] = ICAL.parse(`BEGIN:VCALENDAR\n${text.trim()}\nEND:VCALENDAR`);
+  return new ICAL.Component(parsed)
+    .getAllSubcomponents()
+    .flatMap((top) => (top.name === 'vcalendar' ? top.getAllSubcomponents() : [top]));
+}
+
+/** 1 is the highest and 9 the lowest. 0 is none. */
+function priorityOf(level: number): Priority | undefined {
+  if (!(level >= 1)) return undefined;
+  if (level === 5) return 'medium';
+  return level < 5 ? 'high' : 'low';
+}
+
+const statusOf = (task: TaskProperties): string => task.text('status').toUpperCase();
+
+function isDone(task: TaskProperties): boolean {
+  const status = statusOf(task);
+  if (status) return status === 'COMPLETED';
+  return task.has('completed') || task.text('percent-complete') === '100';
+}
+
+function attachmentsOf(task: TaskProperties): { images: ForeignImage[]; links: string[] } {
+  const images: ForeignImage[] = [];
+  const links: string[] = [];
+  for (const property of task.component.getAllProperties('attach')) {
+    const [, { fmttype, encoding }, , value] = property.toJSON();
+    const isImage = encoding && isImageType(`${fmttype}`);
+    const image = isImage && base64Image(task.text('summary'), `${value}`);
+    if (image) images.push(image);
+    else if (/^https?:/i.test(`${value}`)) links.push(`${value}`);
+    else task.problems.push(isImage ? REASONS.damagedImage : REASONS.attachment);
+  }
+  return { images, links };
+}
+
+/** `occurrences` are the task's entries that each change one occurrence of its repeat. */
+function toItem(
+  task: TaskProperties,
+  occurrences: readonly TaskProperties[],
+  moment: ImportMoment,
+): ForeignItem {
+  const done = isDone(task);
+  const isCancelled = statusOf(task) === 'CANCELLED';
+  const closed = occurrences.filter((one) => isDone(one) || statusOf(one) === 'CANCELLED');
+  const settled = [...task.times('exdate'), ...closed.flatMap((one) => one.times('recurrence-id'))];
+  const { due, unset } = scheduleOf(task, !done && !isCancelled, settled, moment);
+  const { images, links } = attachmentsOf(task);
+  const [summary, description] = [task.text('summary'), task.text('description')];
+  const location = task.text('location');
+  const text = paragraphs([
+    summary,
+    description !== summary && description,
+    ...task.values('comment').map(String),
+    [location && `Location: ${location}`, unset, task.text('url'), ...links]
+      .filter(Boolean)
+      .join('\n'),
+  ]);
+  const uid = task.text('uid');
+  if (!text && images.length === 0) return skipped(REASONS.empty, uid);
+
+  const updatedAt = (task.time('last-modified') ?? task.time('dtstamp'))?.instant;
+  return {
+    kind: 'note',
+    key: uid ? uid + task.text('recurrence-id') : `${summary}\n${description}\n${task.text('due')}`,
+    text,
+    isTask: true,
+    createdAt: task.time('created')?.instant ?? updatedAt,
+    updatedAt,
+    done,
+    doneAt: done ? task.time('completed')?.instant : undefined,
+    archived: isCancelled,
+    pinned: task.text('x-pinned').toLowerCase() === 'true',
+    priority: priorityOf(Number(task.text('priority'))),
+    due,
+    tags: task.values('categories').map(String),
+    images,
+    notKept: remarks(text, [
+      ...task.problems,
+      closed.length < occurrences.length && 'Changes to single occurrences are not kept',
+      task.has('related-to') && REASONS.subtask,
+      task.has('attendee') && REASONS.sharing,
+      !!task.component.getFirstSubcomponent('valarm') &&
+        'Alarms are not kept: a task rings at its due time',
+    ]),
+  };
+}
+
+function* itemsIn(text: string, moment: ImportMoment): Generator<ForeignItem> {
+  const components = componentsIn(text);
+  const zones = zonesOf(components.filter(({ name }) => name === 'vtimezone'));
+  const entries = components.map((component) => new TaskProperties(component, zones, moment));
+  const tasks = entries.filter(({ component }) => component.name === 'vtodo');
+
+  const series = new Map<string, TaskProperties[]>();
+  for (const task of tasks) if (!task.has('recurrence-id')) series.set(task.text('uid'), []);
+  const own = tasks.filter(
+    (task) => !(task.has('recurrence-id') && series.get(task.text('uid'))?.push(task)),
+  );
+  for (const task of own) {
+    const uid = task.text('uid');
+    yield toItem(task, series.get(uid) ?? [], moment);
+    series.delete(uid);
+  }
+  for (const entry of entries.filter(({ component }) => NOT_TASKS.has(component.name))) {
+    yield skipped('Calendar events and journal entries are not imported', entry.text('summary'));
+  }
+}
+
+export const icalendar = fileImporter({
+  name: 'iCalendar',
+  inZip: /\.(?:ics|ical)$/i,
+  begins: (head) => /^\s*BEGIN:V(?:CALENDAR|TODO)\b/i.test(head),
+  async *read(file, moment) {
+    const text = withLineFeeds(await readText(file));
+    refuseIfUnbalanced(text, file);
+    try {
+      yield* itemsIn(text, moment);
+    } catch (cause) {
+      // The parser reads values only when asked for them, and throws plain errors.
+      const detail = cause instanceof Error ? cause.message.slice(0, 120) : cause;
+      throw notABackup(`${file.path} is not valid iCalendar (${detail})`, cause);
+    }
+  },
+});

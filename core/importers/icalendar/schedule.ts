@@ -1,0 +1,130 @@
+import ICAL from 'ical.js';
+import * as z from 'zod/mini';
+import type { ImportMoment } from '../../backup/import-source';
+import { FREQUENCIES, type Due, type RepeatRule } from '../../model/due';
+import { dateOf, type LocalDate } from '../../model/time';
+import { occurrenceAfter } from '../../tasks/repeat';
+import { addDays, daysBetween, weekdayOf } from '../../time/calendar-days';
+import { dueAt } from '../reading/moments';
+import { REASONS } from '../reading/remarks';
+import { repeatRule } from '../reading/repeat-rule';
+import type { CalendarTime, TaskProperties } from './properties';
+
+const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'] as const;
+/** A repeat with more occurrences than this is taken to be still going. */
+const MAX_COUNTED = 400;
+const MAX_DURATION_SECONDS = 100 * 365 * 86_400;
+
+/** The parts of a rule that a repeat here can follow. Any other part fails it. */
+const Rule = z.strictObject({
+  freq: z.string(),
+  interval: z.optional(z.number()),
+  byday: z.optional(z.union([z.enum(WEEKDAYS), z.array(z.enum(WEEKDAYS))])),
+  bymonthday: z.optional(z.number()),
+  bymonth: z.optional(z.number()),
+  count: z.optional(z.number()),
+  until: z.optional(z.string()),
+  wkst: z.optional(z.unknown()),
+});
+type Rule = z.infer<typeof Rule>;
+
+/** `dates` are the days that the rule may be written for, in the task's own zone. */
+function toRepeat(rule: Rule, dates: readonly LocalDate[], due: LocalDate): RepeatRule | null {
+  const { interval = 1, bymonthday, bymonth } = rule;
+  const freq = FREQUENCIES.find((name) => name === rule.freq.toLowerCase());
+  if (!freq) return null;
+
+  if (rule.byday) {
+    const isWeekly = freq === 'weekly' || (freq === 'daily' && interval === 1);
+    if (!isWeekly || bymonthday || bymonth) return null;
+    const weekdays = [rule.byday].flat().map((name) => WEEKDAYS.indexOf(name));
+    // A Monday evening there may be a Tuesday here.
+    const base = dates.find((date) => weekdays.includes(weekdayOf(date))) ?? dates[0] ?? due;
+    const shift = ((daysBetween(base, due) % 7) + 7) % 7;
+    return repeatRule(
+      'weekly',
+      interval,
+      due,
+      weekdays.map((day) => (day + shift) % 7),
+    );
+  }
+  if (freq === 'monthly' && bymonthday === -1 && interval === 1 && !bymonth) {
+    const isLastDay = addDays(due, 1).endsWith('-01');
+    return isLastDay ? repeatRule(freq, 1, `${due.slice(0, 4)}-01-31`) : null;
+  }
+  const namesOwnDay = dates.some(
+    (date) =>
+      (!bymonthday || bymonthday === Number(date.slice(8))) &&
+      (!bymonth || bymonth === Number(date.slice(5, 7))),
+  );
+  const fitsFrequency =
+    freq === 'yearly' ? !bymonthday || !!bymonth : !bymonth && (freq === 'monthly' || !bymonthday);
+  return namesOwnDay && fitsFrequency ? repeatRule(freq, interval, due) : null;
+}
+
+function hasEnded(rule: Rule, repeat: RepeatRule, first: LocalDate, today: LocalDate): boolean {
+  if (rule.until) return dateOf(rule.until) < today;
+  if (!rule.count || rule.count > MAX_COUNTED) return false;
+  let last = first;
+  for (let left = rule.count - 1; left > 0 && last < today; left--) {
+    last = occurrenceAfter(repeat, last);
+  }
+  return last < today || rule.count === 1;
+}
+
+function afterDuration(task: TaskProperties, start: CalendarTime, moment: ImportMoment): Due {
+  const seconds = ICAL.Duration.fromString(task.text('duration')).toSeconds();
+  if (!(Math.abs(seconds) < MAX_DURATION_SECONDS)) return start.here;
+  if (start.written.time) {
+    return dueAt(moment.localTime(new Date(Date.parse(start.instant) + seconds * 1000).toJSON()));
+  }
+  return { ...start.here, dueDate: addDays(start.here.dueDate, Math.floor(seconds / 86_400)) };
+}
+
+export interface Schedule {
+  readonly due?: Due | undefined;
+  /** What could not be set, as a line for the note's text. */
+  readonly unset?: string | undefined;
+}
+
+/** When an open task is next due. `settled` are the starts of occurrences done or left out. */
+export function scheduleOf(
+  task: TaskProperties,
+  isOpen: boolean,
+  settled: readonly CalendarTime[],
+  moment: ImportMoment,
+): Schedule {
+  const start = task.time('dtstart');
+  const end = task.time('due');
+  const rules = task.values('rrule');
+  const once =
+    end?.here ?? (start && task.has('duration') ? afterDuration(task, start, moment) : undefined);
+  if (task.has('rdate')) task.problems.push('Extra dates of a repeat are not kept');
+  if (rules.length === 0 || !isOpen) {
+    const startsEarlier = isOpen && start && start.here.dueDate !== once?.dueDate;
+    return { due: once, unset: startsEarlier ? `Starts: ${start.here.dueDate}` : undefined };
+  }
+
+  const today = dateOf(moment.now);
+  const first = once ?? start?.here ?? { dueDate: today, dueTime: null, repeat: null };
+  const dates = [end, start].flatMap((time) => time?.written.date ?? []);
+  const rule = rules.length === 1 ? Rule.safeParse(rules[0]).data : undefined;
+  const repeat = rule && toRepeat(rule, dates.length > 0 ? dates : [today], first.dueDate);
+  if (!rule || !repeat) {
+    task.problems.push(REASONS.repeat);
+    const written = task.component.getAllProperties('rrule').map((one) => one.getFirstValue());
+    return { due: once ?? start?.here, unset: `Repeats: ${written.join(' ')}` };
+  }
+
+  const lead = start ? daysBetween(start.here.dueDate, first.dueDate) : 0;
+  const passed = new Set(settled.map(({ here }) => addDays(here.dueDate, lead)));
+  let { dueDate } = first;
+  while (passed.delete(dueDate)) dueDate = occurrenceAfter(repeat, dueDate);
+  if (passed.size > 0) task.problems.push('Changes to single occurrences are not kept');
+  if (hasEnded(rule, repeat, first.dueDate, today)) {
+    task.problems.push('A repeat that has ended is not set');
+    return { due: { ...first, dueDate } };
+  }
+  if (rule.until || rule.count) task.problems.push(REASONS.repeatEnd);
+  return { due: { ...first, dueDate, repeat } };
+}

@@ -1,0 +1,77 @@
+import type { ForeignImage, Remark } from '../../backup/foreign-note';
+import type { SourceFile } from '../../backup/import-source';
+import { base64Image, fileImage, isImageName } from '../reading/images';
+import { REASONS } from '../reading/remarks';
+
+/** Code in a line, or else `![[photo.png|200]]`, `![words](photo.png)` or `<img src="photo.png">`. */
+const EMBED = new RegExp(
+  [
+    '`[^`]*`',
+    '!\\[\\[([^[\\]|]+)(?:\\|[^[\\]]*)?\\]\\]',
+    '!\\[([^[\\]]*)\\]\\(([^()]*(?:\\([^()]*\\)[^()]*){0,4})\\)',
+    '<img\\s([^<>]*)>',
+  ].join('|'),
+  'gi',
+);
+
+/** The path in what stands between a link's round brackets, without its title. */
+function pathIn(target: string): string {
+  const trimmed = target.trim();
+  if (trimmed.startsWith('<')) return trimmed.slice(1).split('>', 1).join('');
+  return trimmed.split(' "', 1).join('').trim();
+}
+
+function unescaped(path: string): string {
+  try {
+    return decodeURIComponent(path);
+  } catch {
+    // The `%` is part of the name.
+    return path;
+  }
+}
+
+interface Embedded {
+  readonly text: string;
+  readonly images: ForeignImage[];
+  readonly lost: Remark[];
+}
+
+/** Turns the images that a note shows into its photos. One that is not kept stays in the text. */
+export function takeImages(
+  body: string,
+  find: (reference: string) => SourceFile | undefined,
+): Embedded {
+  const images = new Map<SourceFile | string, ForeignImage>();
+  const lost: Remark[] = [];
+
+  /** Whether the image is now a photo. */
+  function take(path: string): boolean {
+    const isInline = /^data:image\/(?!svg)/i.test(path);
+    if (!isInline && (/^[a-z][\w+.-]+:/i.test(path) || !isImageName(path))) return false;
+    const what = isInline ? 'An image in the text' : path;
+    const file = isInline ? undefined : (find(unescaped(path)) ?? find(path));
+    const image = isInline
+      ? base64Image(what, path.slice(path.indexOf(',') + 1))
+      : file && fileImage(file);
+    if (image) images.set(file ?? path, image);
+    else lost.push({ reason: isInline ? REASONS.damagedImage : REASONS.missingImage, what });
+    return !!image;
+  }
+
+  function replace(all: string, wiki?: string, words = '', target?: string, tag?: string): string {
+    const source = tag && /(?:^|\s)src=["']([^"']*)/i.exec(tag)?.[1];
+    const path = wiki?.trim() ?? (target ? pathIn(target) : source);
+    if (!path || !take(path)) return all;
+    return isImageName(words) ? '' : words;
+  }
+
+  let fence = '';
+  const lines = body.split('\n').flatMap((line) => {
+    const mark = /^ {0,3}(`{3,}|~{3,})/.exec(line)?.[1];
+    if (mark && (!fence || mark.startsWith(fence))) fence = fence ? '' : mark;
+    if (fence || mark) return [line];
+    const rest = line.replace(EMBED, replace);
+    return rest === line || rest.trim() ? [rest] : [];
+  });
+  return { text: lines.join('\n'), images: [...images.values()], lost };
+}

@@ -1,0 +1,49 @@
+/** Deeper lists and quotations are indented no further. */
+const MAX_INDENTS = 8;
+
+/** Builds lines of Markdown from inline text. */
+export class MarkdownLines {
+  private readonly lines: string[] = [];
+  private line = '';
+  private hasSpace = false;
+  /** A bullet or a heading's mark, for the next line that has text. */
+  marker = '';
+  readonly indents: string[] = [];
+  /** Inside a table's row, where a block may not begin a new line. */
+  rows = 0;
+
+  write(text: string): void {
+    this.line += (this.hasSpace && this.line ? ' ' : '') + text;
+    this.hasSpace = false;
+  }
+
+  /** Runs of white space count as one space, as they do on a page. */
+  writeWords(text: string): void {
+    text.split(/[ \t\n\f]+/).forEach((word, at) => {
+      if (at > 0) this.hasSpace = true;
+      if (word) this.write(word);
+    });
+  }
+
+  /** Ends the line, if it has begun or if `evenIfEmpty`. There is one blank line at most. */
+  end(evenIfEmpty = false): void {
+    if (this.rows > 0) {
+      this.hasSpace = true;
+      return;
+    }
+    const text = this.line.replace(/\u00a0/g, ' ').trimEnd();
+    if (text) {
+      // A list item's marker takes the place of its own indent.
+      const isItem = /^[-\d]/.test(this.marker) && this.indents.at(-1) === '  ';
+      const count = Math.min(this.indents.length - (isItem ? 1 : 0), MAX_INDENTS);
+      this.lines.push(this.indents.slice(0, count).join('') + this.marker + text);
+      this.marker = '';
+    } else if ((evenIfEmpty || this.line) && this.lines.at(-1)) this.lines.push('');
+    this.line = '';
+  }
+
+  toString(): string {
+    this.end();
+    return this.lines.join('\n').trimEnd();
+  }
+}

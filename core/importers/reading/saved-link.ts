@@ -1,0 +1,31 @@
+import type { ForeignItem, ForeignNote } from '../../backup/foreign-note';
+import { partsOf } from '../../model/address';
+import { oneLine, paragraphs } from './compose-text';
+import { REASONS, remarks, skipped } from './remarks';
+import type { Timestamp } from './written-date';
+
+interface SavedLink extends Pick<ForeignNote, 'tags' | 'archived' | 'pinned' | 'updatedAt'> {
+  readonly url: string;
+  readonly title: string;
+  readonly description?: string;
+  readonly added: Timestamp;
+}
+
+/** In a note these characters would end the address, or be taken for the sentence's own. */
+const ENDS_ADDRESS = /[\s<>"“”«»，。、！？；（）「」]/g;
+
+/** The note is the address, as one saved here is, and the title is its link's title. */
+export function savedLink({ url, title, description, added, ...rest }: SavedLink): ForeignItem {
+  const address = url.trim().replace(ENDS_ADDRESS, encodeURIComponent);
+  const name = oneLine(title);
+  if (!partsOf(address)) return skipped(REASONS.notWeb, name || url);
+  return {
+    ...rest,
+    kind: 'note',
+    key: address,
+    text: paragraphs([address, description]),
+    linkTitle: name && name !== url.trim() ? name : undefined,
+    createdAt: added.at,
+    notKept: remarks(name || address, [added.problem]),
+  };
+}

@@ -1,0 +1,109 @@
+import type { ForeignItem } from '../../backup/foreign-note';
+import type { ImportMoment, SourceFile } from '../../backup/import-source';
+import { PRIORITIES } from '../../model/note';
+import { dateOf } from '../../model/time';
+import { paragraphs } from '../reading/compose-text';
+import { hasColumns, readCsv, type CsvRow } from '../reading/csv';
+import { fileImporter, stemOf } from '../reading/file-importer';
+import { REASONS, remarks, skipped } from '../reading/remarks';
+import { readTodoistDate, type TodoistDate } from './read-date';
+
+const COLUMNS = ['type', 'content'];
+
+interface Task {
+  readonly cell: CsvRow;
+  /** Its project and section. */
+  readonly groups: readonly string[];
+  readonly comments: string[];
+}
+
+type ReadDate = (written: string, language: string) => TodoistDate;
+
+/** A project repeats few dates many times, and each is slow to read. */
+function dateReader(file: SourceFile, { now, localTime }: ImportMoment): ReadDate {
+  const savedAt = file.modifiedAt ? localTime(file.modifiedAt) : now;
+  // A zip or a copy that has lost its date says 1970 or 1980.
+  const exportedOn = dateOf(savedAt > '2007' && savedAt < now ? savedAt : now);
+  const days = { today: dateOf(now), exportedOn };
+  const known = new Map<string, TodoistDate>();
+  return (written, language) => {
+    const key = `${language} ${written}`;
+    const date = known.get(key) ?? readTodoistDate(written, language, days);
+    known.set(key, date);
+    return date;
+  };
+}
+
+/** A comment's file is on Todoist's servers, and described in JSON at the comment's end. */
+function withUploadAsLink(comment: string): string {
+  const start = comment.indexOf('[[file {');
+  if (start < 0) return comment;
+  const field = (name: string): string | undefined =>
+    new RegExp(`"${name}": ?"([^"]*)"`)
+      .exec(comment.slice(start))?.[1]
+      ?.replace(/\\u([0-9a-f]{4})/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)))
+      .replaceAll('\\/', '/');
+  const url = field('file_url') ?? field('url');
+  if (!url) return comment;
+  return `${comment.slice(0, start)}[${field('file_name') ?? field('title') ?? 'File'}](${url})`;
+}
+
+function toItem({ cell, groups, comments }: Task, readDate: ReadDate): ForeignItem {
+  // A star marks a task that cannot be ticked.
+  const content = cell('content').replace(/^\* /, '');
+  const date = readDate(cell('date'), cell('date_lang'));
+  const deadline = readDate(cell('deadline'), cell('deadline_lang'));
+  const due = date.due ?? deadline.due;
+  const isDateWhole = date.due && !date.problems.includes(REASONS.repeatEnd);
+  const written = paragraphs([content, cell('description'), ...comments.map(withUploadAsLink)]);
+  if (!written) return skipped(REASONS.empty, groups.join(', '));
+  const duration = Number(cell('duration').replace(',', '.'));
+  const details = [
+    cell('date') && !isDateWhole && `Date: ${cell('date')}`,
+    cell('deadline') && (date.due || !deadline.due) && `Deadline: ${cell('deadline')}`,
+    duration > 0 && `Duration: ${duration} ${cell('duration_unit')}`,
+  ];
+  const labels = content.match(/(?:^|\s)@[^\s@,]+/g) ?? [];
+  return {
+    kind: 'note',
+    key: [...groups, content, cell('description'), cell('date')].join('\n'),
+    text: paragraphs([written, details.filter(Boolean).join('\n')]),
+    isTask: true,
+    // In a CSV file 1 is the highest and 4 is none. Todoist's API counts the other way.
+    priority: PRIORITIES[parseInt(cell('priority').replace(/^p/i, '')) - 1],
+    due,
+    tags: [...labels.map((label) => label.trim().slice(1)), ...groups],
+    notKept: remarks(content, [
+      ...date.problems,
+      ...(date.due ? [] : deadline.problems),
+      parseInt(cell('indent')) > 1 && REASONS.subtask,
+      cell('responsible') !== '' && REASONS.sharing,
+      comments.some((comment) => comment.includes('[[file {')) &&
+        'A comment’s file stays with Todoist, and is kept as a link',
+    ]),
+  };
+}
+
+export const todoist = fileImporter({
+  name: 'Todoist',
+  inZip: /\.csv$/i,
+  begins: (head, file) => hasColumns(head, file, COLUMNS),
+  async *read(file, moment, { isZip }) {
+    // A backup names each file after its project: `Home [2203306141].csv`.
+    const project = isZip ? [stemOf(file.path).replace(/ \[\w+\]$/, '')] : [];
+    let groups = project;
+    const tasks: Task[] = [];
+    for (const cell of await readCsv(file, COLUMNS)) {
+      const type = cell('type').toLowerCase();
+      const above = tasks.at(-1);
+      if (type === 'task') tasks.push({ cell, groups, comments: [] });
+      else if (type === 'section') groups = [...project, cell('content')].filter(Boolean);
+      else if (type === 'note' && above) above.comments.push(cell('content'));
+      else if (type !== 'meta') {
+        yield skipped('Rows that belong to no task are not imported', cell('content') || type);
+      }
+    }
+    const readDate = dateReader(file, moment);
+    for (const task of tasks) yield toItem(task, readDate);
+  },
+});
