@@ -3,6 +3,7 @@ import { createBackup, type Backup } from './backup/backup';
 import { createCalendar, type Calendar } from './calendar/calendar';
 import { createChecklists, type Checklists } from './checklists/checklists';
 import { createDates, type Dates } from './dates/dates';
+import { IMPORTERS } from './importers';
 import type { Job, WakeReason } from './jobs/job';
 import { createRunner } from './jobs/runner';
 import { watchClock } from './jobs/watch-clock';
@@ -88,7 +89,7 @@ export async function createCore(ports: Ports): Promise<Core> {
   });
   const settings = createSettings(context);
   const { photos, jobs: mediaJobs } = createPhotos(context, ports);
-  const { backup, job: backupJob } = createBackup(context, ports, []);
+  const { backup, job: backupJob } = createBackup(context, ports, IMPORTERS);
   const unstarted: Job[] = [
     watchClock(clock, runner.wake),
     finishAbandonedEdits(context),
