@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import type { Job } from '../jobs/job';
 import { LINK_TRIES, partsOf } from '../model/address';
 import type { Note } from '../model/note';
@@ -20,8 +19,6 @@ export interface Links {
   setTitle(id: string, title: string): Promise<void>;
   /** The oldest note, not deleted, that links to the same page. */
   firstSavedWith(url: string): Promise<Note | null>;
-  /** How many notes that are not deleted have a link. */
-  count(): Promise<number>;
   /** Like the core's `settled`, but it also waits for pages. */
   settled(): Promise<void>;
 }
@@ -57,14 +54,6 @@ export function createLinks(
       );
     },
     firstSavedWith: (url) => store.read((db) => firstSavedWith(db, url)),
-    async count() {
-      const rows = await store.read((db) =>
-        db.values<[number]>(
-          sql`SELECT count(*) FROM notes WHERE url IS NOT NULL AND deletedAt IS NULL`,
-        ),
-      );
-      return rows[0]?.[0] ?? 0;
-    },
     async settled() {
       for (let before = -1; before !== visits.begun();) {
         before = visits.begun();
