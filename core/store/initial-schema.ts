@@ -56,7 +56,6 @@ CREATE INDEX notes_deleted ON notes (deletedAt) WHERE deletedAt IS NOT NULL;
 CREATE INDEX notes_in_edit ON notes (seq) WHERE editedFrom IS NOT NULL;
 CREATE INDEX notes_to_visit ON notes (seq) WHERE linkTries > 0;
 CREATE INDEX notes_by_url ON notes (url COLLATE NOCASE) WHERE url IS NOT NULL AND deletedAt IS NULL;
-CREATE INDEX notes_with_link ON notes (createdAt) WHERE url IS NOT NULL AND deletedAt IS NULL;
 CREATE INDEX notes_to_read ON notes (origin) WHERE dueUnreadAt IS NOT NULL;
 CREATE INDEX notes_to_sort ON notes (classifyState, origin)
   WHERE classifyState <> 'done' AND deletedAt IS NULL;

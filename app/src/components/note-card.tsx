@@ -6,13 +6,14 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { radius, space } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
-import { CardMedia } from './card-media';
+import { CardMedia, isOnlyLink } from './card-media';
 import { CardTags } from './card-tags';
 import { CardText } from './card-text';
 import { CategoryBadge } from './category-badge';
 import { CategoryGuesses } from './category-guesses';
 import { DateSuggestionChip } from './dates/date-suggestion';
 import { DueChip } from './due-chip';
+import { CardLink } from './links/card-link';
 import { PreviewChip } from './links/preview-chip';
 import { CardPhotos } from './photos/card-photos';
 import { PriorityDot } from './priority-dot';
@@ -34,6 +35,7 @@ export function openNote(id: string): void {
 /** Each part takes the note, and renders nothing where it has nothing to say. */
 export const NoteCard = memo(function NoteCard({ note, query, compact = false }: Props): ReactNode {
   const open = (): void => openNote(note.id);
+  const Words = isOnlyLink(note) ? CardLink : CardText;
   return (
     // A tap anywhere opens the note, but the card is no button itself, as it holds buttons.
     <Touchable
@@ -46,9 +48,7 @@ export const NoteCard = memo(function NoteCard({ note, query, compact = false }:
       style={styles.card(compact)}
     >
       <WithTickBox note={note}>
-        {!isBlank(note.text) && (
-          <CardText note={note} query={query} compact={compact} onOpen={open} />
-        )}
+        {!isBlank(note.text) && <Words note={note} query={query} compact={compact} onOpen={open} />}
       </WithTickBox>
       <CardMedia note={note} query={query} compact={compact} />
       <CardPhotos note={note} compact={compact} onOpen={open} />

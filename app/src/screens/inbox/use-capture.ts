@@ -5,6 +5,7 @@ import { useTypedDate, type TypedDate } from '../../components/dates/use-typed-d
 import type { PhotoIntake } from '../../components/photos/use-photo-intake';
 import { useCore } from '../../data/core-provider';
 import { problemMessage } from '../../data/problem-message';
+import { useRepeatedLinkToast } from './repeated-link';
 
 export interface Capture {
   text: string;
@@ -24,6 +25,7 @@ function joinLines(...texts: string[]): string {
 /** The capture field's text: kept as a draft, cleared at once by a save, put back if that fails. */
 export function useCapture(onSaved: (note: Note) => void, intake: PhotoIntake): Capture {
   const core = useCore();
+  const sayIfRepeated = useRepeatedLinkToast();
   const [text, setText] = useState('');
   const [problem, setProblem] = useState<string>();
   const date = useTypedDate(text);
@@ -59,6 +61,7 @@ export function useCapture(onSaved: (note: Note) => void, intake: PhotoIntake): 
   function saved(note: Note): void {
     date.forget();
     onSaved(note);
+    sayIfRepeated(note);
   }
 
   function save(): void {
