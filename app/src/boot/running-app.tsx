@@ -1,6 +1,7 @@
 import type { Core } from '@notesort/core';
 import { useEffect, type ReactNode } from 'react';
 
+import { FileDrops } from '../components/backup/file-drops';
 import { useReminderResponses } from '../components/tasks/use-reminder-responses';
 import { CoreProvider, useCore } from '../data/core-provider';
 import { problemMessage } from '../data/problem-message';
@@ -16,6 +17,7 @@ export function RunningApp({ core }: { core: Core }): ReactNode {
     <CoreProvider core={core}>
       <OverlayProvider>
         <Shell />
+        <FileDrops />
         <Background />
       </OverlayProvider>
     </CoreProvider>

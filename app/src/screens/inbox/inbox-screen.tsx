@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RestoreOffer } from '../../components/backup/restore-offer';
 import { LayoutChoice } from '../../components/layout-choice';
 import { NoteList } from '../../components/note-list';
 import { Column, TabScreen } from '../../ui/screen';
@@ -14,6 +15,7 @@ export function InboxScreen(): ReactNode {
     <TabScreen title="Inbox" actions={<LayoutChoice iconsOnly />}>
       <Column>
         <CaptureField onSaved={inbox.showSaved} />
+        <RestoreOffer />
       </Column>
       <CategoryFilter value={inbox.category} onChange={inbox.setCategory} />
       <NoteList

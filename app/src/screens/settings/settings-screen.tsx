@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollColumn, TabScreen } from '../../ui/screen';
 import { AboutSection } from './about-section';
 import { AppearanceSection } from './appearance-section';
+import { BackupSection } from './backup-section';
 import { LinksSection } from './links-section';
 import { ManualSortNotice } from './manual-sort-notice';
 import { RemindersSection } from './reminders-section';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
         <ManualSortNotice />
         <RemindersSection />
         <LinksSection />
+        <BackupSection />
         <AboutSection />
       </ScrollColumn>
     </TabScreen>

@@ -1,0 +1,1 @@
+export { BackupsScreen as default } from '../screens/backups/backups-screen';

@@ -1,0 +1,62 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { files } from '../../adapters/backup/files';
+import type { Picked } from '../../adapters/backup/transfer';
+import { EmptyState } from '../../ui/empty-state';
+import { useOverlays } from '../../ui/overlays';
+import { radius, space } from '../../ui/tokens';
+import { MergeQuestion } from './merge-question';
+import { useBackupActions } from './use-backup-actions';
+
+/** Takes files that are dropped anywhere on the window. */
+export function FileDrops(): ReactNode {
+  const { importPicked } = useBackupActions();
+  const { openSheet } = useOverlays();
+  const [hovering, onHover] = useState(false);
+
+  useEffect(() => {
+    function onFiles(picked: Picked): void {
+      const subject = picked.files.map(({ name }) => name).join(', ');
+      openSheet(
+        'Import',
+        <MergeQuestion subject={subject} label="Import" onConfirm={() => importPicked(picked)} />,
+      );
+    }
+    return files.listenForDrops({ onFiles, onHover });
+  }, [importPicked, openSheet]);
+
+  if (!hovering) return null;
+  return (
+    <View pointerEvents="none" style={styles.cover}>
+      <View style={styles.target}>
+        <EmptyState
+          glyph={FileDown}
+          color="accent"
+          title="Drop to import"
+          message="A Notesort backup, or the export of another app."
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    padding: space.lg,
+    backgroundColor: theme.colors.paper,
+    opacity: 0.96,
+  },
+  target: {
+    flex: 1,
+    justifyContent: 'center',
+    borderRadius: radius.sheet,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: theme.colors.accent,
+  },
+}));
