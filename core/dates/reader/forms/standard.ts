@@ -1,6 +1,6 @@
 import { Chrono, configuration, type ParsedResult } from 'chrono-node/en';
 import type { Found, Surroundings, Trust } from '../part';
-import { endsPhrase, hasDateCue, isLabelled, isQuantity, startsClause } from '../vocabulary';
+import { endsPhrase, hasDateCue, isLabelled, isQuantity, MONTH, startsClause } from '../vocabulary';
 import { clockTime, trustLooseTime } from './times';
 
 // Calendar dates and clock times, as chrono-node parses them. Only what the words themselves say is
@@ -100,28 +100,33 @@ export function findDates(text: string, dayFirst: () => boolean): Found[] {
     .map(({ found }) => found);
 }
 
+/** A time or a range of times. The number in `feb 3 - 5pm` belongs to its month. */
+const TIME_LIKE = new RegExp(
+  `\\b\\d(?<!\\b${MONTH}\\.? \\d|/\\d)[\\d:.]*(?: ?[ap]m)?(?: {0,2}(?:-|to|until|through) ?\\d[\\d:.]*(?: ?[ap]m)?)?\\b|` +
+    '\\b\\d[\\d:.]*(?: ?[ap]m)?\\b',
+  'g',
+);
+
 /** A range gives its start, which may owe its half of the day to the end: `11-1pm`. */
-function toTime({ index, text, start, end }: ParsedResult): Found[] {
-  const [words = '', lead = '', hour = ''] =
-    /^((?:at|from) ?)?(\d+)(?:.*(?:\d|[ap]m))?/.exec(text) ?? [];
-  if (!/[:m]/.test(words.slice(lead.length)) || /\d:\d\d:|\d ?[ap]\b/.test(words)) return [];
+function toTime({ index, text, start, end }: ParsedResult, offset: number): Found[] {
   const [hours, minute] = [start.get('hour') ?? 0, start.get('minute') ?? 0];
-  const hasHalf = /\d ?[ap]m/.test(words);
-  const startsBeforeNoon = !start.isCertain('meridiem') && hours > (end?.get('hour') ?? 24);
-  const meaning = hasHalf
-    ? ({
-        kind: 'time',
-        hour: (startsBeforeNoon ? hours + 12 : hours) % 24,
-        minute,
-        exact: true,
-      } as const)
-    : clockTime(hour, `${minute}`);
-  const trust = hasHalf ? undefined : trustLooseTime;
-  return meaning ? [{ start: index + lead.length, end: index + words.length, meaning, trust }] : [];
+  const place = { start: offset + index, end: offset + index + text.length };
+  if (/[ap]m/.test(text)) {
+    const isHalfADayOut = !start.isCertain('meridiem') && hours > (end?.get('hour') ?? 24);
+    const hour = (isHalfADayOut ? hours + 12 : hours) % 24;
+    return [{ ...place, meaning: { kind: 'time', hour, minute, exact: true } }];
+  }
+  const meaning = /:\d\d:/.test(text) ? null : clockTime(/^\d+/.exec(text)?.[0] ?? '', `${minute}`);
+  return meaning ? [{ ...place, meaning, trust: trustLooseTime }] : [];
 }
 
+/** The parser is slow on numbers, so it sees only those with a colon, `am` or `pm`. */
 export function findTimes(text: string): Found[] {
-  return parse(text, false)
-    .filter(({ start }) => start.isCertain('hour') && !start.isCertain('day'))
-    .flatMap(toTime);
+  return [...text.matchAll(TIME_LIKE)]
+    .filter(([words]) => /:\d|[ap]m/.test(words))
+    .flatMap(({ 0: words, index }) =>
+      parse(words, false)
+        .filter(({ start }) => start.isCertain('hour') && !start.isCertain('day'))
+        .flatMap((result) => toTime(result, index)),
+    );
 }
