@@ -22,7 +22,7 @@ const ORIGINS = {
 } as const;
 
 /** Returns what "Add photo" does: it asks from where, if there is a choice, and picks. */
-export function usePhotoChooser(intake: PhotoIntake): () => void {
+export function usePhotoChooser(intake: PhotoIntake, onPicked?: () => void): () => void {
   const { openSheet, closeSheet } = useOverlays();
 
   // The sheet stays until the picker has gone: iOS cannot present one over a sheet that is closing.
@@ -39,6 +39,7 @@ export function usePhotoChooser(intake: PhotoIntake): () => void {
     }
     closeSheet();
     intake.add(picked);
+    if (picked.length > 0) onPicked?.();
   }
 
   return () => {

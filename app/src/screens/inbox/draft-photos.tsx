@@ -1,5 +1,5 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -24,18 +24,29 @@ export function useDraftPhotos(): PhotoIntake {
   return intake;
 }
 
-export function AddPhotoButton({ intake }: { intake: PhotoIntake }): ReactNode {
-  const choose = usePhotoChooser(intake);
+interface AddProps {
+  intake: PhotoIntake;
+  /** Lets the field take the focus back, so that Return saves. */
+  onPicked?: () => void;
+}
+
+export function AddPhotoButton({ intake, onPicked }: AddProps): ReactNode {
+  const choose = usePhotoChooser(intake, onPicked);
   return <IconButton label="Add photo" glyph={ImagePlus} onPress={choose} style={styles.add} />;
 }
 
+/** A line of its own at the top of the field. It scrolls to the newest photo. */
 export function DraftPhotos({ intake }: { intake: PhotoIntake }): ReactNode {
+  const strip = useRef<ScrollView>(null);
   if (tileCount(intake) === 0) return null;
   return (
     <ScrollView
+      ref={strip}
       horizontal
       keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() =>
+        intake.arriving > 0 && strip.current?.scrollToEnd({ animated: false })
+      }
     >
       <View style={styles.strip}>
         <PhotoTiles intake={intake} tile={TILE} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { shownSize } from '../../components/photos/pager-props';
 import { PhotoTiles, tileCount } from '../../components/photos/photo-tiles';
 import { usePhotoChooser } from '../../components/photos/use-photo-chooser';
 import { usePhotoIntake } from '../../components/photos/use-photo-intake';
@@ -17,22 +18,21 @@ import { usePane } from '../../ui/use-pane';
 const GAP = space.sm;
 /** The slip's outline and padding. */
 const INSET = 1 + GAP;
-const LEAST_TILE = 96;
-const LARGEST_TILE = 320;
+const LEAST_TILE = 84;
+const MOST_COLUMNS = 5;
+const TALLEST = { alone: 460, inRow: 280 };
 
-/** A photo on its own keeps its shape. Several are squares that share the width. */
+/** A photo on its own is shown whole. Several are cropped to tiles that share the width. */
 function tileSize(measure: number, count: number, first: Photo | undefined): Size {
   const room = measure - 2 * INSET;
   if (count === 1 && first) {
-    const scale = Math.min(1, room / first.width, LARGEST_TILE / first.height);
-    const side = (length: number): number => Math.max(LEAST_TILE, Math.floor(length * scale));
-    const fillsWidth = room - side(first.width) < LEAST_TILE * 1.5;
-    return { width: fillsWidth ? room : side(first.width), height: side(first.height) };
+    const { width, height } = shownSize(first, { width: room, height: TALLEST.alone });
+    return { width: Math.max(LEAST_TILE, width), height: Math.max(LEAST_TILE, height) };
   }
-  const fitting = Math.min(5, Math.floor((room + GAP) / (LEAST_TILE + GAP)));
-  const columns = Math.max(Math.ceil(room / LARGEST_TILE), Math.min(count, fitting));
-  const side = Math.floor((room - GAP * (columns - 1)) / columns);
-  return { width: side, height: side };
+  const fitting = Math.floor((room + GAP) / (LEAST_TILE + GAP));
+  const columns = Math.min(Math.max(2, count), fitting, MOST_COLUMNS);
+  const width = Math.floor((room - GAP * (columns - 1)) / columns);
+  return { width, height: Math.min(width, TALLEST.inRow) };
 }
 
 export function PhotosSection({ note }: { note: Note }): ReactNode {
@@ -44,7 +44,7 @@ export function PhotosSection({ note }: { note: Note }): ReactNode {
     <View>
       <Group>
         {count > 0 && (
-          <View style={styles.tiles}>
+          <View style={[styles.tiles, count === 1 && note.photos.length === 1 && styles.alone]}>
             <PhotoTiles intake={intake} tile={tileSize(measure, count, note.photos[0])} />
           </View>
         )}
@@ -63,5 +63,6 @@ export function PhotosSection({ note }: { note: Note }): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, padding: GAP, marginTop: 1 },
+  alone: { justifyContent: 'center' },
   count: { paddingRight: space.xs },
 });
