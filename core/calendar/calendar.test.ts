@@ -7,7 +7,7 @@ import { createFakeDeviceCalendar } from './testing/fake-device-calendar';
 
 const JANUARY = monthGrid('2027-01-06', 1);
 
-async function marked(core: Core, kind: 'written' | 'due') {
+async function marked(core: Core, kind: 'written' | 'due' | 'repeats') {
   const marks = await core.calendar.marks(JANUARY);
   return marks.filter((mark) => mark[kind]).map(({ day }) => day.slice(5));
 }
@@ -44,7 +44,8 @@ test('due days are marked apart, with the coming days of a habit', async () => {
   await app.task('Bins', '2027-01-01T07:00', every('weekly', 2));
   await app.tick(await app.task('Finished', '2027-01-20'));
   expect(await marked(app.core, 'written')).toEqual(['01-06']);
-  expect(await marked(app.core, 'due')).toEqual(['01-01', '01-15', '01-29']);
+  expect(await marked(app.core, 'due')).toEqual(['01-01', '01-15']);
+  expect(await marked(app.core, 'repeats')).toEqual(['01-29']);
   const { notes } = await app.core.calendar.dueOn('2027-01-15');
   expect(notes.map(({ text }) => text)).toEqual(['Bins', 'Dentist']);
   expect(await app.core.calendar.dueOn('2027-01-15', 1)).toMatchObject({ more: true });
@@ -55,7 +56,7 @@ test('one habit is found behind many that fall on other days', async () => {
   for (let count = 0; count < 90; count++)
     await app.task('Birthday', '2027-01-07', every('yearly'));
   await app.task('Bins', '2027-01-20', every('weekly'));
-  expect(await marked(app.core, 'due')).toEqual(['01-07', '01-20', '01-27']);
+  expect(await marked(app.core, 'repeats')).toEqual(['01-27']);
   expect((await app.core.calendar.dueOn('2027-01-27')).notes).toMatchObject([{ text: 'Bins' }]);
 });
 

@@ -8,7 +8,7 @@ import {
   type NotePage,
   type PageRequest,
 } from '../store/note-pages';
-import { listOf, selectNotes } from '../store/read-notes';
+import { listOf, notesById, selectNotes } from '../store/read-notes';
 import type { Db } from '../store/store';
 import { occurrencesFrom, type Schedule } from '../tasks/occurrences';
 import { dueOn, selectDue } from '../tasks/task-lists';
@@ -17,8 +17,10 @@ export interface DayMarks {
   readonly day: LocalDate;
   /** A note was written on it, as the day was where the note was written. */
   readonly written: boolean;
-  /** An open task is due on it or, from today on, a habit falls on it. */
+  /** An open task is due on it. */
   readonly due: boolean;
+  /** None is, but a habit will fall on it. Apart, so that a daily one does not drown the rest. */
+  readonly repeats: boolean;
 }
 
 /** Habits are read this many at first and four times as many each time after, until enough. */
@@ -74,7 +76,8 @@ export async function readMarks(
   return rows.map(([day, written, due]) => ({
     day,
     written: written === 1,
-    due: due === 1 || (day >= today && !unmarked.has(day)),
+    due: due === 1,
+    repeats: due === 0 && day >= today && !unmarked.has(day),
   }));
 }
 
@@ -92,17 +95,16 @@ export async function readDueOn(
   today: LocalDate,
   limit: number,
 ): Promise<DueOnDay> {
+  const source = sql`INDEXED BY notes_due WHERE ${dueOn(day, day)}`;
+  const found = await selectDue(db, source, null, limit + 1);
   const recurring: string[] = [];
-  if (day >= today) {
+  if (day >= today && found.length <= limit) {
     await visitHabits(db, day, (habit) => {
       if (occurrencesFrom(habit, day).next().value?.day === day) recurring.push(habit.id);
-      return recurring.length <= limit;
+      return found.length + recurring.length <= limit;
     });
   }
-  const found = [
-    ...(await selectDue(db, sql`INDEXED BY notes_due WHERE ${dueOn(day, day)}`, null, limit + 1)),
-    ...(await selectNotes(db, sql`WHERE id IN ${listOf(recurring)} ORDER BY dueOrder, seq`)),
-  ];
+  if (recurring.length > 0) found.push(...(await notesById(db, recurring)));
   const notes = found
     .slice(0, limit)
     .map((note, place) => ({ note, place }))

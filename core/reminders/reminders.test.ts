@@ -2,6 +2,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { addDays, TODAY_SECTIONS, type ReminderOutcome } from '../index';
 import { dueAt, every } from '../tasks/testing/task-app';
 import { createFakeClock } from '../testing/fake-clock';
+import { createTestCore, realWeights } from '../testing/test-core';
 import { RUNNING_OUT } from './plan-reminders';
 import { createFakeNotifier } from './testing/fake-notifier';
 import { notifierContract } from './testing/notifier-contract';
@@ -30,6 +31,15 @@ describe('what rings', () => {
     ]);
     expect(device.pending()).toEqual([]);
     expect(await app.texts(...TODAY_SECTIONS)).toHaveLength(3);
+  });
+
+  test('“dentist tue 3pm” rings on Tuesday at 15:00 with no further tap', async () => {
+    const clock = createFakeClock('2027-01-06T10:00');
+    const { notifier, device } = createFakeNotifier(clock, 'askable');
+    const sorter = { systemSorter: null, loadWeights: realWeights };
+    await (await createTestCore({ clock, notifier, ...sorter })).add('dentist tue 3pm');
+    clock.advanceTo('2027-01-12T15:00');
+    expect(device.rung).toMatchObject([{ title: 'dentist tue 3pm', wallTime: '2027-01-12T15:00' }]);
   });
 
   test('every occurrence rings, ticked or not, with the app closed', async () => {

@@ -168,6 +168,16 @@ describe('a date set by hand', () => {
     expect(await app.get(id)).toMatchObject(due ?? { dueDate: null, dueTime: null });
   });
 
+  test('keeps both of two edits that are made at once', async () => {
+    const app = await on('2027-01-06T10:00');
+    const id = await app.task('Bins', '2027-01-06');
+    await Promise.all([
+      app.core.tasks.editDue(id, (due) => ({ ...due, dueDate: '2027-01-08' })),
+      app.core.tasks.editDue(id, (due) => ({ ...due, dueTime: '19:30' })),
+    ]);
+    expect(await app.get(id)).toMatchObject(dueAt('2027-01-08T19:30'));
+  });
+
   const weekly = dueAt('2027-01-06', every('weekly')).repeat!;
   test.each([
     [{ dueDate: '2027-02-30' }, /Choose a date/],

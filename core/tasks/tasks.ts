@@ -25,6 +25,8 @@ export interface Tasks extends Ticks {
    * one makes the note an open task, so this is also how a waiting note is followed up.
    */
   setDue(id: string, due: Due | null): Promise<Undo>;
+  /** The same, from the date as it is stored, so that edits in quick succession all count. */
+  editDue(id: string, edit: (due: Due) => Due): Promise<Undo>;
   /** Moves only the open occurrence: to that day, or else to tomorrow or one day later. */
   postpone(ids: readonly string[], to?: LocalDate): Promise<Undo>;
   /** Null for a task that does not repeat or has never been ticked. */
@@ -63,6 +65,11 @@ export function createTasks(context: Context): Tasks {
     today,
     list: (list, page = {}) => store.read((db) => readTaskList(db, list, today(), page)),
     setDue: (id, due) => editNotes(context, [id], (note) => withDue(note, due && checkDue(due))),
+    editDue: (id, edit) =>
+      editNotes(context, [id], (note) => {
+        const { dueDate, dueTime, repeat } = note;
+        return dueDate ? withDue(note, checkDue(edit({ dueDate, dueTime, repeat }))) : {};
+      }),
     postpone: (ids, to) => editNotes(context, ids, (note) => postponed(note, to, today())),
     recordOf: (id) => store.read((db) => readRecord(db, id, today())),
   };

@@ -24,13 +24,13 @@ export function MomentField({ label, mode, value, onChange }: MomentFieldProps):
       style={{
         boxSizing: 'border-box',
         height: size.touch,
-        padding: `0 ${space.sm}px`,
+        padding: `0 ${space.xs}px`,
         border: 'none',
         borderRadius: radius.chip,
         background: 'transparent',
         color: theme.colors.ink,
         colorScheme: rt.colorScheme === 'dark' ? 'dark' : 'light',
-        fontFamily: typeScale.annotation.fontFamily,
+        fontFamily: typeScale.body.fontFamily,
         fontSize: typeScale.body.fontSize,
       }}
     />

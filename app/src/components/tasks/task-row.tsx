@@ -91,12 +91,12 @@ function HabitFacts({ note }: { note: Note }): ReactNode {
   return (
     <>
       {record && record.streak > 1 && (
-        <Chip look="bare" glyph={Flame} color="accent" label={`${record.streak} in a row`} />
+        <Chip look="bare" glyph={Flame} color="green" label={`${record.streak} in a row`} />
       )}
       {record && <Chip look="bare" label={`last done ${record.lastDone}`} />}
       {isOverdue(note, today) && note.repeat?.freq !== 'daily' && (
         <ChipTarget onPress={() => skip(note)}>
-          <Chip look="outline" glyph={SkipForward} color="ink" label="Skip to next" />
+          <Chip glyph={SkipForward} color="ink" label="Skip to next" />
         </ChipTarget>
       )}
     </>
@@ -113,5 +113,11 @@ const styles = StyleSheet.create((theme) => ({
   },
   later: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1, paddingTop: 10, paddingBottom: space.xs + 2, paddingRight: space.xs },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: 2,
+  },
 }));

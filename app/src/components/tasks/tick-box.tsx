@@ -12,9 +12,9 @@ import { Touchable } from '../../ui/touchable';
 import { taskTitle } from './task-title';
 import { useTaskCommands } from './use-task-commands';
 
-export const BOX_SIZE = 20;
-/** The tick is seen for this long before its row leaves. */
-const LINGER_MS = 220;
+const BOX_SIZE = 20;
+/** The tick is seen for this long before its row leaves, which also outlasts a double tap. */
+const LINGER_MS = 350;
 
 /** The look of a checkbox. */
 export function Box({ checked }: { checked: boolean }): ReactNode {

@@ -12,7 +12,12 @@ import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 /** Each has a shape of its own, so colour is never the only sign. */
-const MARKS = { written: 'notes written', due: 'tasks due', event: 'events' } as const;
+const MARKS = {
+  written: 'notes written',
+  due: 'tasks due',
+  repeats: 'a task repeats',
+  event: 'events',
+} as const;
 type MarkKind = keyof typeof MARKS;
 
 interface Props {
@@ -44,7 +49,7 @@ export function MonthGrid({ days, selected, events, onSelect }: Props): ReactNod
         ))}
       </View>
       {weeks.map((week) => (
-        <View key={week[0]} style={styles.week}>
+        <View key={week[0]} style={[styles.week, styles.ruled]}>
           {week.map((day) => (
             <DayCell
               key={day}
@@ -112,26 +117,27 @@ function DayCell({ day, kinds, isToday, selected, onSelect }: CellProps): ReactN
 }
 
 function Mark({ kind }: { kind: MarkKind }): ReactNode {
-  return <View testID={`mark-${kind}`} style={styles[kind]} />;
+  return <View style={styles[kind]} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
-  grid: { paddingHorizontal: space.xs, paddingTop: space.sm },
+  grid: { paddingHorizontal: space.xs },
   week: { flexDirection: 'row' },
+  ruled: { borderTopWidth: 1, borderTopColor: theme.colors.pressed },
   name: { flex: 1, textAlign: 'center', paddingVertical: space.xs },
   cell: {
     flex: 1,
     minHeight: size.touch,
     alignItems: 'center',
     gap: 2,
-    paddingVertical: 2,
+    paddingVertical: 3,
     borderRadius: radius.chip,
   },
   number: (chosen: boolean, isToday: boolean) => {
     const color: ColorName = isToday ? 'accent' : 'ink';
     return {
       minWidth: 32,
-      minHeight: 30,
+      minHeight: 28,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radius.chip,
@@ -142,15 +148,21 @@ const styles = StyleSheet.create((theme) => ({
   },
   marks: { height: 8, flexDirection: 'row', alignItems: 'center', gap: 3 },
   written: { width: 5, height: 5, borderRadius: 3, backgroundColor: theme.colors.ink },
-  due: { width: 7, height: 7, borderRadius: 2, borderWidth: 1.5, borderColor: theme.colors.accent },
+  due: { width: 7, height: 7, borderRadius: 1.5, backgroundColor: theme.colors.accent },
+  repeats: {
+    width: 6,
+    height: 6,
+    borderRadius: 1.5,
+    borderWidth: 1,
+    borderColor: theme.colors.pencil,
+  },
   event: { width: 8, height: 3, borderRadius: 2, backgroundColor: theme.colors.pencil },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.md,
+    columnGap: space.md,
+    paddingVertical: space.sm,
   },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
 }));

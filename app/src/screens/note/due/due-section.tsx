@@ -15,6 +15,8 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Repeat from 'lucide-react-native/icons/repeat';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { REMINDER_CAVEAT } from '../../../adapters/notifier/reminder-settings';
 import { DayPicker } from '../../../components/tasks/day-picker';
@@ -31,6 +33,7 @@ import { MomentField } from '../../../ui/moment-field';
 import { useOverlays } from '../../../ui/overlays';
 import { Row } from '../../../ui/row';
 import { Text } from '../../../ui/text';
+import { space } from '../../../ui/tokens';
 import { RepeatEditor } from './repeat-editor';
 import { TaskActions } from './task-actions';
 
@@ -79,8 +82,10 @@ function DueRows({ note, due }: { note: Note; due: Due }): ReactNode {
   const { clock } = useCore();
   const { run, runUndoable } = useCommands();
   const { openSheet } = useOverlays();
-  const save = (edited: Due): void => run((core) => core.tasks.setDue(note.id, edited));
-  const setTime = (dueTime: TimeOfDay | null): void => save({ ...due, dueTime });
+  const edit = (change: (stored: Due) => Due): void =>
+    run((core) => core.tasks.editDue(note.id, change));
+  const setTime = (dueTime: TimeOfDay | null): void => edit((stored) => ({ ...stored, dueTime }));
+  const setRepeat = (edited: Due): void => edit(({ dueTime }) => ({ ...edited, dueTime }));
   const overdue = isOverdue(note, today);
   const repeats = due.repeat ? repeatWords(due.repeat) : 'Never';
 
@@ -91,22 +96,26 @@ function DueRows({ note, due }: { note: Note; due: Due }): ReactNode {
         glyph={Calendar}
         glyphColor={overdue ? 'danger' : undefined}
       >
-        <MomentField
-          label="Date"
-          mode="date"
-          value={due.dueDate}
-          onChange={(day) => save(withDay(due, day))}
-        />
-        <IconButton
-          label="Remove date"
-          glyph={X}
-          onPress={() => runUndoable('Date removed', (core) => core.tasks.setDue(note.id, null))}
-        />
+        <View style={styles.field}>
+          <MomentField
+            label="Date"
+            mode="date"
+            value={due.dueDate}
+            onChange={(day) => edit((stored) => withDay(stored, day))}
+          />
+          <IconButton
+            label="Remove date"
+            glyph={X}
+            onPress={() => runUndoable('Date removed', (core) => core.tasks.setDue(note.id, null))}
+          />
+        </View>
       </Row>
       {due.dueTime ? (
         <Row label="Time" glyph={Bell}>
-          <MomentField label="Time" mode="time" value={due.dueTime} onChange={setTime} />
-          <IconButton label="Remove time" glyph={X} onPress={() => setTime(null)} />
+          <View style={styles.field}>
+            <MomentField label="Time" mode="time" value={due.dueTime} onChange={setTime} />
+            <IconButton label="Remove time" glyph={X} onPress={() => setTime(null)} />
+          </View>
         </Row>
       ) : (
         <Row
@@ -119,7 +128,7 @@ function DueRows({ note, due }: { note: Note; due: Due }): ReactNode {
         label="Repeat"
         glyph={Repeat}
         aria-label={`Repeat: ${repeats}`}
-        onPress={() => openSheet('Repeat', <RepeatEditor due={due} onChange={save} />)}
+        onPress={() => openSheet('Repeat', <RepeatEditor due={due} onChange={setRepeat} />)}
       >
         <Text variant="secondary" color={due.repeat ? 'ink' : 'pencil'}>
           {repeats}
@@ -129,3 +138,7 @@ function DueRows({ note, due }: { note: Note; due: Due }): ReactNode {
     </Group>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', marginRight: -space.md },
+});

@@ -1,4 +1,4 @@
-import type { Note } from '@notesort/core';
+import { occurrenceToTick, type Note } from '@notesort/core';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Flame from 'lucide-react-native/icons/flame';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -11,6 +11,7 @@ import { useTaskCommands } from '../../../components/tasks/use-task-commands';
 import { useCommands } from '../../../data/use-commands';
 import { useToday } from '../../../data/use-today';
 import { Button } from '../../../ui/button';
+import { formatShortDay } from '../../../ui/calendar-format';
 import { Group } from '../../../ui/group';
 import { Row } from '../../../ui/row';
 
@@ -33,11 +34,16 @@ export function TaskActions({ note }: { note: Note }): ReactNode {
 }
 
 function HabitRows({ note }: { note: Note }): ReactNode {
+  const today = useToday();
   const record = useHabitRecord(note);
   const { runUndoable } = useCommands();
   return (
     <>
-      <Row label="Done this time" glyph={SquareCheck}>
+      <Row
+        label="Done"
+        detail={`For ${formatShortDay(occurrenceToTick(note, today))}`}
+        glyph={SquareCheck}
+      >
         <TickBox note={note} />
       </Row>
       {record && (
@@ -45,7 +51,7 @@ function HabitRows({ note }: { note: Note }): ReactNode {
           label={record.streak > 0 ? `${record.streak} in a row` : 'No streak'}
           detail={`Last done ${record.lastDone}`}
           glyph={Flame}
-          glyphColor={record.streak > 0 ? 'accent' : undefined}
+          glyphColor={record.streak > 0 ? 'green' : undefined}
         >
           <Button
             kind="plain"

@@ -1,0 +1,194 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect, test, type NotesortPage } from './notesort-page';
+
+/** Launches on Wednesday 6 January 2027 at 10:00, with a clock that runs and can be moved. */
+async function launch(app: NotesortPage) {
+  await app.page.clock.install({ time: new Date('2027-01-06T10:00Z') });
+  await app.launch();
+}
+
+async function jumpTo(page: Page, time: string) {
+  await page.clock.setSystemTime(new Date(`${time}Z`));
+  await page.clock.fastForward(60_000);
+}
+
+/** Lists the page's notifications, which are the browser's own. */
+async function watchNotifications(page: Page) {
+  await page.context().grantPermissions(['notifications']);
+  await page.addInitScript(() => {
+    const banners: Notification[] = [];
+    class Watched extends Notification {
+      constructor(title: string, options?: NotificationOptions) {
+        super(title, options);
+        banners.push(this);
+      }
+    }
+    Object.assign(window, { Notification: Watched, banners });
+  });
+  return {
+    titles: () => page.evaluate<string[]>('banners.map(({ title }) => title)'),
+    click: () => page.evaluate('banners[0].dispatchEvent(new Event("click"))'),
+  };
+}
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const tick = (page: Page, title: string) =>
+  page.getByRole('checkbox', { name: `Done: ${title}` }).click();
+
+test('acceptance 5: a task due in two minutes rings and is on Today', async ({
+  unlaunched: app,
+  page,
+}) => {
+  const notifications = await watchNotifications(page);
+  await launch(app);
+  await app.capture('call the dentist today at 10:02am');
+  await app.goTo('Today');
+  await expect(app.card('call the dentist')).toContainText('10:02');
+  await page.clock.fastForward(60_000);
+  expect(await notifications.titles()).toEqual([]);
+  await page.clock.fastForward(60_000);
+  await expect.poll(notifications.titles).toEqual(['call the dentist today at 10:02am']);
+
+  await notifications.click();
+  await expect(app.editor).toHaveValue('call the dentist today at 10:02am');
+  await expect(page.getByText('reminders ring only while this page is open')).toBeVisible();
+});
+
+test('acceptance 6: a ticked daily task moves to tomorrow and leaves Today', async ({
+  unlaunched: app,
+  page,
+}) => {
+  await launch(app);
+  await app.capture('water the plants every day');
+  await app.goTo('Today');
+  await tick(page, 'water the plants');
+  await expect(page.getByText('Nothing due today.')).toBeVisible();
+
+  await button(page, 'Undo').click();
+  await page.getByRole('checkbox', { name: 'Done: water' }).dblclick();
+  await expect(page.getByText('Done. Next: Tomorrow')).toBeVisible();
+  await app.goTo('Inbox');
+  await expect(app.card('water the plants')).toContainText('Tomorrow');
+});
+
+test('Today turns over at midnight, and keeps a habit’s streak', async ({
+  unlaunched: app,
+  page,
+}) => {
+  await launch(app);
+  await app.capture('water the plants every day');
+  await app.capture('post the parcel today');
+  await app.goTo('Today');
+  for (const midnight of ['2027-01-06T23:59:30', '2027-01-07T23:59:30']) {
+    await tick(page, 'water the plants');
+    await expect(app.card('water the plants')).toBeHidden();
+    await jumpTo(page, midnight);
+  }
+  await expect(app.card('water the plants')).toContainText('2 in a row');
+  await expect(app.cards.first()).toContainText('Overdue · 6 Jan');
+
+  await button(page, 'Postpone to tomorrow: post the parcel').click();
+  await expect(app.card('post the parcel')).toBeHidden();
+  await page.getByRole('link', { name: 'Upcoming' }).click();
+  await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
+  await expect(app.card('post the parcel')).toBeVisible();
+});
+
+test('a date, a time and a repeat are set by hand, and a missed week is skipped', async ({
+  unlaunched: app,
+  page,
+}) => {
+  await launch(app);
+  await app.capture('put the bins out');
+  await app.open('put the bins out');
+  await button(page, 'Add a date').click();
+  await button(page, /^Today/).click();
+  await page.getByLabel('Date', { exact: true }).fill('2026-12-01');
+  await button(page, 'Add a time').click();
+  await page.getByLabel('Time', { exact: true }).fill('19:30');
+  await expect(page.getByText('Reminders off').last()).toBeVisible();
+  await button(page, 'Repeat: Never').click();
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await page.getByRole('checkbox', { name: 'Friday' }).click();
+  await button(page, 'Less often').click();
+  await button(page, 'OK').click();
+  await expect(button(page, 'Repeat: Every 2 weeks on Tue, Fri')).toBeVisible();
+
+  await app.back();
+  await app.goTo('Today');
+  await tick(page, 'put the bins out');
+  await expect(app.card('bins')).toContainText('Overdue · 4 Dec 2026 19:30');
+  await button(page, 'Skip to next').click();
+  await expect(page.getByText('Skipped. Next: 12 Jan')).toBeVisible();
+});
+
+test('a waiting note is followed up, and a task is ticked on its card', async ({
+  unlaunched: app,
+  page,
+}) => {
+  await launch(app);
+  await app.capture('lent the drill to next door');
+  await app.file('lent the drill', 'Waiting');
+  await app.open('lent the drill');
+  await button(page, 'Follow up on…').click();
+  await button(page, /^In a week/).click();
+  await app.back();
+  await expect(app.badge('lent the drill')).toHaveText('task');
+  await expect(app.card('lent the drill')).toContainText('13 Jan');
+
+  await tick(page, 'lent the drill');
+  await expect(page.getByText('Done', { exact: true })).toBeVisible();
+  await app.search('drill');
+  await expect(page.getByRole('checkbox', { name: 'Done: lent the drill' })).toBeChecked();
+});
+
+test('the Calendar marks written and due days, and explains that it has no events', async ({
+  unlaunched: app,
+  page,
+}) => {
+  await launch(app);
+  await app.capture('pay the rent on the 15th of every month');
+  await app.goTo('Calendar');
+  await expect(page.getByRole('radio').first()).toHaveAccessibleName('Monday 28 December');
+  await page.getByRole('switch', { name: 'Show device events' }).click();
+  await expect(page.getByText('No calendar access in a browser')).toBeVisible();
+  await expect(page.getByRole('radio', { name: '6 January, today, notes written' })).toBeChecked();
+  await expect(app.card('pay the rent')).toBeVisible();
+
+  await button(page, 'Next month').click();
+  await expect(app.cards).toHaveCount(0);
+  await page.getByRole('radio', { name: 'Monday 15 February, a task repeats' }).click();
+  await expect(app.card('pay the rent')).toContainText('Monthly');
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US', colorScheme: 'dark', contextOptions: { reducedMotion: 'reduce' } });
+
+  test('weeks start on Sunday, the clock has 12 hours, and the screens pass axe', async ({
+    unlaunched: app,
+    page,
+  }) => {
+    async function expectAccessible() {
+      const { violations } = await new AxeBuilder({ page })
+        .withTags(['wcag2a', 'wcag2aa', 'wcag22aa'])
+        .analyze();
+      expect(
+        violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id} ${html}`)),
+      ).toEqual([]);
+    }
+    await launch(app);
+    await app.capture('water the plants every Wednesday at 3pm');
+    await app.goTo('Calendar');
+    await expect(page.getByRole('radio').first()).toHaveAccessibleName('Sunday, December 27');
+    await expectAccessible();
+    await app.goTo('Today');
+    await expect(app.card('water the plants')).toContainText(/3:00\sPM/);
+    await expectAccessible();
+    await app.open('water the plants');
+    await expectAccessible();
+    await button(page, /^Repeat/).click();
+    await expectAccessible();
+  });
+});
