@@ -23,10 +23,7 @@ const SCANNED_FIRST = 1000;
 /** With more hits than this, walking the notes by age finds a page sooner than sorting the hits. */
 const MOST_HITS_SORTED = 500;
 
-export interface SearchOptions extends NoteFilter, PageRequest {
-  /** True by default. */
-  readonly includeDone?: boolean;
-}
+export type SearchOptions = NoteFilter & PageRequest;
 
 export interface Search {
   /** Notes, newest first, in whose text, link or tags every word of the query occurs. */
@@ -56,11 +53,11 @@ function candidates(words: readonly string[]): SQL {
 async function findNotes(
   db: Db,
   words: readonly string[],
-  { after, includeDone = true, ...filter }: SearchOptions,
+  { after, ...filter }: SearchOptions,
   count: number,
 ): Promise<Note[]> {
   const listed = sql`deletedAt IS NULL AND ${NEWEST_FIRST.after(after)}`;
-  const wanted = sql`${matchesFilter(filter)} AND ${includeDone ? sql`1` : sql`NOT done`}`;
+  const wanted = matchesFilter(filter);
   const byAge = sql`notes INDEXED BY notes_by_age`;
 
   // The subquery yields its rows in order, so the scan stops as soon as the page is full.

@@ -5,8 +5,9 @@ import { FileDrops } from '../components/backup/file-drops';
 import { useReminderResponses } from '../components/tasks/use-reminder-responses';
 import { CoreProvider, useCore } from '../data/core-provider';
 import { problemMessage } from '../data/problem-message';
-import { useSettings } from '../data/use-settings';
+import { useAccess } from '../data/use-access';
 import { Shell } from '../screens/shell/shell';
+import { useAppShortcuts } from '../screens/shortcuts/use-app-shortcuts';
 import { OverlayProvider, useOverlays } from '../ui/overlays';
 import { useAccent } from '../ui/use-accent';
 
@@ -26,8 +27,9 @@ export function RunningApp({ core }: { core: Core }): ReactNode {
 
 /** What runs for as long as the app does, whichever screen is open. One hook each. */
 function Background(): null {
-  useAccent(useSettings()?.theme ?? 'coral');
+  useAccent(useAccess()?.theme ?? 'coral');
   useBackgroundJobs();
+  useAppShortcuts();
   useReminderResponses();
   return null;
 }

@@ -1,4 +1,4 @@
-import { CATEGORIES, CATEGORY_MEANINGS, type Core, type Note } from '@notesort/core';
+import { CATEGORIES, CATEGORY_MEANINGS, type Core, type Note, type Undo } from '@notesort/core';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,22 +9,26 @@ import { useOverlays } from '../ui/overlays';
 import { ChoiceRow, Row } from '../ui/row';
 import { CATEGORY_LOOKS } from './category-look';
 
+/** Carries out the choice in place of the picker. `done` reads like "filed as idea". */
+type Apply = (done: string, command: (core: Core) => Promise<Undo>) => void;
+
 /** Returns a function that opens the picker for one note or several. */
-export function useCategoryPicker(): (notes: readonly Note[]) => void {
+export function useCategoryPicker(): (notes: readonly Note[], apply?: Apply) => void {
   const { openSheet } = useOverlays();
-  return (notes) => openSheet('File as', <CategoryPicker notes={notes} />);
+  return (notes, apply) => openSheet('File as', <CategoryPicker notes={notes} apply={apply} />);
 }
 
-function CategoryPicker({ notes }: { notes: readonly Note[] }): ReactNode {
+function CategoryPicker({ notes, apply }: { notes: readonly Note[]; apply?: Apply }): ReactNode {
   const { closeSheet } = useOverlays();
   const { run } = useCommands();
   const byHand = useSortsByHand();
   const ids = notes.map((note) => note.id);
 
-  function choose(command: (core: Core) => Promise<unknown>): void {
+  const choose: Apply = (done, command) => {
     closeSheet();
-    run(command);
-  }
+    if (apply) apply(done, command);
+    else run(command);
+  };
 
   return (
     <>
@@ -37,7 +41,7 @@ function CategoryPicker({ notes }: { notes: readonly Note[] }): ReactNode {
             glyph={CATEGORY_LOOKS[category].glyph}
             glyphColor={CATEGORY_LOOKS[category].color}
             chosen={notes.every((note) => note.category === category)}
-            onPress={() => choose((core) => core.notes.file(ids, category))}
+            onPress={() => choose(`filed as ${category}`, (core) => core.notes.file(ids, category))}
           />
         ))}
       </View>
@@ -46,7 +50,9 @@ function CategoryPicker({ notes }: { notes: readonly Note[] }): ReactNode {
           label="Sort automatically"
           glyph={Sparkles}
           glyphColor="accent"
-          onPress={() => choose((core) => core.notes.sortAutomatically(ids))}
+          onPress={() =>
+            choose('handed back to the model', (core) => core.notes.sortAutomatically(ids))
+          }
         />
       )}
     </>

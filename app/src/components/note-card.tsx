@@ -6,11 +6,13 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { radius, space } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { CardMarks } from './card-marks';
 import { CardMedia, isOnlyLink } from './card-media';
 import { CardTags } from './card-tags';
 import { CardText } from './card-text';
 import { CategoryBadge } from './category-badge';
 import { CategoryGuesses } from './category-guesses';
+import { MakeChecklistChip } from './checklist/make-checklist-chip';
 import { DateSuggestionChip } from './dates/date-suggestion';
 import { DueChip } from './due-chip';
 import { CardLink } from './links/card-link';
@@ -26,6 +28,8 @@ interface Props {
   query?: string;
   /** For a narrow column: smaller type, more lines, no time. */
   compact?: boolean;
+  /** In place of the time. */
+  corner?: ReactNode;
 }
 
 export function openNote(id: string): void {
@@ -33,7 +37,8 @@ export function openNote(id: string): void {
 }
 
 /** Each part takes the note, and renders nothing where it has nothing to say. */
-export const NoteCard = memo(function NoteCard({ note, query, compact = false }: Props): ReactNode {
+export const NoteCard = memo(function NoteCard(props: Props): ReactNode {
+  const { note, query, compact = false, corner } = props;
   const open = (): void => openNote(note.id);
   const Words = isOnlyLink(note) ? CardLink : CardText;
   return (
@@ -60,12 +65,12 @@ export const NoteCard = memo(function NoteCard({ note, query, compact = false }:
           <DateSuggestionChip note={note} />
           <PriorityDot note={note} />
           <PreviewChip note={note} />
+          <MakeChecklistChip note={note} />
+          <CardMarks note={note} />
           <CardTags note={note} query={query} />
         </View>
-        {!compact && (
-          <View style={styles.time}>
-            <WrittenAt note={note} />
-          </View>
+        {(corner || !compact) && (
+          <View style={styles.time}>{corner ?? <WrittenAt note={note} />}</View>
         )}
       </View>
     </Touchable>

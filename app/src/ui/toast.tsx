@@ -8,6 +8,7 @@ import { floatingShadow, radius, size, space } from './tokens';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
 import { usePane } from './use-pane';
+import { useShortcuts } from './use-shortcuts';
 
 const TOAST_MS = 5000;
 
@@ -24,6 +25,12 @@ export function Toast(props: ToastContent & { onClose: () => void }): ReactNode 
     return () => clearTimeout(timer);
   }, [onClose]);
 
+  function act(): void {
+    onClose();
+    action?.onPress();
+  }
+  useShortcuts({ z: act }, action?.label === 'Undo');
+
   return (
     <Appear fromY={space.md} style={{ width: '100%', maxWidth: 420 }}>
       <View style={styles.toast}>
@@ -31,13 +38,7 @@ export function Toast(props: ToastContent & { onClose: () => void }): ReactNode 
           {message}
         </Text>
         {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              onClose();
-              action.onPress();
-            }}
-          >
+          <Touchable style={styles.action} onPress={act}>
             <Text variant="label" color="slip" style={styles.actionLabel}>
               {action.label}
             </Text>

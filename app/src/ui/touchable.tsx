@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { HoldContext } from './hold';
 import { spaceKeyProps } from './space-key';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -15,6 +16,7 @@ export function Touchable({ style, feedback = 'fade', ...props }: TouchableProps
   return (
     <Pressable
       role="button"
+      onLongPress={use(HoldContext)}
       {...props}
       {...spaceKeyProps(props)}
       style={({ pressed, hovered }) => [

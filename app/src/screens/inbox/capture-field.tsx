@@ -5,6 +5,7 @@ import { Platform, View, type TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { TypedDateChip } from '../../components/dates/typed-date-chip';
+import { HashtagSuggestions } from '../../components/tags/hashtag-suggestions';
 import { FieldError } from '../../ui/field-error';
 import { GrowingInput } from '../../ui/growing-input';
 import { Icon } from '../../ui/icon';
@@ -50,6 +51,7 @@ export function CaptureField({ onSaved }: { onSaved: (note: Note) => void }): Re
           }}
         />
       </View>
+      <HashtagSuggestions text={capture.text} onChange={capture.type} input={input} />
       <FieldError message={capture.problem ?? intake.problem} />
       <RepeatedLink text={capture.text} />
     </View>

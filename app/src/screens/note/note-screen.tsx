@@ -15,6 +15,7 @@ import { DueSection } from './due/due-section';
 import { WithLink } from './link/with-link';
 import { PhotosSection } from './photos-section';
 import { PriorityRow } from './priority-row';
+import { ShelveButtons } from './shelve-buttons';
 import { TagsSection } from './tags-section';
 import { TextSection } from './text-section';
 
@@ -24,7 +25,17 @@ export function NoteScreen(): ReactNode {
   const found = useLive(['note', id], (core) => core.notes.get(id), { fresh: true });
   const note = found?.deletedAt ? null : found;
   return (
-    <StackScreen title="Note" actions={note && <DeleteButton note={note} />}>
+    <StackScreen
+      title="Note"
+      actions={
+        note && (
+          <>
+            <ShelveButtons note={note} />
+            <DeleteButton note={note} />
+          </>
+        )
+      }
+    >
       {note && <Sections key={note.id} note={note} />}
       {note === null && (
         <EmptyState

@@ -6,19 +6,23 @@ import { AppearanceSection } from './appearance-section';
 import { BackupSection } from './backup-section';
 import { LinksSection } from './links-section';
 import { ManualSortNotice } from './manual-sort-notice';
+import { NotesSection } from './notes-section';
 import { RemindersSection } from './reminders-section';
 import { SortingSection } from './sorting-section';
+import { SubscriptionSection } from './subscription-section';
 
 export function SettingsScreen(): ReactNode {
   return (
     <TabScreen title="Settings">
       <ScrollColumn>
         <AppearanceSection />
+        <NotesSection />
         <SortingSection />
         <ManualSortNotice />
         <RemindersSection />
         <LinksSection />
         <BackupSection />
+        <SubscriptionSection />
         <AboutSection />
       </ScrollColumn>
     </TabScreen>

@@ -18,7 +18,7 @@ function useCurrentTab(): Tab | undefined {
   return onScreen ?? last;
 }
 
-function openTab(tab: Tab): void {
+export function openTab(tab: Pick<Tab, 'path'>): void {
   if (router.canDismiss()) router.dismissTo(tab.path);
   else router.navigate(tab.path);
 }
