@@ -9,6 +9,8 @@ export interface NoteFilter {
   readonly category?: Category;
   readonly tagId?: string;
   readonly has?: 'link' | 'photo';
+  /** True by default. */
+  readonly includeDone?: boolean;
 }
 
 /** The place in a list after which the next page starts. */
@@ -31,13 +33,15 @@ export interface NotePage {
 
 export const PAGE_SIZE = 50;
 
-export function matchesFilter({ shelf, category, tagId, has }: NoteFilter): SQL {
+export function matchesFilter(filter: NoteFilter): SQL {
+  const { shelf, category, tagId, has, includeDone = true } = filter;
   const conditions = [
     shelf ? sql`shelf = ${shelf}` : sql`deletedAt IS NULL`,
     category && sql`category = ${category}`,
     tagId !== undefined && sql`notes.id IN (SELECT noteId FROM note_tags WHERE tagId = ${tagId})`,
     has === 'link' && sql`url IS NOT NULL`,
     has === 'photo' && sql`notes.id IN (SELECT noteId FROM photos)`,
+    !includeDone && sql`NOT done`,
   ];
   return sql.join(
     conditions.filter((condition) => !!condition),

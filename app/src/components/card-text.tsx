@@ -1,9 +1,12 @@
-import type { Note } from '@notesort/core';
+import { isBlank, type Note } from '@notesort/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { Text } from '../ui/text';
 import { radius, space } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { CardChecklist } from './checklist/card-checklist';
+import { checklistPreview } from './checklist/checklist-preview';
 import { excerpt } from './excerpt';
 import { HighlightedText } from './highlighted-text';
 
@@ -16,22 +19,34 @@ interface Props {
 
 /** The note's words, which are also how a keyboard or a screen reader opens the card. */
 export function CardText({ note, query, compact, onOpen }: Props): ReactNode {
+  if (isBlank(note.text)) return null;
+  const list = checklistPreview(note.text, query);
   return (
-    <Touchable onPress={onOpen} style={styles.target}>
-      <HighlightedText
-        text={excerpt(note.text, query)}
-        query={query}
-        numberOfLines={compact ? 7 : 4}
-        variant={compact ? 'secondary' : 'body'}
-        color={note.done ? 'pencil' : 'ink'}
-        style={note.done && styles.done}
-      />
-    </Touchable>
+    <>
+      <Touchable onPress={onOpen} style={[styles.target, list && styles.heading]}>
+        <HighlightedText
+          text={excerpt(list ? list.title || 'Checklist' : note.text, query)}
+          query={list?.title === '' ? undefined : query}
+          numberOfLines={compact ? 7 : 4}
+          variant={compact ? 'secondary' : 'body'}
+          color={note.done ? 'pencil' : 'ink'}
+          style={[styles.words, note.done && styles.done]}
+        />
+        {list && (
+          <Text variant="annotation" color={list.ticked === list.total ? 'accent' : 'pencil'}>
+            {`${list.ticked} of ${list.total}`}
+          </Text>
+        )}
+      </Touchable>
+      {list && <CardChecklist note={note} preview={list} query={query} compact={compact} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   // Reaches into the card's padding, so that the focus ring clears the words.
   target: { padding: space.sm, margin: -space.sm, borderRadius: radius.chip },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  words: { flexShrink: 1 },
   done: { textDecorationLine: 'line-through' },
 });

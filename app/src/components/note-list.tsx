@@ -12,9 +12,11 @@ import { Appear } from '../ui/motion';
 import { Column } from '../ui/screen';
 import { space } from '../ui/tokens';
 import { usePane } from '../ui/use-pane';
-import { NoteCard } from './note-card';
+import { SwipeableCard } from './organise/swipeable-card';
 
 const GRID_COLUMN_WIDTH = 190;
+/** The last card can scroll clear of a toast or the selection bar. */
+const ROOM_FOR_BAR = 88;
 // A browser would blur the capture field on any scroll, also the one that follows a save.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
@@ -27,15 +29,22 @@ interface Props {
   topic?: string;
   /** The note that was just captured, whose card settles in. */
   newNoteId?: string;
+  /** In place of the usual card, which can be swiped and selected. */
+  renderCard?: (note: Note) => ReactNode;
+  /** The margin on each side, where it is not the screen's. */
+  gutter?: number;
+  /** Does not scroll, while a finger drags a card out of it. */
+  frozen?: boolean;
   empty: ReactElement;
 }
 
 export function NoteList(props: Props): ReactNode {
-  const { pages, layout = 'list', query, topic, newNoteId, empty } = props;
-  const { gutter, measure } = usePane();
+  const { pages, layout = 'list', query, topic, newNoteId, renderCard, empty } = props;
+  const pane = usePane();
+  const { gutter = pane.gutter } = props;
   const grid = layout === 'grid';
   const halfGap = (grid ? space.md : space.sm) / 2;
-  const columns = grid ? Math.max(2, Math.floor(measure / GRID_COLUMN_WIDTH)) : 1;
+  const columns = grid ? Math.max(2, Math.floor(pane.measure / GRID_COLUMN_WIDTH)) : 1;
 
   const list = useRef<FlashListRef<Note>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
@@ -59,7 +68,11 @@ export function NoteList(props: Props): ReactNode {
         keyExtractor={(note) => note.id}
         renderItem={({ item }) => (
           <Appear animate={item.id === newNoteId} fromY={-space.lg} style={{ padding: halfGap }}>
-            <NoteCard note={item} query={query} compact={grid} />
+            {renderCard ? (
+              renderCard(item)
+            ) : (
+              <SwipeableCard note={item} query={query} compact={grid} />
+            )}
           </Appear>
         )}
         ListEmptyComponent={pages.notes && !pages.stale ? empty : null}
@@ -67,12 +80,14 @@ export function NoteList(props: Props): ReactNode {
         onEndReachedThreshold={1}
         // Left on, it would scroll a note that is added at the top out of sight.
         maintainVisibleContentPosition={{ disabled: true }}
+        scrollEnabled={!props.frozen}
+        directionalLockEnabled
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         contentContainerStyle={{
           paddingHorizontal: gutter - halfGap,
           paddingTop: grid ? space.lg - halfGap : 0,
-          paddingBottom: space.xl,
+          paddingBottom: ROOM_FOR_BAR,
         }}
       />
     </View>

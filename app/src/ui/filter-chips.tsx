@@ -1,3 +1,5 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -10,25 +12,20 @@ import { Touchable } from './touchable';
 import { usePane } from './use-pane';
 
 interface FilterChipsProps {
-  label: string;
-  /** The first chip is the selected one, so it should be in view. */
-  atStart?: boolean;
+  /** The row scrolls back to its start when this changes to something. */
+  rewindOn?: string;
   children: ReactNode;
 }
 
 /** A row that scrolls from edge to edge on a phone, and wraps where a mouse could not scroll it. */
-export function FilterChips({ label, atStart, children }: FilterChipsProps): ReactNode {
+export function FilterChips({ rewindOn, children }: FilterChipsProps): ReactNode {
   const { wide, gutter } = usePane();
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
-    if (atStart) scroller.current?.scrollTo({ x: 0, animated: false });
-  }, [atStart]);
+    if (rewindOn) scroller.current?.scrollTo({ x: 0, animated: false });
+  }, [rewindOn]);
 
-  const chips = (
-    <View role="radiogroup" aria-label={label} style={styles.row(gutter, wide)}>
-      {children}
-    </View>
-  );
+  const chips = <View style={[styles.row(wide), styles.gutters(gutter)]}>{children}</View>;
   if (wide) return chips;
   return (
     <View>
@@ -44,28 +41,45 @@ export function FilterChips({ label, atStart, children }: FilterChipsProps): Rea
   );
 }
 
+/** Chips of which one is chosen. */
+export function ChipChoice(props: {
+  label: string;
+  wraps: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.row(props.wraps)}>
+      {props.children}
+    </View>
+  );
+}
+
 interface FilterChipProps {
   label: string;
   glyph?: Glyph;
   color?: Ink;
   count?: number;
   selected: boolean;
+  /** A `radio` is one of a choice, a `checkbox` stands alone, and a `button` takes itself away. */
+  role?: 'radio' | 'checkbox' | 'button';
   onPress: () => void;
 }
 
 export function FilterChip(props: FilterChipProps): ReactNode {
-  const { label, glyph, color = 'pencil', count, selected, onPress } = props;
+  const { label, glyph, color = 'pencil', count, selected, role = 'radio', onPress } = props;
+  const removes = role === 'button';
+  const counted = count === undefined ? label : `${label}, ${count}`;
   return (
     <Touchable
-      role="radio"
-      aria-checked={selected}
-      aria-label={count === undefined ? label : `${label}, ${count}`}
+      role={role}
+      aria-checked={removes ? undefined : selected}
+      aria-label={removes ? `Remove filter ${label}` : counted}
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, selected && styles.selected, removes && styles.removes]}>
         {glyph && <Icon glyph={glyph} size={15} color={selected ? 'slip' : color} />}
-        <Text variant="label" color={selected ? 'slip' : 'ink'}>
+        <Text variant="label" color={selected ? 'slip' : 'ink'} numberOfLines={1}>
           {label}
         </Text>
         {count !== undefined && (
@@ -73,28 +87,48 @@ export function FilterChip(props: FilterChipProps): ReactNode {
             {count.toLocaleString()}
           </Text>
         )}
+        {removes && <Icon glyph={X} size={14} color="slip" />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** The square chip that opens the other filters. */
+export function MoreFiltersChip({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <Touchable aria-label="Filters" onPress={onPress} style={styles.target}>
+      <View style={styles.chip}>
+        <Icon glyph={ListFilter} size={17} color="ink" />
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: (gutter: number, wraps: boolean) => ({
+  row: (wraps: boolean) => ({
     flexDirection: 'row',
     flexWrap: wraps ? 'wrap' : 'nowrap',
     columnGap: space.sm - 2,
-    paddingHorizontal: gutter,
+    maxWidth: wraps ? '100%' : undefined,
   }),
-  target: { minHeight: size.touch, justifyContent: 'center', borderRadius: radius.chip },
+  gutters: (gutter: number) => ({ paddingHorizontal: gutter }),
+  target: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    borderRadius: radius.chip,
+  },
   chip: {
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.sm - 2,
     paddingHorizontal: space.sm,
     borderRadius: radius.chip,
     borderWidth: 1,
     borderColor: theme.colors.rule,
   },
+  removes: { backgroundColor: theme.colors.accent, borderColor: theme.colors.accent },
   selected: { backgroundColor: theme.colors.ink, borderColor: theme.colors.ink },
 }));

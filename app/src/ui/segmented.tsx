@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -11,6 +12,8 @@ export interface Segment<Value> {
   value: Value;
   label: string;
   glyph?: Glyph;
+  /** Shows a lock. It can still be pressed, to learn how it is unlocked. */
+  locked?: boolean;
 }
 
 interface Props<Value> {
@@ -31,17 +34,23 @@ export function Segmented<Value>(props: Props<Value>): ReactNode {
       {segments.map((segment) => {
         const chosen = segment.value === value;
         const color = chosen ? 'ink' : 'pencil';
+        const glyph = segment.locked && !iconsOnly ? Lock : segment.glyph;
         return (
           <Touchable
             key={segment.label}
             role="radio"
             aria-checked={chosen}
-            aria-label={segment.label}
+            aria-label={segment.locked ? `${segment.label}, locked` : segment.label}
             onPress={() => onChange(segment.value)}
             style={styles.target}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
-              {segment.glyph && <Icon glyph={segment.glyph} size={17} color={color} />}
+              {glyph && <Icon glyph={glyph} size={17} color={color} />}
+              {iconsOnly && segment.locked && (
+                <View style={styles.lock}>
+                  <Icon glyph={Lock} size={10} />
+                </View>
+              )}
               {!iconsOnly && (
                 <Text variant="label" color={color}>
                   {segment.label}
@@ -82,6 +91,14 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: radius.chip,
     borderWidth: 1,
     borderColor: 'transparent',
+  },
+  lock: {
+    position: 'absolute',
+    right: 4,
+    bottom: 1,
+    padding: 1.5,
+    borderRadius: radius.chip,
+    backgroundColor: theme.colors.pressed,
   },
   chosen: { backgroundColor: theme.colors.raised, borderColor: theme.colors.rule },
 }));

@@ -25,11 +25,12 @@ describe.each(Object.keys(ACCENTS) as Accent[])('the %s theme', (accent) => {
     const pairs = (Object.keys(washes) as Ink[]).flatMap((ink) => [
       { name: `${ink} on paper`, ratio: contrast(colors[ink], colors.paper) },
       { name: `${ink} on a slip`, ratio: contrast(colors[ink], colors.slip) },
+      { name: `a label on ${ink}`, ratio: contrast(colors.slip, colors[ink]) },
+      { name: `${ink} on a pressed card`, ratio: contrast(colors[ink], colors.pressed) },
       { name: `${ink} on its wash`, ratio: contrast(colors[ink], washes[ink]) },
       { name: `ink on the ${ink} wash`, ratio: contrast(colors.ink, washes[ink]) },
       { name: `pencil on the ${ink} wash`, ratio: contrast(colors.pencil, washes[ink]) },
     ]);
-    pairs.push({ name: 'pencil on a pressed row', ratio: contrast(colors.pencil, colors.pressed) });
     pairs.push({ name: 'a chosen segment', ratio: contrast(colors.ink, colors.raised) });
     pairs.push({ name: 'a search match', ratio: contrast(colors.ink, colors.marker) });
 

@@ -68,6 +68,8 @@ export interface Theme {
   colors: Record<ColorName, string>;
   /** Each ink thinned with the slip's colour: the ground of a badge or a notice. */
   washes: Record<Ink, string>;
+  /** Every theme's accent, for choosing between them. */
+  swatches: Record<Accent, string>;
 }
 
 const WASH_STRENGTH = { light: 0.085, dark: 0.13 } as const;
@@ -87,5 +89,10 @@ export function buildTheme(accent: Accent, scheme: Scheme): Theme {
     name,
     mix(SURFACES[scheme].slip, ink, WASH_STRENGTH[scheme]),
   ]);
-  return { colors: { ...SURFACES[scheme], ...inks }, washes: Object.fromEntries(washes) };
+  const swatches = Object.entries(ACCENTS).map(([name, shades]) => [name, shades[scheme]]);
+  return {
+    colors: { ...SURFACES[scheme], ...inks },
+    washes: Object.fromEntries(washes),
+    swatches: Object.fromEntries(swatches),
+  };
 }

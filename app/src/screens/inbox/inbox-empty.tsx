@@ -1,13 +1,19 @@
 import { CATEGORY_MEANINGS, type Category } from '@notesort/core';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { CATEGORY_LOOKS } from '../../components/category-look';
+import { CONTENT_LOOKS, SHELF_LOOKS } from '../../components/filters/list-filter';
+import type { ListFiltering } from '../../components/filters/use-list-filter';
+import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+
+const INVITATION = 'Write anything — it sorts itself.';
 
 const EXAMPLES: readonly { text: string; category: Category }[] = [
   { text: 'dentist tue 3pm', category: 'task' },
@@ -16,7 +22,35 @@ const EXAMPLES: readonly { text: string; category: Category }[] = [
   { text: 'see the northern lights', category: 'someday' },
 ];
 
-export function InboxEmpty({ category }: { category: Category | undefined }): ReactNode {
+const EMPTY_SHELVES = {
+  done: { title: 'Nothing done yet', message: 'Tasks that you tick move here.' },
+  archived: {
+    title: 'Nothing archived',
+    message: 'Swipe a card to the right, or select it, to put it away. Search still finds it.',
+  },
+} as const;
+
+interface Props {
+  filtering: ListFiltering;
+  untouched: boolean;
+}
+
+export function InboxEmpty({ filtering, untouched }: Props): ReactNode {
+  const { shelf = 'inbox', category, has, tag } = filtering.filter;
+  if (has || tag || (category && shelf !== 'inbox')) {
+    return (
+      <EmptyState
+        glyph={has ? CONTENT_LOOKS[has].glyph : ListFilter}
+        title={`No ${has ? CONTENT_LOOKS[has].label.toLowerCase() : 'notes'} here`}
+        message={`Nothing in ${SHELF_LOOKS[shelf].label} passes these filters.`}
+      >
+        <Button label="Clear filters" onPress={filtering.reset} />
+      </EmptyState>
+    );
+  }
+  if (shelf !== 'inbox') {
+    return <EmptyState glyph={SHELF_LOOKS[shelf].glyph} {...EMPTY_SHELVES[shelf]} />;
+  }
   if (category) {
     const { name, glyph, color } = CATEGORY_LOOKS[category];
     return (
@@ -28,9 +62,18 @@ export function InboxEmpty({ category }: { category: Category | undefined }): Re
       />
     );
   }
+  if (!untouched) {
+    return (
+      <EmptyState
+        glyph={SHELF_LOOKS.inbox.glyph}
+        title={INVITATION}
+        message="All clear. Done and archived notes are under Filters, and in Search."
+      />
+    );
+  }
   return (
     <EmptyState
-      title="Write anything — it sorts itself."
+      title={INVITATION}
       message="Each note is saved at once, then filed by a model on this device."
     >
       {EXAMPLES.map((example) => (

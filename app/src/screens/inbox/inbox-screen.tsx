@@ -1,30 +1,52 @@
 import type { ReactNode } from 'react';
 
-import { RestoreOffer } from '../../components/backup/restore-offer';
 import { LayoutChoice } from '../../components/layout-choice';
 import { NoteList } from '../../components/note-list';
-import { Column, TabScreen } from '../../ui/screen';
+import { Organiser } from '../../components/organise/organiser';
+import { useNotePages } from '../../data/use-note-pages';
+import { Column } from '../../ui/screen';
+import { Board } from './board/board';
 import { CaptureField } from './capture-field';
-import { CategoryFilter } from './category-filter';
 import { InboxEmpty } from './inbox-empty';
-import { useInbox } from './use-inbox';
+import { InboxFilters } from './inbox-filters';
+import { useInbox, type Inbox } from './use-inbox';
 
 export function InboxScreen(): ReactNode {
   const inbox = useInbox();
+  const { layout } = inbox;
   return (
-    <TabScreen title="Inbox" actions={<LayoutChoice iconsOnly />}>
+    <Organiser
+      title="Inbox"
+      actions={<LayoutChoice iconsOnly />}
+      topic={inbox.topic}
+      hasNotes={!!inbox.counts?.all}
+      allIds={({ notes }) => notes.ids(inbox.noteFilter)}
+      onTag={inbox.filtering.onTag}
+    >
       <Column>
         <CaptureField onSaved={inbox.showSaved} />
-        <RestoreOffer />
       </Column>
-      <CategoryFilter value={inbox.category} onChange={inbox.setCategory} />
+      {layout === 'board' ? <Board inbox={inbox} /> : <Notes inbox={inbox} layout={layout} />}
+    </Organiser>
+  );
+}
+
+function Notes({ inbox, layout }: { inbox: Inbox; layout?: 'list' | 'grid' }): ReactNode {
+  const { filtering, noteFilter, topic, untouched } = inbox;
+  const pages = useNotePages(['inbox', topic], ({ notes }, after) =>
+    notes.list(noteFilter, { after }),
+  );
+  if (!layout) return null;
+  return (
+    <>
+      {!untouched && <InboxFilters {...filtering} counts={inbox.counts} />}
       <NoteList
-        pages={inbox.pages}
-        layout={inbox.layout}
-        topic={inbox.category}
+        pages={pages}
+        layout={layout}
+        topic={topic}
         newNoteId={inbox.newNoteId}
-        empty={<InboxEmpty category={inbox.category} />}
+        empty={<InboxEmpty filtering={filtering} untouched={untouched} />}
       />
-    </TabScreen>
+    </>
   );
 }

@@ -1,45 +1,60 @@
-import type { Category, Note } from '@notesort/core';
+import type { Note, NoteCounts, NoteFilter, Settings } from '@notesort/core';
 import { useEffect, useState } from 'react';
 
-import { useNotePages, type NotePages } from '../../data/use-note-pages';
-import { useSettings } from '../../data/use-settings';
+import { feel } from '../../adapters/haptics/haptics';
+import { filterKey, toNoteFilter } from '../../components/filters/list-filter';
+import { useListFilter, type ListFiltering } from '../../components/filters/use-list-filter';
+import { useAccess } from '../../data/use-access';
+import { useLive } from '../../data/use-live';
+import { useNoteCounts } from '../../data/use-note-counts';
 
 /** Long enough for a new card to arrive and settle. */
 const NEW_FOR_MS = 1000;
 
 export interface Inbox {
-  pages: NotePages;
-  layout: 'list' | 'grid';
-  category: Category | undefined;
-  setCategory: (category: Category | undefined) => void;
+  /** Undefined until it is known, so that the wrong one never flashes. */
+  layout: Settings['layout'] | undefined;
+  filtering: ListFiltering;
+  noteFilter: NoteFilter;
+  /** Changes with the filter. */
+  topic: string;
+  counts: NoteCounts | undefined;
+  /** There is no note anywhere, so there is nothing to filter. */
+  untouched: boolean;
+  lastSavedId: string | undefined;
   newNoteId: string | undefined;
   /** Drops the filter, which might hide the note, so that the user sees where it went. */
   showSaved: (note: Note) => void;
 }
 
 export function useInbox(): Inbox {
-  const settings = useSettings();
-  const [category, setCategory] = useState<Category>();
-  const [newNoteId, setNewNoteId] = useState<string>();
-  const pages = useNotePages(['inbox', category], (core, after) =>
-    core.notes.list({ category }, { after }),
-  );
+  const layout = useAccess()?.layout;
+  const filtering = useListFilter({ shelf: 'inbox' });
+  const filter =
+    layout === 'board' ? { ...filtering.filter, category: undefined } : filtering.filter;
+  const noteFilter = toNoteFilter(filter);
+  const kept = useLive(['kept-notes'], async ({ notes }) => (await notes.counts()).all);
+  const [saved, setSaved] = useState<{ id: string; isNew: boolean }>();
 
   useEffect(() => {
-    if (!newNoteId) return;
-    const timer = setTimeout(() => setNewNoteId(undefined), NEW_FOR_MS);
+    if (!saved?.isNew) return;
+    const timer = setTimeout(() => setSaved({ ...saved, isNew: false }), NEW_FOR_MS);
     return () => clearTimeout(timer);
-  }, [newNoteId]);
+  }, [saved]);
 
   return {
-    pages,
-    layout: !settings || settings.layout === 'list' ? 'list' : 'grid',
-    category,
-    setCategory,
-    newNoteId,
-    showSaved(note) {
-      setCategory(undefined);
-      setNewNoteId(note.id);
+    layout,
+    filtering,
+    noteFilter,
+    topic: filterKey(filter),
+    counts: useNoteCounts(noteFilter),
+    untouched: !kept && filterKey(filter) === filterKey({ shelf: 'inbox' }),
+    lastSavedId: saved?.id,
+    newNoteId: saved?.isNew ? saved.id : undefined,
+    showSaved({ id }) {
+      feel('tick');
+      filtering.reset();
+      setSaved({ id, isNew: true });
     },
   };
 }

@@ -1,36 +1,90 @@
-import type { Note } from '@notesort/core';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { isBareAddress, isBlank, itemsOf, type Note } from '@notesort/core';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import TextCursor from 'lucide-react-native/icons/text-cursor';
+import { useRef, useState, type ReactNode } from 'react';
+import { View, type TextInput } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useMakeChecklist } from '../../components/checklist/make-checklist-chip';
+import { HashtagSuggestions } from '../../components/tags/hashtag-suggestions';
 import { WrittenAt } from '../../components/written-at';
+import { Chip, ChipTarget } from '../../ui/chip';
 import { FieldError } from '../../ui/field-error';
 import { GrowingInput } from '../../ui/growing-input';
+import type { Glyph } from '../../ui/icon';
 import { radius, space } from '../../ui/tokens';
+import { ChecklistEditor } from './checklist-editor';
 import { useLeaveGuard } from './use-leave-guard';
 import { useNoteText } from './use-note-text';
 
 export function TextSection({ note }: { note: Note }): ReactNode {
-  const { text, problem, unsaved, type } = useNoteText(note);
+  const { text, problem, unsaved, type, toggle } = useNoteText(note);
   useLeaveGuard(unsaved ? problem : undefined);
+  const makeChecklist = useMakeChecklist(note);
+  const input = useRef<TextInput>(null);
+  // Typing `- [ ]` must not take the editor away from under the caret.
+  const [typing, setTyping] = useState(false);
+  const hasItems = itemsOf(text).length > 0;
+  const canBeList = !isBlank(text) && !isBareAddress(text) && !unsaved;
+
   return (
     <View>
       <View style={styles.slip}>
-        <GrowingInput
-          label="Note text"
-          variant="reading"
-          placeholder="Write something"
-          scrollEnabled={false}
-          value={text}
-          onChangeText={type}
-          style={styles.input}
-        />
+        {hasItems && !typing ? (
+          <ChecklistEditor
+            text={text}
+            type={type}
+            toggle={toggle}
+            onEditText={() => setTyping(true)}
+          />
+        ) : (
+          <GrowingInput
+            ref={input}
+            label="Note text"
+            variant="reading"
+            placeholder="Write something"
+            autoFocus={typing}
+            scrollEnabled={false}
+            value={text}
+            onChangeText={(next) => {
+              setTyping(true);
+              type(next);
+            }}
+            style={styles.input}
+          />
+        )}
         <View style={styles.footer}>
           <WrittenAt note={note} full />
+          {hasItems && (
+            <Switcher
+              glyph={typing ? ListChecks : TextCursor}
+              label={typing ? 'Show checklist' : 'Edit as text'}
+              onPress={() => setTyping(!typing)}
+            />
+          )}
+          {!hasItems && canBeList && (
+            <Switcher
+              glyph={ListChecks}
+              label="Make checklist"
+              onPress={() => {
+                setTyping(false);
+                makeChecklist();
+              }}
+            />
+          )}
         </View>
       </View>
+      {typing && <HashtagSuggestions text={text} onChange={type} input={input} />}
       <FieldError message={problem} />
     </View>
+  );
+}
+
+function Switcher(props: { glyph: Glyph; label: string; onPress: () => void }): ReactNode {
+  return (
+    <ChipTarget onPress={props.onPress}>
+      <Chip look="outline" glyph={props.glyph} label={props.label} />
+    </ChipTarget>
   );
 }
 
@@ -48,5 +102,15 @@ const styles = StyleSheet.create((theme) => ({
     paddingTop: space.lg,
     paddingBottom: space.md,
   },
-  footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
 }));

@@ -1,4 +1,4 @@
-import { textProblem, type Note } from '@notesort/core';
+import { textProblem, withTick, type ChecklistItem, type Note } from '@notesort/core';
 import { useEffect, useRef, useState } from 'react';
 
 import { useCore } from '../../data/core-provider';
@@ -13,6 +13,8 @@ export interface NoteText {
   /** The editor holds words that the database does not. */
   unsaved: boolean;
   type: (text: string) => void;
+  /** Not an edit: the note is not sorted or read again for it. */
+  toggle: (item: ChecklistItem) => void;
 }
 
 /** Saves the text as it is typed, and has the note sorted again on leaving. */
@@ -36,7 +38,7 @@ export function useNoteText(note: Note): NoteText {
 
   useEffect(() => () => run(({ notes }) => notes.finishEditing(note.id)), [run, note.id]);
 
-  function type(next: string): void {
+  function send(next: string, save: () => Promise<unknown>): void {
     const mine = ++turn.current;
     const settle = (message?: string): void => {
       if (mine === turn.current) setFailure(message);
@@ -45,12 +47,21 @@ export function useNoteText(note: Note): NoteText {
     const blank = textProblem(next, note.photos.length > 0)?.code === 'blank-text';
     setEchoes((sent) => [...sent, blank ? (note.editedFrom ?? note.text) : next]);
     setText(next);
-    core.notes.editText(note.id, next).then(
+    save().then(
       () => settle(),
       (error: unknown) => settle(problemMessage(error)),
     );
   }
 
+  const type = (next: string): void => send(next, () => core.notes.editText(note.id, next));
+
+  function toggle(item: ChecklistItem): void {
+    const next = withTick(text, item.line, !item.checked);
+    // A tick alone would leave out words that have failed to save.
+    if (failure) type(next);
+    else send(next, () => core.checklists.tick(note.id, item, !item.checked));
+  }
+
   const problem = refusal?.code === 'blank-text' ? BLANK_NOTE : failure;
-  return { text, problem, unsaved: failure !== undefined, type };
+  return { text, problem, unsaved: failure !== undefined, type, toggle };
 }

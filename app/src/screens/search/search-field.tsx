@@ -45,6 +45,7 @@ export function SearchField({ value, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   frame: {
+    marginBottom: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm + 2,

@@ -1,38 +1,74 @@
+import type { Core, NotePage, PageRequest } from '@notesort/core';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 
+import { CategoryChips, ContentChips, TagFilterChip } from '../../components/filters/filter-parts';
+import { filterKey, toNoteFilter } from '../../components/filters/list-filter';
+import { useListFilter } from '../../components/filters/use-list-filter';
 import { NoteList } from '../../components/note-list';
+import { Organiser } from '../../components/organise/organiser';
 import { useNotePages } from '../../data/use-note-pages';
+import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Column, TabScreen } from '../../ui/screen';
+import { FilterChips } from '../../ui/filter-chips';
+import { Column } from '../../ui/screen';
 import { useDebounced } from '../../ui/use-debounced';
 import { SearchField } from './search-field';
 import { SearchSummary } from './search-summary';
 
 const DEBOUNCE_MS = 120;
+const EVERY_RESULT = { limit: 1e9 };
 
 export function SearchScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [includeDone, setIncludeDone] = useState(true);
+  const filtering = useListFilter({});
+  const { filter } = filtering;
   const query = useDebounced(typed.trim(), DEBOUNCE_MS);
-  const pages = useNotePages(['search', query, includeDone], (core, after) =>
-    core.search.find(query, { includeDone, after }),
-  );
+  const narrowed = filterKey(filter) !== filterKey({});
+  const topic = [query, includeDone, filterKey(filter)].join();
+
+  /** Without words, a filter lists all that it lets through. */
+  function find(core: Core, page: PageRequest): Promise<NotePage> {
+    const wanted = { ...toNoteFilter(filter), includeDone };
+    if (query === '' && narrowed) return core.notes.list(wanted, page);
+    return core.search.find(query, { ...wanted, ...page });
+  }
+  const pages = useNotePages(['search', topic], (core, after) => find(core, { after }));
 
   return (
-    <TabScreen title="Search">
+    <Organiser
+      title="Search"
+      topic={topic}
+      hasNotes={!!pages.notes?.length}
+      allIds={async (core) => (await find(core, EVERY_RESULT)).notes.map(({ id }) => id)}
+      onTag={filtering.onTag}
+    >
       <Column>
         <SearchField value={typed} onChange={setTyped} />
+      </Column>
+      <FilterChips rewindOn={filter.tag?.id}>
+        <TagFilterChip {...filtering} />
+        <ContentChips {...filtering} />
+        <CategoryChips {...filtering} />
+      </FilterChips>
+      <Column>
         <SearchSummary pages={pages} includeDone={includeDone} onIncludeDone={setIncludeDone} />
       </Column>
       <NoteList
         pages={pages}
         query={query}
-        topic={query}
-        empty={query ? <NoMatch includeDone={includeDone} /> : <Invitation />}
+        topic={topic}
+        empty={
+          query || narrowed ? (
+            <NoMatch includeDone={includeDone} onClear={narrowed ? filtering.reset : undefined} />
+          ) : (
+            <Invitation />
+          )
+        }
       />
-    </TabScreen>
+    </Organiser>
   );
 }
 
@@ -46,12 +82,15 @@ function Invitation(): ReactNode {
   );
 }
 
-function NoMatch({ includeDone }: { includeDone: boolean }): ReactNode {
+function NoMatch(props: { includeDone: boolean; onClear?: () => void }): ReactNode {
+  const { includeDone, onClear } = props;
   return (
     <EmptyState
       glyph={SearchX}
       title="No notes match"
       message={`Try fewer or shorter words${includeDone ? '' : ', or include completed notes'}.`}
-    />
+    >
+      {onClear && <Button label="Clear filters" onPress={onClear} />}
+    </EmptyState>
   );
 }

@@ -41,7 +41,7 @@ export function SearchSummary({ pages, includeDone, onIncludeDone }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: space.sm },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   count: { flexGrow: 1, paddingLeft: space.xs },
   toggle: {
     minHeight: size.touch,

@@ -1,0 +1,2 @@
+/** A browser has only a coarse buzz, which is worse than nothing. */
+export function feel(): void {}

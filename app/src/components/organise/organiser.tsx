@@ -1,0 +1,69 @@
+import type { Core, Tag } from '@notesort/core';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useCommands } from '../../data/use-commands';
+import { Button, IconButton } from '../../ui/button';
+import { TabScreen } from '../../ui/screen';
+import { space } from '../../ui/tokens';
+import { TagPressContext } from '../tags/tag-press';
+import { SelectionBar } from './selection-bar';
+import { useCardKeys } from './use-card-keys';
+import { useNoteActions } from './use-note-actions';
+import { SelectionContext, useSelection } from './use-selection';
+
+interface Props {
+  title: string;
+  /** Controls in the header, which give way while notes are being chosen. */
+  actions?: ReactNode;
+  /** What the list shows. A change ends the selection. */
+  topic: string;
+  hasNotes: boolean;
+  /** Every note of the list, also those that are not loaded. */
+  allIds: (core: Core) => Promise<string[]>;
+  onTag: (tag: Tag) => void;
+  children: ReactNode;
+}
+
+/** The frame of a tab whose cards can be selected, by touch or by key, and acted on together. */
+export function Organiser(props: Props): ReactNode {
+  const { title, actions, topic, hasNotes, allIds, onTag, children } = props;
+  const { run } = useCommands();
+  const act = useNoteActions();
+  const selection = useSelection(topic);
+  const selectAll = (): void => run(async (core) => selection.select(await allIds(core)));
+  useCardKeys(selection, act, selectAll);
+
+  const chosen = selection.ids && [...selection.ids];
+  const controls = chosen ? (
+    <>
+      <Button kind="plain" label="Select all" onPress={selectAll} />
+      <Button kind="plain" label="Cancel" onPress={selection.end} />
+    </>
+  ) : (
+    <>
+      {hasNotes && (
+        <IconButton label="Select notes" glyph={CopyCheck} onPress={() => selection.select([])} />
+      )}
+      {actions}
+    </>
+  );
+
+  return (
+    <TabScreen
+      title={chosen ? `${chosen.length.toLocaleString()} selected` : title}
+      actions={<View style={styles.controls}>{controls}</View>}
+    >
+      <SelectionContext value={selection}>
+        <TagPressContext value={onTag}>{children}</TagPressContext>
+      </SelectionContext>
+      {chosen && (
+        <SelectionBar ids={chosen} onAction={(action) => act(action, chosen, selection.end)} />
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { flexDirection: 'row', gap: space.xs } });

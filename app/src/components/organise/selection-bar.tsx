@@ -1,0 +1,102 @@
+import type { Note } from '@notesort/core';
+import Folder from 'lucide-react-native/icons/folder';
+import Hash from 'lucide-react-native/icons/hash';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useLive } from '../../data/use-live';
+import { Icon, type Glyph } from '../../ui/icon';
+import { Appear } from '../../ui/motion';
+import { Text } from '../../ui/text';
+import { floatingShadow, radius, size, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { useLatest } from '../../ui/use-latest';
+import { archiveLook } from './archive-look';
+import type { NoteAction } from './use-note-actions';
+
+/** Enough of a large selection to word the buttons by. */
+const SAMPLE = 50;
+
+interface Props {
+  ids: readonly string[];
+  onAction: (action: NoteAction) => void;
+}
+
+function buttonsFor(notes: readonly Note[]): { action: NoteAction; label: string; glyph: Glyph }[] {
+  const unpins = notes.length > 0 && notes.every(({ pinned }) => pinned);
+  return [
+    { action: 'file', label: 'File', glyph: Folder },
+    { action: 'tag', label: 'Tag', glyph: Hash },
+    { action: 'pin', label: unpins ? 'Unpin' : 'Pin', glyph: unpins ? PinOff : Pin },
+    { action: 'archive', ...archiveLook(notes) },
+    { action: 'remove', label: 'Delete', glyph: Trash2 },
+  ];
+}
+
+/** Floats over the end of a list while notes are being chosen. */
+export function SelectionBar({ ids, onAction }: Props): ReactNode {
+  const sample = ids.slice(0, SAMPLE);
+  const notes = useLatest(
+    useLive(['selected', sample], (core) => core.notes.getMany(sample), { fresh: true }),
+  );
+  const idle = ids.length === 0;
+  return (
+    <View style={styles.dock}>
+      <Appear fromY={space.md} style={{ width: '100%', maxWidth: 420 }}>
+        <View role="toolbar" aria-label="Selected notes" style={styles.bar}>
+          {buttonsFor(notes ?? []).map(({ action, label, glyph }) => {
+            const color = idle ? 'pencil' : action === 'remove' ? 'danger' : 'ink';
+            return (
+              <Touchable
+                key={action}
+                disabled={idle}
+                feedback="fill"
+                onPress={() => onAction(action)}
+                style={[styles.button, idle && styles.idle]}
+              >
+                <Icon glyph={glyph} color={color} />
+                <Text variant="caption" color={color} maxFontSizeMultiplier={1.4}>
+                  {label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </Appear>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  dock: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    padding: space.xs,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: theme.colors.rule,
+    backgroundColor: theme.colors.slip,
+    boxShadow: floatingShadow,
+  },
+  button: {
+    flexGrow: 1,
+    minWidth: size.touch,
+    minHeight: size.touch + space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRadius: radius.slip + 2,
+  },
+  idle: { opacity: 0.5 },
+}));

@@ -1,0 +1,58 @@
+import { useIsFocused } from 'expo-router';
+
+import { useShortcuts } from '../../ui/use-shortcuts';
+import type { UseCardKeys } from './use-card-keys';
+import type { NoteAction } from './use-note-actions';
+
+/** The control that opens a card comes first among its buttons. */
+function focusCard(card: Element | undefined): void {
+  card?.querySelector<HTMLElement>('button:not([tabindex="-1"])')?.focus({ preventScroll: true });
+  card?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+}
+
+/** Keys that move the focus from card to card, and act on that card or on the selection. */
+export const useCardKeys: UseCardKeys = (selection, act, selectAll) => {
+  const { cardPrefix, ids } = selection;
+  const selector = `[id^="${cardPrefix}"]`;
+  const focused = (): Element | null | undefined => document.activeElement?.closest(selector);
+  const idOf = (card: Element): string => card.id.slice(cardPrefix.length);
+
+  function neighbour(step: 1 | -1): Element | undefined {
+    const cards = [...document.querySelectorAll(selector)];
+    const current = focused();
+    return current ? cards[cards.indexOf(current) + step] : cards[0];
+  }
+
+  const move = (step: 1 | -1) => (): void => focusCard(neighbour(step));
+
+  const perform = (action: NoteAction) => (): void => {
+    if (ids?.size) return act(action, [...ids], selection.end);
+    const card = focused();
+    if (!card) return;
+    // The card is about to leave, and the list will reuse it for another note.
+    if (action === 'archive' || action === 'remove') focusCard(neighbour(1) ?? neighbour(-1));
+    act(action, [idOf(card)]);
+  };
+
+  function toggle(): void {
+    const card = focused();
+    if (card) selection.toggle(idOf(card));
+  }
+
+  useShortcuts(
+    {
+      j: move(1),
+      k: move(-1),
+      x: toggle,
+      a: selectAll,
+      f: perform('file'),
+      t: perform('tag'),
+      p: perform('pin'),
+      e: perform('archive'),
+      '#': perform('remove'),
+      Delete: perform('remove'),
+      Escape: ids ? selection.end : undefined,
+    },
+    useIsFocused(),
+  );
+};

@@ -1,0 +1,58 @@
+import type { Core, Note, Undo } from '@notesort/core';
+
+import { useCommands } from '../../data/use-commands';
+import { useOverlays } from '../../ui/overlays';
+import { useCategoryPicker } from '../category-picker';
+import { countNotes } from '../count-notes';
+import { TagField } from '../tags/tag-field';
+import { archiveLook } from './archive-look';
+
+export type NoteAction = 'file' | 'tag' | 'pin' | 'archive' | 'remove';
+
+/** `onDone` runs once the user has gone through with it, and not if they close a sheet. */
+export type ActOnNotes = (action: NoteAction, ids: readonly string[], onDone?: () => void) => void;
+
+/** What a swipe, a key or the selection bar does to notes: one transaction, and a toast with Undo. */
+export function useNoteActions(): ActOnNotes {
+  const { run, runUndoable } = useCommands();
+  const { openSheet, closeSheet } = useOverlays();
+  const pickCategory = useCategoryPicker();
+
+  function act(action: NoteAction, notes: readonly Note[], onDone?: () => void): void {
+    const ids = notes.map(({ id }) => id);
+    function change(done: string, command: (core: Core) => Promise<Undo>): void {
+      onDone?.();
+      runUndoable(`${ids.length === 1 ? 'Note' : countNotes(ids.length)} ${done}`, command);
+    }
+    function tag(name: string): void {
+      closeSheet();
+      change(`tagged #${name}`, ({ tags }) => tags.add(ids, name));
+    }
+
+    switch (action) {
+      case 'file':
+        return pickCategory(notes, change);
+      case 'tag':
+        return openSheet(
+          `Tag ${countNotes(ids.length)}`,
+          <TagField autoFocus label="Add a tag" action="Add" offers={() => true} onName={tag} />,
+        );
+      case 'pin': {
+        const pins = notes.some(({ pinned }) => !pinned);
+        return change(pins ? 'pinned' : 'unpinned', (core) => core.notes.setPinned(ids, pins));
+      }
+      case 'archive': {
+        const { archives, done } = archiveLook(notes);
+        return change(done, (core) => core.notes.setArchived(ids, archives));
+      }
+      case 'remove':
+        return change('deleted', (core) => core.notes.remove(ids));
+    }
+  }
+
+  return (action, ids, onDone) =>
+    run(async (core) => {
+      const notes = await core.notes.getMany(ids);
+      if (notes.length > 0) act(action, notes, onDone);
+    });
+}

@@ -1,0 +1,83 @@
+import { parseTagName, type Tag } from '@notesort/core';
+import Hash from 'lucide-react-native/icons/hash';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { problemMessage } from '../../data/problem-message';
+import { Button } from '../../ui/button';
+import { FieldError } from '../../ui/field-error';
+import { Icon } from '../../ui/icon';
+import { Input } from '../../ui/input';
+import { space } from '../../ui/tokens';
+import { TagSuggestions } from './tag-suggestions';
+
+interface Props {
+  label: string;
+  /** The word on its button. */
+  action: string;
+  initialName?: string;
+  autoFocus?: boolean;
+  /** Which tags to suggest. Without it, none. */
+  offers?: (tag: Tag) => boolean;
+  onName: (name: string) => void;
+  /** A name that was typed but not entered is still meant, when the field goes away. */
+  entersOnLeaving?: boolean;
+}
+
+/** A row in which a tag is named. */
+export function TagField(props: Props): ReactNode {
+  const { label, action, initialName = '', autoFocus, offers, onName, entersOnLeaving } = props;
+  const [typed, setTyped] = useState(initialName);
+  const [problem, setProblem] = useState<string>();
+  const ready = typed.trim() !== '';
+
+  function type(next: string): void {
+    setTyped(next);
+    setProblem(undefined);
+  }
+
+  function enter(words: string): void {
+    try {
+      onName(parseTagName(words));
+      type('');
+    } catch (error) {
+      setProblem(problemMessage(error));
+    }
+  }
+
+  const leave = useEffectEvent(() => {
+    if (entersOnLeaving && ready) enter(typed);
+  });
+  useEffect(() => () => leave(), []);
+
+  return (
+    <View style={styles.line}>
+      <View style={styles.field}>
+        <Icon glyph={Hash} />
+        <Input
+          label={label}
+          placeholder={label}
+          autoFocus={autoFocus}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="done"
+          blurOnSubmit={false}
+          value={typed}
+          onChangeText={type}
+          onSubmitEditing={() => ready && enter(typed)}
+          style={styles.input}
+        />
+        {ready && <Button kind="plain" label={action} onPress={() => enter(typed)} />}
+      </View>
+      <FieldError message={problem} />
+      {offers && <TagSuggestions typed={typed} offers={offers} onPick={enter} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  line: { paddingHorizontal: space.lg, borderTopWidth: 1, borderTopColor: theme.colors.rule },
+  field: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  input: { flex: 1 },
+}));

@@ -1,0 +1,11 @@
+import type { NoteCounts, NoteFilter } from '@notesort/core';
+
+import { useLatest } from '../ui/use-latest';
+import { useLive } from './use-live';
+
+/** The notes under a filter, by category. While a new filter loads, the old counts stay. */
+export function useNoteCounts({ shelf, tagId, has }: NoteFilter): NoteCounts | undefined {
+  return useLatest(
+    useLive(['counts', shelf, tagId, has], (core) => core.notes.counts(shelf, { tagId, has })),
+  );
+}

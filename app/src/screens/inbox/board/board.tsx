@@ -1,0 +1,105 @@
+import { CATEGORIES } from '@notesort/core';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { countNotes } from '../../../components/count-notes';
+import { useLive } from '../../../data/use-live';
+import { Chip } from '../../../ui/chip';
+import { space } from '../../../ui/tokens';
+import { usePane } from '../../../ui/use-pane';
+import { InboxFilters } from '../inbox-filters';
+import type { Inbox } from '../use-inbox';
+import { BoardColumn } from './board-column';
+import { boardGeometry, COLUMN_GAP } from './board-geometry';
+import { ColumnTabs } from './column-tabs';
+import { MoveOverlay } from './move-overlay';
+import { CardMoveContext, useCardMove } from './use-card-move';
+
+/** A column for each category: paged on a phone, side by side on a wide window. */
+export function Board({ inbox }: { inbox: Inbox }): ReactNode {
+  const { wide } = usePane();
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [first, setFirst] = useState(0);
+  const [gripped, setGripped] = useState(false);
+  const frame = useRef<View>(null);
+  const scroller = useRef<ScrollView>(null);
+  const scrolled = useRef(0);
+  const geometry = boardGeometry(size.width, size.height, wide);
+  const carry = useCardMove(frame, geometry, scrolled);
+  const { step, margin, column } = geometry;
+  const last = first + Math.max(1, Math.floor(size.width / step)) - 1;
+
+  const show = (index: number): void => scroller.current?.scrollTo({ x: index * step });
+  const sortedInto = useSortedInto(inbox.lastSavedId);
+  const follow = useEffectEvent(() => {
+    if (sortedInto >= 0 && (sortedInto < first || sortedInto > last)) show(sortedInto);
+  });
+  useEffect(() => follow(), [sortedInto, inbox.lastSavedId]);
+
+  const { counts } = inbox;
+  const waiting = counts ? CATEGORIES.reduce((left, one) => left - counts[one], counts.all) : 0;
+
+  return (
+    <CardMoveContext value={carry}>
+      <InboxFilters {...inbox.filtering} counts={counts}>
+        <ColumnTabs first={first} last={last} counts={counts} onShow={show} />
+      </InboxFilters>
+      <View
+        ref={frame}
+        testID="board"
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        style={styles.board}
+      >
+        <ScrollView
+          ref={scroller}
+          horizontal
+          scrollEnabled={!gripped}
+          showsHorizontalScrollIndicator={wide}
+          snapToInterval={wide ? undefined : step}
+          decelerationRate="fast"
+          disableIntervalMomentum
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            scrolled.current = contentOffset.x;
+            setFirst(Math.round(contentOffset.x / step));
+          }}
+          style={wide ? undefined : styles.paged}
+          contentContainerStyle={{ gap: COLUMN_GAP, paddingHorizontal: margin }}
+        >
+          {CATEGORIES.map((category) => (
+            <BoardColumn
+              key={category}
+              category={category}
+              filter={inbox.noteFilter}
+              count={counts?.[category]}
+              width={column}
+              newNoteId={inbox.newNoteId}
+              gripped={gripped}
+              onGrip={setGripped}
+            />
+          ))}
+        </ScrollView>
+        {waiting > 0 && (
+          <View style={styles.waiting}>
+            <Chip look="dashed" label={`sorting ${countNotes(waiting)}`} />
+          </View>
+        )}
+        <MoveOverlay {...carry} geometry={geometry} />
+      </View>
+    </CardMoveContext>
+  );
+}
+
+/** The column that the model chose for a note, or -1 while it waits or once the user has moved it. */
+function useSortedInto(id: string | undefined): number {
+  const note = useLive(['saved', id], async ({ notes }) => (id ? notes.get(id) : null));
+  return note?.category && note.categorySource !== 'user' ? CATEGORIES.indexOf(note.category) : -1;
+}
+
+const styles = StyleSheet.create({
+  board: { flex: 1, marginTop: space.xs, marginBottom: space.md },
+  paged: { _web: { scrollSnapType: 'x mandatory' } },
+  waiting: { position: 'absolute', alignSelf: 'center', bottom: space.md, pointerEvents: 'none' },
+});

@@ -1,0 +1,69 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useAccess } from '../../data/use-access';
+import { Button, IconButton } from '../../ui/button';
+import { FieldError } from '../../ui/field-error';
+import { Notice } from '../../ui/notice';
+import { goBack, ScrollColumn, TabScreen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+import { PlanChoice } from './plan-choice';
+import { ProFeatures } from './pro-features';
+import { usePaywall, type Paywall } from './use-paywall';
+import { useStatusWords } from './use-status-words';
+
+export function PaywallScreen(): ReactNode {
+  const access = useAccess();
+  const status = useStatusWords(access);
+  const paywall = usePaywall();
+  return (
+    <TabScreen
+      title="Notesort Pro"
+      actions={<IconButton label="Close" glyph={X} onPress={goBack} />}
+    >
+      <ScrollColumn>
+        <Text color="pencil">
+          Writing, sorting, search and export are free, with no limit. Pro adds more ways to see
+          your notes.
+        </Text>
+        <ProFeatures />
+        {access?.status === 'active' && !paywall.busy ? (
+          <Notice glyph={BadgeCheck} color="accent" title="You have Pro" message={`${status}.`} />
+        ) : (
+          <Offer {...paywall} />
+        )}
+      </ScrollColumn>
+    </TabScreen>
+  );
+}
+
+function Offer({ plans, chosen, choose, busy, problem, buy, restore }: Paywall): ReactNode {
+  if (!chosen) return null;
+  return (
+    <View style={styles.offer}>
+      <PlanChoice plans={plans} chosen={chosen} onChoose={choose} />
+      <FieldError message={problem} />
+      <Button
+        kind="primary"
+        label={chosen.trial ? 'Start free trial' : 'Subscribe'}
+        disabled={busy}
+        onPress={buy}
+        style={styles.buy}
+      />
+      <Text variant="secondary" color="pencil" style={styles.centred}>
+        This is a test purchase. It charges nothing.
+      </Text>
+      <Button kind="plain" label="Restore purchases" onPress={restore} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: space.sm },
+  buy: { minHeight: 52, marginTop: space.sm },
+  centred: { textAlign: 'center' },
+});

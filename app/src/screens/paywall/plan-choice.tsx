@@ -1,0 +1,67 @@
+import type { Product } from '@notesort/core';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Chip } from '../../ui/chip';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { radius, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+
+const NAMES = { year: 'Yearly', month: 'Monthly' } as const;
+
+interface Props {
+  plans: readonly Product[];
+  chosen: Product | undefined;
+  onChoose: (productId: string) => void;
+}
+
+export function PlanChoice({ plans, chosen, onChoose }: Props): ReactNode {
+  return (
+    <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+      {plans.map(({ id, period, displayPrice, trial }) => {
+        const on = id === chosen?.id;
+        return (
+          <Touchable
+            key={id}
+            role="radio"
+            aria-checked={on}
+            onPress={() => onChoose(id)}
+            style={[styles.plan, on && styles.chosen]}
+          >
+            <Icon glyph={on ? CircleDot : Circle} color={on ? 'accent' : 'pencil'} />
+            <View style={styles.name}>
+              <Text variant="strong">{NAMES[period]}</Text>
+              {trial && <Chip color="accent" label="Free trial" />}
+            </View>
+            <Text variant="strong">
+              {displayPrice}
+              <Text variant="secondary" color="pencil">{` a ${period}`}</Text>
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  plans: { gap: space.sm },
+  plan: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.slip,
+    borderWidth: 1,
+    borderColor: theme.colors.rule,
+    backgroundColor: theme.colors.slip,
+  },
+  chosen: { borderColor: theme.colors.accent },
+  name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+}));

@@ -1,0 +1,91 @@
+import type { Category } from '@notesort/core';
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import Palette from 'lucide-react-native/icons/palette';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { CATEGORY_LOOKS } from '../../components/category-look';
+import { Chip } from '../../ui/chip';
+import { GridPaper } from '../../ui/grid-paper';
+import { Group } from '../../ui/group';
+import { Row } from '../../ui/row';
+import { Swatch } from '../../ui/swatch';
+import { radius, space } from '../../ui/tokens';
+
+/** Each card of the drawing, as the lengths of its lines. */
+const SKETCH: readonly [Category, `${number}%`[][]][] = [
+  ['task', [['90%', '55%'], ['70%'], ['85%']]],
+  ['idea', [['95%', '85%', '40%'], ['60%']]],
+  ['waiting', [['75%'], ['90%', '65%']]],
+];
+
+/** What the subscription unlocks on this platform, and nothing that it lacks. */
+export function ProFeatures(): ReactNode {
+  return (
+    <Group>
+      <BoardSketch />
+      <Row
+        glyph={Columns3}
+        glyphColor="accent"
+        label="The board"
+        detail="A column for each category. Move a card to file it."
+      />
+      <Row glyph={Palette} glyphColor="accent" label="Three themes" detail="Green, blue and purple">
+        <View style={styles.swatches}>
+          <Swatch accent="green" />
+          <Swatch accent="blue" />
+          <Swatch accent="purple" />
+        </View>
+      </Row>
+    </Group>
+  );
+}
+
+function BoardSketch(): ReactNode {
+  return (
+    <View aria-hidden style={styles.sketch}>
+      <GridPaper />
+      {SKETCH.map(([category, cards]) => (
+        <View key={category} style={styles.column}>
+          <View style={styles.heading}>
+            <Chip {...CATEGORY_LOOKS[category]} label={category} />
+          </View>
+          {cards.map((lines) => (
+            <View key={lines.join()} style={styles.card}>
+              {lines.map((width) => (
+                <View key={width} style={styles.line(width)} />
+              ))}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  sketch: {
+    flexDirection: 'row',
+    gap: space.md,
+    padding: space.lg,
+    backgroundColor: theme.colors.paper,
+  },
+  column: { flex: 1, gap: space.sm - 2 },
+  heading: { alignItems: 'flex-start', marginBottom: 2 },
+  card: {
+    gap: 6,
+    padding: 10,
+    borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: theme.colors.rule,
+    backgroundColor: theme.colors.slip,
+  },
+  line: (width: `${number}%`) => ({
+    width,
+    height: 5,
+    borderRadius: 3,
+    backgroundColor: theme.colors.rule,
+  }),
+  swatches: { flexDirection: 'row', gap: space.xs },
+}));

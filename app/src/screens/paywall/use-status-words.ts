@@ -1,0 +1,18 @@
+import { dateOf, type Access } from '@notesort/core';
+
+import { useCore } from '../../data/core-provider';
+import { useToday } from '../../data/use-today';
+import { formatDay } from '../../ui/date-format';
+
+/** "Active until 6 Jan 2028", "Ended yesterday" or "Not subscribed". */
+export function useStatusWords(access: Access | undefined): string | undefined {
+  const { clock } = useCore();
+  const today = useToday();
+  if (!access) return undefined;
+  if (access.status === 'never') return 'Not subscribed';
+  const end = access.entitlement?.expiresAt;
+  if (!end) return access.status === 'active' ? 'Active' : 'Ended';
+  const day = formatDay(dateOf(clock.toLocal(new Date(end))), today);
+  const inSentence = /\d/.test(day) ? day : day.toLowerCase();
+  return `${access.status === 'active' ? 'Active until' : 'Ended'} ${inSentence}`;
+}

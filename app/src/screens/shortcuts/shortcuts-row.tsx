@@ -1,0 +1,4 @@
+/** Only the browser has keyboard shortcuts. */
+export function ShortcutsRow(): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+/** Only the browser has keyboard shortcuts. */
+export function useAppShortcuts(): void {}

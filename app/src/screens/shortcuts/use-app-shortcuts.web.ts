@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+
+import { useSettings } from '../../data/use-settings';
+import { allowCharacterShortcuts, useShortcuts } from '../../ui/use-shortcuts.web';
+import { openTab } from '../shell/tab-list';
+import { TABS } from '../shell/tabs';
+import { useShortcutsSheet } from './shortcuts-sheet';
+
+const FRAMES_TO_WAIT = 60;
+
+/** A tab that has just been opened takes a few frames to show its field. */
+function focusField(label: string, framesLeft = FRAMES_TO_WAIT): void {
+  const field = document.querySelector<HTMLElement>(`[aria-label="${label}"]`);
+  field?.focus();
+  if (document.activeElement !== field && framesLeft > 0) {
+    requestAnimationFrame(() => focusField(label, framesLeft - 1));
+  }
+}
+
+function goToField(path: string, label: string): void {
+  openTab({ path });
+  focusField(label);
+}
+
+/** The other keys would be typed into a field, so Escape leads out of it. */
+function leaveField(event: KeyboardEvent): void {
+  const { key, target, isComposing } = event;
+  if (key !== 'Escape' || isComposing || !(target instanceof HTMLElement)) return;
+  if (target.matches('input, textarea')) target.blur();
+}
+
+/** The keys that work on every screen. */
+export function useAppShortcuts(): void {
+  const allowed = useSettings()?.shortcuts ?? true;
+  useEffect(() => allowCharacterShortcuts(allowed), [allowed]);
+  useEffect(() => {
+    // A text field stops its keys from bubbling.
+    document.addEventListener('keydown', leaveField, true);
+    return () => document.removeEventListener('keydown', leaveField, true);
+  }, []);
+  useShortcuts({
+    ...Object.fromEntries(TABS.map((tab, index) => [index + 1, () => openTab(tab)])),
+    n: () => goToField('/', 'New note'),
+    '/': () => goToField('/search', 'Search notes'),
+    '?': useShortcutsSheet(),
+  });
+}

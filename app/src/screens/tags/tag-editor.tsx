@@ -1,0 +1,57 @@
+import { tagKey, type Tag, type TagUse } from '@notesort/core';
+import Hash from 'lucide-react-native/icons/hash';
+import Merge from 'lucide-react-native/icons/merge';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+
+import { countNotes } from '../../components/count-notes';
+import { TagField } from '../../components/tags/tag-field';
+import { useCommands, type Commands } from '../../data/use-commands';
+import { LinkRow } from '../../ui/link-row';
+import { useOverlays } from '../../ui/overlays';
+import { Row } from '../../ui/row';
+
+/** The content of a tag's sheet. Every change can be undone, so none asks first. */
+export function TagEditor({ tag, others }: { tag: TagUse; others: readonly Tag[] }): ReactNode {
+  const { openSheet, closeSheet } = useOverlays();
+  const { runUndoable } = useCommands();
+
+  const change: Commands['runUndoable'] = (done, command) => {
+    closeSheet();
+    runUndoable(done, command);
+  };
+
+  function merge(into: Tag): void {
+    change(`Merged #${tag.name} into #${into.name}`, ({ tags }) => tags.merge(tag.id, into.id));
+  }
+
+  function rename(name: string): void {
+    const taken = others.find((other) => tagKey(other.name) === tagKey(name));
+    if (taken) merge(taken);
+    else if (name === tag.name) closeSheet();
+    else change(`Renamed to #${name}`, ({ tags }) => tags.rename(tag.id, name));
+  }
+
+  function chooseOther(): void {
+    const rows = others.map((other) => (
+      <Row key={other.id} glyph={Hash} label={other.name} onPress={() => merge(other)} />
+    ));
+    openSheet(`Merge #${tag.name} into`, rows);
+  }
+
+  return (
+    <>
+      <TagField label="Tag name" action="Rename" initialName={tag.name} onName={rename} />
+      {others.length > 0 && (
+        <LinkRow label="Merge into another tag" glyph={Merge} onPress={chooseOther} />
+      )}
+      <Row
+        label="Delete tag"
+        detail={`Takes it off ${countNotes(tag.count)}. No note is deleted.`}
+        glyph={Trash2}
+        glyphColor="danger"
+        onPress={() => change(`Deleted #${tag.name}`, ({ tags }) => tags.erase(tag.id))}
+      />
+    </>
+  );
+}
