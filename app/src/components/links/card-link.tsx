@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useHold } from '../card-gestures';
 import { LinkSummary } from './link-summary';
 
 interface Props {
@@ -17,7 +16,7 @@ interface Props {
 /** Takes the place of the words on the card of a note that is only a link. */
 export function CardLink({ note, query, compact, onOpen }: Props): ReactNode {
   return (
-    <Touchable onPress={onOpen} onLongPress={useHold(note)} style={styles.target}>
+    <Touchable onPress={onOpen} style={styles.target}>
       <LinkSummary note={note} query={query} shape={compact ? 'tile' : 'row'} />
     </Touchable>
   );
