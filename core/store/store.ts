@@ -20,12 +20,14 @@ export interface Store {
 }
 
 // FULL puts each commit on the disk before it is acknowledged. Without secure_delete, an erased
-// note could still be read from the file's free pages.
+// note could still be read from the file's free pages. Triggers give each statement a journal,
+// which is slow in a temporary file.
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16000;`;
 
 /** Opens and migrates the database. `beforeCommit` ends every transaction that is not quiet. */

@@ -17,8 +17,12 @@ const COLUMNS = getTableColumns(notes);
 const FIELDS = Object.keys(COLUMNS).filter(
   (name): name is Field => !['seq', 'change', 'shelf'].includes(name),
 );
-const INSERT = `INSERT INTO notes (change, ${FIELDS.join(', ')})
-  VALUES (?${', ?'.repeat(FIELDS.length)})`;
+const ROW = `(?${', ?'.repeat(FIELDS.length)})`;
+const INSERT = `INSERT INTO notes (change, ${FIELDS.join(', ')}) VALUES ${ROW}`;
+
+/** A statement costs a journal, and on the phone a call to native code, whatever it holds. */
+const MANY = 50;
+const INSERT_MANY = INSERT + `, ${ROW}`.repeat(MANY - 1);
 
 function toSql(field: Field, value: unknown): SqlValue {
   return value === null ? null : (COLUMNS[field].mapToDriverValue(value) as SqlValue);
@@ -34,10 +38,16 @@ async function nextChange(tx: Db): Promise<number> {
 
 export async function insertNotes(tx: Db, added: readonly NoteFields[]): Promise<void> {
   const change = await nextChange(tx);
-  await tx.driver.runEach(
-    INSERT,
-    added.map((note) => [change, ...FIELDS.map((field) => toSql(field, note[field]))]),
-  );
+  for (let at = 0; at < added.length;) {
+    const count = added.length - at >= MANY ? MANY : 1;
+    const params: SqlValue[] = [];
+    for (const note of added.slice(at, at + count)) {
+      params.push(change);
+      for (const field of FIELDS) params.push(toSql(field, note[field]));
+    }
+    await tx.driver.query(count === MANY ? INSERT_MANY : INSERT, params);
+    at += count;
+  }
 }
 
 /** The fields of a patch that differ from the note. */
