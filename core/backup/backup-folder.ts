@@ -29,7 +29,7 @@ export interface BackupCopies extends BackupShelf {
 }
 
 /** Where the `notesort` server keeps the web app's copies. */
-export const BACKUPS_PATH = '/backups';
+export const BACKUPS_PATH = '/backup-copies';
 
 /** A failure of the file system as the user should read it. */
 export function fileWriteError(cause: unknown): UserError {

@@ -1,3 +1,4 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import type { SourceFile } from './import-source';
 import { LIMITS, sizeInWords } from './limits';
 import { notABackup } from './not-a-backup';
@@ -16,18 +17,23 @@ export async function readBytes(file: SourceFile): Promise<Uint8Array> {
   return bytes.subarray(0, length);
 }
 
-/** A UTF-8 file of any size in pieces, without its byte order mark. Other bytes are refused. */
+/** UTF-8, unless a byte order mark says UTF-16, as files saved on Windows may. */
+function decoderFor(start: Uint8Array, fatal: boolean): InstanceType<typeof TextDecoder> {
+  return new TextDecoder(getBOMEncoding(start) ?? 'utf-8', { fatal });
+}
+
+/** A text file of any size in pieces, without its byte order mark. Other bytes are refused. */
 export async function* textChunks(file: SourceFile): AsyncGenerator<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const decode = (chunk?: Uint8Array): string => {
+  let decoder: InstanceType<typeof TextDecoder> | undefined;
+  const decode = (chunk: Uint8Array, stream: boolean): string => {
     try {
-      return decoder.decode(chunk, { stream: chunk !== undefined });
+      return (decoder ??= decoderFor(chunk, true)).decode(chunk, { stream });
     } catch (cause) {
       throw notABackup(`${file.path} is not UTF-8 text, or is cut short`, cause);
     }
   };
-  for await (const chunk of file.chunks()) yield decode(chunk);
-  yield decode();
+  for await (const chunk of file.chunks()) yield decode(chunk, true);
+  yield decode(new Uint8Array(0), false);
 }
 
 /** A file of up to `LIMITS.wholeFileBytes` as text, without its byte order mark. */
@@ -40,15 +46,14 @@ export async function readText(file: SourceFile): Promise<string> {
 
 /** The first 4,096 bytes as text, for recognising a format. Any bytes will do. */
 export async function readHead(file: SourceFile): Promise<string> {
-  const decoder = new TextDecoder();
-  let head = '';
+  const head = new Uint8Array(Math.min(HEAD_LENGTH, file.size));
   let length = 0;
   for await (const chunk of file.chunks()) {
-    head += decoder.decode(chunk.subarray(0, HEAD_LENGTH - length), { stream: true });
+    head.set(chunk.subarray(0, head.length - length), length);
     length += chunk.length;
     if (length >= HEAD_LENGTH) break;
   }
-  return head;
+  return decoderFor(head, false).decode(head, { stream: true });
 }
 
 function refuseIfHuge({ path, size }: SourceFile): void {

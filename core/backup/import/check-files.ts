@@ -52,6 +52,9 @@ async function readSource(
     if (tagsFile) await readTagsFile(tagsFile, to.source);
     const others = await readNoteFiles(from, to.source);
     if (others.length > 0) await readForeign({ ...from, files: others });
+    for (const { path } of from.files.filter((file) => !/\.(?:md|jpg|png)$/i.test(file.path))) {
+      to.stage.skipped.add({ reason: 'Files that are not notes or their photos', what: path });
+    }
     return OWN_FORMAT;
   }
 

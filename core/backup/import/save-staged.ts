@@ -14,6 +14,9 @@ import type { Stage, StagedBatch } from './stage';
 import type { Outcome } from './summary';
 import { addTags, writeMerges, type PlannedNote } from './write-merges';
 
+/** The commit would index all notes at once, with no progress and no way to cancel. */
+const BATCHES_PER_INDEXING = 4;
+
 export interface Saved {
   readonly counts: Record<Outcome | 'setAside', number>;
   /** The photo files that notes now name. */
@@ -71,6 +74,7 @@ export async function saveStaged(
 ): Promise<Saved> {
   const counts = { new: 0, updated: 0, restored: 0, unchanged: 0, setAside: 0 };
   const usedFiles = new Set<string>();
+  let batches = 0;
   let source: StagedBatch['tags'] | undefined;
   let unusedTags = new Map<string, TagRecord>();
 
@@ -92,8 +96,7 @@ export async function saveStaged(
     }
     await addTags(tx, context, firstUsed);
     await writeMerges(tx, context, plans);
-    // The commit would do this for all notes at once, with no progress and no way to cancel.
-    await updateSearchIndex(tx);
+    if (++batches % BATCHES_PER_INDEXING === 0) await updateSearchIndex(tx);
     await work.advance(batch.notes.length);
   }
   return { counts, usedFiles };

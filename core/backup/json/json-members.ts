@@ -12,12 +12,16 @@ const NOT_SPACE = /[^ \t\r\n]/g;
 const MARK = /["[\]{}]/g;
 const END_OF_WORD = /[\s,\]}]/g;
 const LONGEST_QUICK_LINE = 32 * 1024;
-/** A line with fewer opening brackets than this cannot be nested past the limit. */
-const MANY_BRACKETS = new RegExp(`^(?:[^[{]*[[{]){${LIMITS.nesting}}`);
 
 function search(pattern: RegExp, text: string, from: number): number {
   pattern.lastIndex = from;
   return pattern.test(text) ? pattern.lastIndex - 1 : -1;
+}
+
+function countOf(char: string, text: string): number {
+  let count = 0;
+  for (let at = text.indexOf(char); at >= 0; at = text.indexOf(char, at + 1)) count++;
+  return count;
 }
 
 /** Just past the string that opens at `start`, or -1 if the text ends first. */
@@ -96,7 +100,7 @@ class JsonText {
     if (lineEnd < 0 || lineEnd - this.at > LONGEST_QUICK_LINE) return undefined;
     const end = this.text.lastIndexOf('}', lineEnd) + 1;
     const line = this.text.slice(this.at, end);
-    if (MANY_BRACKETS.test(line)) return undefined;
+    if (countOf('{', line) + countOf('[', line) > LIMITS.nesting) return undefined;
     try {
       const record: unknown = JSON.parse(line);
       this.at = end;

@@ -9,6 +9,9 @@ import { jsonMembers } from './json-members';
 
 const photoWithData = z.extend(photoRecord, { data: z.nullish(z.string()) });
 
+/** Compiled on first use, which makes checking a note several times quicker. */
+let quickNoteRecord: typeof noteRecord | undefined;
+
 /** Whatever the order of its keys, a backup opens with one of these. */
 export function looksLikeJsonBackup(head: string): boolean {
   return /^\s*\{\s*"(?:version|exportedAt|notes)"\s*:/.test(head);
@@ -23,7 +26,10 @@ function decodePhoto(data: string, where: string): Uint8Array {
 }
 
 async function stageItem(list: string, value: unknown, at: number, to: SourceStage): Promise<void> {
-  if (list === 'notes') await to.note(parseRecord(noteRecord, value, `note ${at}`));
+  if (list === 'notes') {
+    quickNoteRecord ??= z.compile(noteRecord);
+    await to.note(parseRecord(quickNoteRecord, value, `note ${at}`));
+  }
   if (list === 'tags') to.tag(parseRecord(tagRecord, value, `tag ${at}`));
   if (list === 'photos') {
     const { data, ...photo } = parseRecord(photoWithData, value, `photo ${at}`);

@@ -1,0 +1,160 @@
+import { describe, expect, test } from 'vitest';
+import { createMemoryBackups } from '../testing/memory-backups';
+import { BACKUP_AFTER_MS } from './automatic-backups';
+import { backupName, outdatedBackups, scratchName } from './backup-names';
+import { summaryInWords } from './in-words';
+import { createBackupApp, png, storedAs, textOf, type BackupApp } from './testing/backup-app';
+
+const DAY = 86_400_000;
+
+async function wait({ core, clock }: BackupApp, ms = BACKUP_AFTER_MS) {
+  await core.settled();
+  clock.advance(ms);
+  await core.settled();
+}
+
+const listed = async ({ core }: BackupApp) =>
+  (await core.backup.automatic()).map(({ madeAt, notes }) => `${madeAt.slice(5, 10)}: ${notes}`);
+
+test('one backup is made a day, soon after launch or a change, and the last seven are kept', async () => {
+  const app = await createBackupApp();
+  await app.add('first');
+  expect(await listed(app)).toEqual([]);
+  await wait(app);
+  await app.add('second');
+  await wait(app);
+  expect(await listed(app)).toEqual(['01-06: 1']);
+
+  for (let day = 0; day < 8; day++) {
+    await app.add('another');
+    await wait(app, DAY);
+  }
+  expect(await listed(app)).toEqual(
+    [14, 13, 12, 11, 10, 9, 8].map((day) => `01-${String(day).padStart(2, '0')}: ${day - 4}`),
+  );
+});
+
+test('days with no change, or with no notes left, push no backup out', async () => {
+  const app = await createBackupApp();
+  const { id } = await app.add('only');
+  await wait(app);
+  for (let day = 0; day < 20; day++) {
+    if (day === 10) await app.core.notes.remove([id]);
+    await wait(app, DAY);
+  }
+  expect(await listed(app)).toEqual(['01-06: 1']);
+});
+
+test('it has no photo bytes, and restoring it is an ordinary merge that keeps the photos here', async () => {
+  const backupFolder = createMemoryBackups();
+  const app = await createBackupApp({ backupFolder });
+  const [a] = [await app.add('a'), await app.add('b')];
+  await app.core.photos.add({ noteId: a.id }, [storedAs(png())]);
+  await wait(app);
+  const [[name, bytes] = []] = backupFolder.files;
+  expect(JSON.parse(textOf(bytes!)).photos).toEqual([
+    expect.not.objectContaining({ data: expect.anything() }),
+  ]);
+
+  await app.core.notes.remove([a.id]);
+  await app.add('c');
+  expect(summaryInWords((await app.core.backup.restore(name!))!)).toBe('1 restored, 1 unchanged');
+  expect(await app.texts()).toEqual(['a', 'b', 'c']);
+  expect((await app.settle(a.id)).photos).toHaveLength(1);
+});
+
+test('an export brings the photos that a restored automatic backup lacked', async () => {
+  const backupFolder = createMemoryBackups();
+  const [lost, fresh] = [await createBackupApp({ backupFolder }), await createBackupApp()];
+  await lost.core.photos.add({ noteId: (await lost.add('receipt')).id }, [storedAs(png())]);
+  await wait(lost);
+  expect((await fresh.bringIn([...backupFolder.files.values()][0]!)).notKept).toMatchObject([
+    { reason: 'Photos are not in this backup', examples: ['receipt'] },
+  ]);
+  expect(await fresh.bringIn(await lost.exported())).toMatchObject({ updated: 1 });
+  expect(await fresh.contents()).toEqual(await lost.contents());
+});
+
+test('what an interrupted import left is removed once it is a day old', async () => {
+  const backupFolder = createMemoryBackups();
+  const app = await createBackupApp({ backupFolder });
+  const [old, recent] = [2 * DAY, 1000].map((ago) =>
+    scratchName(new Date(+app.clock.now() - ago), 'x'),
+  );
+  for (const name of [old!, recent!, 'mine.txt']) backupFolder.files.set(name, new Uint8Array(1));
+  await app.add('a note');
+  await wait(app);
+  expect(await backupFolder.list()).toEqual([recent, 'mine.txt', expect.stringMatching(/json$/)]);
+});
+
+describe('with copies outside the storage', () => {
+  function createServer() {
+    const shelf = createMemoryBackups();
+    const server = {
+      isUp: true,
+      browser() {
+        const backupFolder = createMemoryBackups();
+        async function keep(name: string) {
+          if (!server.isUp) return false;
+          shelf.files.set(name, backupFolder.files.get(name)!);
+          outdatedBackups(await shelf.list(), name).forEach(shelf.remove);
+          return true;
+        }
+        return createBackupApp({ backupFolder, backupCopies: { ...shelf, keep } });
+      },
+    };
+    return server;
+  }
+
+  test('today’s backup follows each change, and is offered to an app that is found empty', async () => {
+    const server = createServer();
+    const before = await server.browser();
+    for (const text of ['a', 'b']) {
+      await before.add(text);
+      await wait(before);
+    }
+    expect(await listed(before)).toEqual(['01-06: 2']);
+    expect(await before.core.backup.foundAfterLoss()).toBeNull();
+
+    const cleared = await server.browser();
+    const found = await cleared.core.backup.foundAfterLoss();
+    await cleared.core.backup.restore(found!.name);
+    expect(await cleared.contents()).toEqual(await before.contents());
+    expect(await cleared.core.backup.foundAfterLoss()).toBeNull();
+  });
+
+  test('an app that starts anew never replaces the backups of the one before', async () => {
+    const server = createServer();
+    const before = await server.browser();
+    await before.core.notes.captureMany(['a', 'b', 'c']);
+    await wait(before);
+    const cleared = await server.browser();
+    for (let day = 0; day < 10; day++) {
+      await cleared.core.notes.remove((await cleared.list()).map(({ id }) => id));
+      await cleared.add('new');
+      await wait(cleared, day === 0 ? BACKUP_AFTER_MS : DAY);
+    }
+    expect(await listed(cleared)).toContain('01-06: 3');
+  });
+
+  test('a copy that could not be made is made when the app is next in front', async () => {
+    const server = createServer();
+    const app = await server.browser();
+    server.isUp = false;
+    await app.add('a');
+    await wait(app);
+    await wait(app);
+    expect(await listed(await server.browser())).toEqual([]);
+    server.isUp = true;
+    app.core.wake('foreground');
+    await wait(app);
+    expect(await listed(await server.browser())).toEqual(['01-06: 1']);
+  });
+});
+
+test('the backup just written stays, even if the clock was set back', () => {
+  const on = (day: string) =>
+    backupName({ madeAt: `${day}T10:00`, notes: 1, installation: 'abcd1234' });
+  const week = [1, 2, 3, 4, 5, 6, 7].map((day) => on(`2027-01-0${day}`));
+  expect(outdatedBackups([...week, on('2020-01-01')], on('2020-01-01'))).toEqual([week[0]]);
+});
