@@ -116,7 +116,7 @@ async function readNote(
       ...remarks(text || file.path, [
         created.problem,
         edited.problem,
-        !!note.color && note.color !== 'DEFAULT' && 'Colours are not kept',
+        !/default/i.test(note.color || 'default') && 'Colours are not kept',
         !!note.sharees?.length && REASONS.sharing,
         !!note.tasks?.length && 'Takeout leaves out the time of a reminder',
       ]),

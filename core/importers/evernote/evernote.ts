@@ -127,6 +127,7 @@ function toItem(note: Element, file: SourceFile, moment: ImportMoment): ForeignI
 export const evernote = fileImporter({
   name: 'Evernote',
   inZip: /\.enex$/i,
+  ownsName: true,
   begins: (head, { path }) =>
     /^\s*</.test(head) && /<(?:!DOCTYPE )?en-export\b/.test(head) && !MARKDOWN_NAME.test(path),
   async *read(file, moment) {

@@ -9,10 +9,18 @@ import { fileImporter } from '../reading/file-importer';
 import { base64Image, isImageType } from '../reading/images';
 import { REASONS, remarks, skipped } from '../reading/remarks';
 import { TaskProperties } from './properties';
-import { scheduleOf } from './schedule';
+import { OCCURRENCES_NOT_KEPT, scheduleOf } from './schedule';
 import { zonesOf } from './zones';
 
 const NOT_TASKS = new Set(['vevent', 'vjournal']);
+
+/** Drops blank lines, and spaces at the end of a line unless the next one continues it. */
+function withoutPadding(text: string): string {
+  const lines = text.split('\n').filter((line) => line.trim() !== '');
+  return lines
+    .map((line, at) => (/^[ \t]/.test(lines[at + 1] ?? '') ? line : line.trimEnd()))
+    .join('\n');
+}
 
 /** The parser ends a component at any `END`, so a line that is lost would join two tasks. */
 function refuseIfUnbalanced(text: string, { path }: SourceFile): void {
@@ -107,7 +115,7 @@ function toItem(
     images,
     notKept: remarks(text, [
       ...task.problems,
-      closed.length < occurrences.length && 'Changes to single occurrences are not kept',
+      closed.length < occurrences.length && OCCURRENCES_NOT_KEPT,
       task.has('related-to') && REASONS.subtask,
       task.has('attendee') && REASONS.sharing,
       !!task.component.getFirstSubcomponent('valarm') &&
@@ -140,9 +148,10 @@ function* itemsIn(text: string, moment: ImportMoment): Generator<ForeignItem> {
 export const icalendar = fileImporter({
   name: 'iCalendar',
   inZip: /\.(?:ics|ical)$/i,
+  ownsName: true,
   begins: (head) => /^\s*BEGIN:V(?:CALENDAR|TODO)\b/i.test(head),
   async *read(file, moment) {
-    const text = withLineFeeds(await readText(file));
+    const text = withoutPadding(withLineFeeds(await readText(file)));
     refuseIfUnbalanced(text, file);
     try {
       yield* itemsIn(text, moment);

@@ -7,8 +7,10 @@ import { occurrenceAfter } from '../../tasks/repeat';
 import { addDays, daysBetween, weekdayOf } from '../../time/calendar-days';
 import { dueAt } from '../reading/moments';
 import { REASONS } from '../reading/remarks';
-import { repeatRule } from '../reading/repeat-rule';
+import { lastDayRule, repeatRule } from '../reading/repeat-rule';
 import type { CalendarTime, TaskProperties } from './properties';
+
+export const OCCURRENCES_NOT_KEPT = 'Changes to single occurrences are not kept';
 
 const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'] as const;
 /** A repeat with more occurrences than this is taken to be still going. */
@@ -50,7 +52,7 @@ function toRepeat(rule: Rule, dates: readonly LocalDate[], due: LocalDate): Repe
   }
   if (freq === 'monthly' && bymonthday === -1 && interval === 1 && !bymonth) {
     const isLastDay = addDays(due, 1).endsWith('-01');
-    return isLastDay ? repeatRule(freq, 1, `${due.slice(0, 4)}-01-31`) : null;
+    return isLastDay ? lastDayRule(due) : null;
   }
   const namesOwnDay = dates.some(
     (date) =>
@@ -120,9 +122,9 @@ export function scheduleOf(
   const passed = new Set(settled.map(({ here }) => addDays(here.dueDate, lead)));
   let { dueDate } = first;
   while (passed.delete(dueDate)) dueDate = occurrenceAfter(repeat, dueDate);
-  if (passed.size > 0) task.problems.push('Changes to single occurrences are not kept');
+  if (passed.size > 0) task.problems.push(OCCURRENCES_NOT_KEPT);
   if (hasEnded(rule, repeat, first.dueDate, today)) {
-    task.problems.push('A repeat that has ended is not set');
+    task.problems.push(REASONS.repeatEnded);
     return { due: { ...first, dueDate } };
   }
   if (rule.until || rule.count) task.problems.push(REASONS.repeatEnd);

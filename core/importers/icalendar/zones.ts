@@ -27,9 +27,9 @@ function clockOf(timeZone: string): WallClock | undefined {
       hour: numeric,
       minute: numeric,
     });
-  } catch (error) {
-    if (error instanceof RangeError) return undefined;
-    throw error;
+  } catch {
+    // The system knows no such zone.
+    return undefined;
   }
   return (moment) => {
     const numbers = format.format(new Date(moment)).match(/\d+/g) ?? [];

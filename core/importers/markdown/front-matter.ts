@@ -29,20 +29,20 @@ function parseYaml(yaml: string): unknown {
   }
 }
 
-/** Mends what people and lax exporters write: ragged lists, bare `#tags`, colons in a title. */
+const alignLists = (yaml: string): string => yaml.replace(/^[ \t]*- /gm, '  - ');
+
+/** Mends what people and lax exporters write: ragged lists, and colons in a title. */
 function mend(yaml: string): string {
-  return yaml
-    .replace(/^[ \t]*- /gm, '  - ')
-    .replace(
-      /^(title: +)([^\s"'|>].*)$/gim,
-      (_, key: string, title: string) => key + JSON.stringify(title),
-    );
+  return alignLists(yaml).replace(
+    /^(title: +)([^\s"'|>].*)$/gim,
+    (_, key: string, title: string) => key + JSON.stringify(title),
+  );
 }
 
-/** YAML would take `#work` for a comment. */
-function withoutTagMarks(yaml: string): string {
-  return yaml.replace(/^tags?:.*(?:\n[ \t]*- .*)*/im, (tags) =>
-    tags.replace(/([ [,])#(?=\S)/g, '$1'),
+/** YAML would take `#work` for a comment, and an item indented further for more of the last. */
+function withPlainTags(yaml: string): string {
+  return yaml.replace(/^(?:tags?|keywords):.*(?:\n[ \t]*- .*)*/gim, (tags) =>
+    alignLists(tags).replace(/([ [,])#(?=\S)/g, '$1'),
   );
 }
 
@@ -59,7 +59,7 @@ export function splitFrontMatter(text: string): FrontMatter {
   const written = text.slice(start, start + closing.index);
   const body = text.slice(start + closing.index + closing[0].length);
   if (written.trim() === '') return { ...none, body };
-  const yaml = withoutTagMarks(written);
+  const yaml = withPlainTags(written);
   const first = parseYaml(yaml);
   const value = first instanceof YAMLException ? parseYaml(mend(yaml)) : first;
   if (value instanceof YAMLException) return unread;

@@ -1,5 +1,6 @@
 import type { ForeignItem } from '../../backup/foreign-note';
 import type { Importer, ImportMoment, ImportSource, SourceFile } from '../../backup/import-source';
+import { notABackup } from '../../backup/not-a-backup';
 import { readHead } from '../../backup/read-file';
 import { REASONS, skipped } from './remarks';
 
@@ -10,6 +11,8 @@ interface FileFormat {
   readonly name: string;
   /** Which entries of a zip to look at. A file picked by itself may have any name. */
   readonly inZip: RegExp;
+  /** Whether only this format has such names, so that an entry that begins otherwise is damaged. */
+  readonly ownsName?: boolean;
   /** Other entries that the app writes, which are not worth reporting. */
   readonly companions?: RegExp;
   begins(head: string, file: SourceFile): boolean;
@@ -37,6 +40,8 @@ export function fileImporter(format: FileFormat): Importer {
       for (const file of source.files) {
         if (isCandidate(file, source) && format.begins(await readHead(file), file)) {
           yield* format.read(file, moment, source);
+        } else if (format.ownsName && isCandidate(file, source)) {
+          throw notABackup(`${file.path} does not begin as ${format.name} files do`);
         } else if (!format.companions?.test(file.path)) {
           yield skipped(REASONS.otherFile, file.path);
         }

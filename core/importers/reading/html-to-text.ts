@@ -13,20 +13,23 @@ const BLOCKS = names(
   'address article aside caption center dd div dl dt figcaption figure footer header main nav p section',
 );
 
+const MAX_CELL_LINES = 4;
+
 /** Converts the elements as they open. Each returns what to do when it closes. */
 class Converter {
   readonly out = new MarkdownLines();
   hidden = 0;
   private code = 0;
   private readonly lists: { isNumbered: boolean; isChecklist: boolean; count: number }[] = [];
-  private cells = 0;
-  private rowsDone = 0;
-  /** Inside a link or struck text, which is written as a whole when it closes. */
-  private held: string | undefined;
+  /** For each open table: how many rows it has given, and the line at which each cell began. */
+  private readonly tables: { rows: number; cells: number[]; holdsTable: boolean }[] = [];
+  /** The open link and struck text, each of which is written as a whole when it closes. */
+  private readonly spans: { kind: 'link' | 'struck'; text: string }[] = [];
 
   text(text: string): void {
     if (this.hidden > 0) return;
-    if (this.held !== undefined) this.held += text;
+    const span = this.spans.at(-1);
+    if (span) span.text += text;
     else if (this.code === 0) this.out.writeWords(text);
     else {
       text.split('\n').forEach((line, at) => {
@@ -40,17 +43,18 @@ class Converter {
     const { out } = this;
     const style = attributes.style ?? '';
     if (HIDDEN.has(name)) return this.hide();
-    if (this.held !== undefined) {
-      if (name === 'br' || BLOCKS.has(name)) this.held += ' ';
+    if (name === 'a') return this.link(attributes.href?.trim() ?? '');
+    if (/^(?:s|strike|del)$/.test(name) || (name === 'span' && style.includes('line-through'))) {
+      return this.span('struck', (words) => words && `~~${words}~~`);
+    }
+    if (this.spans.length > 0) {
+      if (BLOCKS.has(name) || /^(?:br|li|td|h\d)$/.test(name)) this.text(' ');
       return undefined;
     }
     if (name === 'pre' || /-en-codeblock: ?true/.test(style)) return this.codeBlock();
     if (/^h[1-6]$/.test(name)) return this.block(`${'#'.repeat(Number(name[1]))} `);
     if (BLOCKS.has(name)) return this.block();
-    if (/^(?:s|strike|del)$/.test(name)) return this.inline((words) => words && `~~${words}~~`);
     switch (name) {
-      case 'a':
-        return this.link(attributes.href?.trim() ?? '');
       case 'ul':
       case 'ol':
         return this.list(name === 'ol', style, Number(attributes.start ?? 1) || 1);
@@ -59,13 +63,14 @@ class Converter {
       case 'blockquote':
         return this.indented('> ');
       case 'table':
-        if (out.rows === 0) this.rowsDone = 0;
-        return this.block();
+        return this.table();
       case 'tr':
         return this.row();
       case 'td':
       case 'th':
-        return this.cell();
+        out.end();
+        this.tables.at(-1)?.cells.push(out.lines.length);
+        return this.block();
       case 'br':
         out.end(true);
         break;
@@ -93,7 +98,7 @@ class Converter {
 
   private box(isChecked: boolean): void {
     const { out } = this;
-    if (out.rows > 0) return out.write(checkbox(isChecked).slice(2));
+
     out.end();
     out.marker = checkbox(isChecked);
   }
@@ -102,7 +107,7 @@ class Converter {
     const { out } = this;
     out.end();
     const before = out.marker;
-    if (out.rows === 0) out.marker ||= marker;
+    out.marker ||= marker;
     return () => {
       out.end();
       // An empty heading or checkbox must not lend its mark to the next line.
@@ -110,11 +115,11 @@ class Converter {
     };
   }
 
-  private indented(indent: string, marker = ''): () => void {
+  private indented(indent: string): () => void {
     const { out } = this;
     out.end();
     out.indents.push(indent);
-    if (marker && out.rows === 0) out.marker = marker;
+
     return () => {
       out.end();
       out.indents.pop();
@@ -136,7 +141,7 @@ class Converter {
     const list = this.lists.at(-1);
     const close = this.block();
     if (list?.isChecklist) this.box(/--en-checked: ?true/.test(style));
-    else if (this.out.rows === 0) this.out.marker = list?.isNumbered ? `${list.count++}. ` : '- ';
+    else this.out.marker = list?.isNumbered ? `${list.count++}. ` : '- ';
     return close;
   }
 
@@ -147,38 +152,50 @@ class Converter {
     };
   }
 
+  private table(): () => void {
+    const outer = this.tables.at(-1);
+    if (outer) outer.holdsTable = true;
+    this.tables.push({ rows: 0, cells: [], holdsTable: false });
+    this.out.end();
+    return () => void this.tables.pop();
+  }
+
+  /** A row of short cells becomes one line. Any other only lays out a page, and keeps its lines. */
   private row(): () => void {
     const { out } = this;
-    out.end();
-    if (out.rows++ === 0) this.cells = 0;
     return () => {
-      if (--out.rows > 0 || this.cells === 0) return;
-      out.writeWords(' |');
       out.end();
-      if (this.rowsDone++ === 0) this.ownLine(`${'| --- '.repeat(this.cells)}|`);
+      const table = this.tables.at(-1);
+      const starts = table?.cells.splice(0) ?? [];
+      const ends = [...starts.slice(1), out.lines.length];
+      const isShort = starts.every((start, at) => (ends[at] ?? 0) - start <= MAX_CELL_LINES);
+      if (!table || table.holdsTable || starts.length < 2 || !isShort) return;
+      const cells = starts.map((start, at) => oneLine(out.lines.slice(start, ends[at]).join(' ')));
+      out.lines.length = starts[0] ?? 0;
+      this.ownLine(oneLine(`| ${cells.map((cell) => cell.replaceAll('|', '\\|')).join(' | ')} |`));
+      if (table.rows++ === 0) this.ownLine(`${'| --- '.repeat(cells.length)}|`);
     };
   }
 
-  private cell(): undefined {
-    if (this.out.rows === 1) this.cells++;
-    this.out.writeWords(this.out.rows === 1 ? ' | ' : ' ');
-  }
-
-  private inline(format: (words: string) => string): () => void {
-    this.held = '';
+  private span(
+    kind: 'link' | 'struck',
+    format: (words: string) => string,
+  ): (() => void) | undefined {
+    if (this.code > 0 || this.spans.some((open) => open.kind === kind)) return undefined;
+    const span = { kind, text: '' };
+    this.spans.push(span);
     return () => {
-      const held = this.held ?? '';
-      this.held = undefined;
-      const before = /^\s/.test(held) ? ' ' : '';
-      const after = /\s/.test(held.slice(-1)) ? ' ' : '';
-      this.out.writeWords(before + format(oneLine(held)) + after);
+      this.spans.pop();
+      const before = /^\s/.test(span.text) ? ' ' : '';
+      const after = /\s/.test(span.text.slice(-1)) ? ' ' : '';
+      this.text(before + format(oneLine(span.text)) + after);
     };
   }
 
   private link(href: string): (() => void) | undefined {
-    if (this.code > 0 || !/^(?:https?|ftp|mailto|tel):/i.test(href)) return undefined;
+    if (!/^(?:https?|ftp|mailto|tel):/i.test(href)) return undefined;
     const bare = (address: string): string => address.replace(/^\w+:(?:\/\/)?|\/$/g, '');
-    return this.inline((words) => {
+    return this.span('link', (words) => {
       if (words && bare(words) !== bare(href)) return `[${words}](${href.replaceAll(' ', '%20')})`;
       return /^(?:mailto|tel)/i.test(href) ? bare(href) : href;
     });

@@ -3,14 +3,12 @@ const MAX_INDENTS = 8;
 
 /** Builds lines of Markdown from inline text. */
 export class MarkdownLines {
-  private readonly lines: string[] = [];
-  private line = '';
-  private hasSpace = false;
+  readonly lines: string[] = [];
+  readonly indents: string[] = [];
   /** A bullet or a heading's mark, for the next line that has text. */
   marker = '';
-  readonly indents: string[] = [];
-  /** Inside a table's row, where a block may not begin a new line. */
-  rows = 0;
+  private line = '';
+  private hasSpace = false;
 
   write(text: string): void {
     this.line += (this.hasSpace && this.line ? ' ' : '') + text;
@@ -27,10 +25,6 @@ export class MarkdownLines {
 
   /** Ends the line, if it has begun or if `evenIfEmpty`. There is one blank line at most. */
   end(evenIfEmpty = false): void {
-    if (this.rows > 0) {
-      this.hasSpace = true;
-      return;
-    }
     const text = this.line.replace(/\u00a0/g, ' ').trimEnd();
     if (text) {
       // A list item's marker takes the place of its own indent.

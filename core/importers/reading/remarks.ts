@@ -15,6 +15,7 @@ export const REASONS = {
   ambiguousDate: 'A date whose day and month could be either way round is not set',
   repeat: 'This kind of repeat cannot be set, and is kept as text',
   repeatEnd: 'A repeat’s end is not kept',
+  repeatEnded: 'A repeat that has ended is not set',
   repeatFromDone: 'A repeat counts from its due date, not from when it is done',
 } as const;
 

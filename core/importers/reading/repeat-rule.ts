@@ -1,8 +1,7 @@
 import type { RepeatRule } from '../../model/due';
 import type { LocalDate } from '../../model/time';
+import { MAX_INTERVAL } from '../../tasks/edit-due';
 import { weekdayOf } from '../../time/calendar-days';
-
-const MAX_INTERVAL = 365;
 
 /** Null for an interval that a repeat here cannot have. */
 export function repeatRule(
@@ -14,4 +13,9 @@ export function repeatRule(
   if (!Number.isInteger(interval) || interval < 1 || interval > MAX_INTERVAL) return null;
   const days = weekdays.length > 0 ? [...new Set(weekdays)].sort() : [weekdayOf(anchor)];
   return { freq, interval, anchor, weekdays: freq === 'weekly' ? days : [] };
+}
+
+/** Monthly from a 31st falls on the last day of every month. */
+export function lastDayRule(from: LocalDate): RepeatRule {
+  return { freq: 'monthly', interval: 1, weekdays: [], anchor: `${from.slice(0, 4)}-01-31` };
 }

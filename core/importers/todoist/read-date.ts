@@ -1,15 +1,27 @@
+import type { ImportMoment } from '../../backup/import-source';
 import { readDue } from '../../dates/reader/read-due';
-import type { Due } from '../../model/due';
+import type { Due, RepeatRule } from '../../model/due';
 import type { LocalDate } from '../../model/time';
 import { firstOccurrenceFrom } from '../../tasks/repeat';
+import { toDue } from '../reading/moments';
 import { REASONS } from '../reading/remarks';
+import { lastDayRule } from '../reading/repeat-rule';
 import { readWrittenDate } from '../reading/written-date';
 import { toEnglish } from './to-english';
 
 const MAX_LENGTH = 150;
 const FILLERS = new Set(['at', 'on', 'the', 'of', 'and', 'in']);
 
+const HOURS = new Map([
+  ['morning', '9am'],
+  ['afternoon', '12pm'],
+  ['evening', '7pm'],
+  ['night', '10pm'],
+]);
+const NAMES_NO_DAY = /(?:week|month|quarter|year)s?(?: at .*| \d\d?:.*)?$/;
+
 export interface Days {
+  readonly moment: ImportMoment;
   readonly today: LocalDate;
   readonly exportedOn: LocalDate;
 }
@@ -31,12 +43,11 @@ function readWhole(phrase: string, from: LocalDate, dayFirst: boolean): Due | un
   return isWhole ? { dueDate, dueTime, repeat } : undefined;
 }
 
-function readOnce(phrase: string, { exportedOn }: Days, dayFirst: boolean): TodoistDate {
+function readOnce(phrase: string, { exportedOn, moment }: Days, dayFirst: boolean): TodoistDate {
   const reading = readWrittenDate(phrase, { year: exportedOn.slice(0, 4), dayFirst });
   if (reading.written) {
-    const { date, time } = reading.written;
     return {
-      due: { dueDate: date, dueTime: time?.slice(0, 5) ?? null, repeat: null },
+      due: toDue(reading.written, moment),
       problems: reading.lacksYear ? ['A date with no year is given the year of the export'] : [],
     };
   }
@@ -47,15 +58,39 @@ function readOnce(phrase: string, { exportedOn }: Days, dayFirst: boolean): Todo
   return { due, problems: due.repeat ? [] : [relative] };
 }
 
+/** "every 15" is a day of the month, and each part of the day has its hour. */
+function spelledOut(rule: string): string {
+  const hour = HOURS.get(rule.replace('every ', ''));
+  return hour ? `every day at ${hour}` : rule.replace(/^every (\d\d?)(?=$| at )/, 'every $1th');
+}
+
+/** The first occurrence of a rule. Todoist gives a few forms a meaning of its own. */
+function readRule(rule: string, from: LocalDate, dayFirst: boolean): Due | undefined {
+  // "every 2nd monday" is monthly there, and "every 3/4" could be either of two days.
+  if (/\d(?:st|nd|rd|th) (?:mon(?!th)|tue|wed|thu|fri|sat|sun)/.test(rule)) return undefined;
+  if (!dayFirst && /\b(?:0?\d|1[0-2])\/(?:0?\d|1[0-2])\b/.test(rule)) return undefined;
+  // The reader wants to be told the day of these two, so their time and interval are read as daily.
+  const [, count = '', unit, time] =
+    /^every (\d+ |other )?(last day|years?)((?: at)? \d[\d:]* ?(?:[ap]m)?|)$/.exec(rule) ?? [];
+  if (!unit) return readWhole(spelledOut(rule), from, dayFirst);
+  const daily = readWhole(`every ${count}day${time}`, from, dayFirst);
+  if (!daily?.repeat || (count && unit === 'last day')) return undefined;
+  const repeat: RepeatRule =
+    unit === 'last day' ? lastDayRule(from) : { ...daily.repeat, freq: 'yearly' };
+  return { ...daily, repeat };
+}
+
 function readRepeat(phrase: string, days: Days, dayFirst: boolean): TodoistDate {
   const [unended = '', end] = phrase.split(/ (?:ending|for) /);
+  const lastDay = end && readOnce(end, days, dayFirst).due?.dueDate;
+  if (lastDay && lastDay < days.today) return { problems: [REASONS.repeatEnded] };
   const [rule = '', start] = unended.replace('!', '').split(' starting ');
   const from = start === undefined ? undefined : readOnce(start, days, dayFirst).due;
-  const isAmbiguous = !dayFirst && /\b(?:0?\d|1[0-2])\/(?:0?\d|1[0-2])\b/.test(rule);
-  const first = readWhole(rule, from?.dueDate ?? days.today, dayFirst);
-  if (!first?.repeat || isAmbiguous || (start !== undefined && !from)) {
+  const first = readRule(rule, from?.dueDate ?? days.today, dayFirst);
+  if (!first?.repeat || (start !== undefined && !from)) {
     return { problems: [REASONS.repeat] };
   }
+  const isUnanchored = !from && (first.repeat.interval > 1 || NAMES_NO_DAY.test(rule));
   return {
     due: {
       dueDate: firstOccurrenceFrom(first.repeat, days.today),
@@ -63,6 +98,9 @@ function readRepeat(phrase: string, days: Days, dayFirst: boolean): TodoistDate 
       repeat: first.repeat,
     },
     problems: [
+      ...(isUnanchored
+        ? ['The export has no next date for a repeat, so it starts from today']
+        : []),
       ...(end ? [REASONS.repeatEnd] : []),
       ...(phrase.includes('!') ? [REASONS.repeatFromDone] : []),
     ],

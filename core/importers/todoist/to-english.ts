@@ -5,14 +5,14 @@ import { twoDigits } from '../reading/moments';
  * in `*` takes any ending, and `_` is a space. Months and weekdays come from the system.
  */
 const WORDS: Readonly<Record<string, string>> = {
-  en: 'every:ev,after every_day:everyday weekday:workday,workdays today:tod tomorrow:tom ending:until starting:from',
+  en: 'every:ev,after every_day:everyday,daily every_week:weekly every_month:monthly every_year:yearly,annually weekday:workday,workdays at:@ today:tod tomorrow:tom ending:until starting:from',
   cs: 'every:každ* day:den,dny,dní week:týd* month:měsíc* year:rok*,let weekday:pracovní_den today:dnes tomorrow:zítra at:v,ve starting:od ending:do',
   da: 'every:hver,hvert other:anden,andet day:dag,dage week:uge* month:måned* year:år weekday:hverdag*,arbejdsdag* today:i_dag tomorrow:i_morgen at:kl in:om starting:fra ending:indtil :den,d',
-  de: 'every:jede*,alle other:zweite* day:tag,tage,tagen week:woche,wochen month:monat,monate,monaten year:jahr,jahre,jahren weekday:werktag*,wochentag*,arbeitstag* every_day:täglich every_week:wöchentlich every_month:monatlich every_year:jährlich today:heute tomorrow:morgen at:um and:und starting:ab ending:bis :am,uhr',
-  es: 'every:cada,todos_los,todas_las day:día,días,dia,dias week:semana* month:mes,meses year:año* weekday:día_laborable,días_laborables today:hoy tomorrow:mañana at:a_las,a_la in:en and:y starting:desde ending:hasta :de,el',
+  de: 'every:jede*,alle every_morning:jeden_morgen last:letzte* other:zweite* day:tag,tage,tagen week:woche,wochen month:monat,monate,monaten year:jahr,jahre,jahren weekday:werktag*,wochentag*,arbeitstag* every_day:täglich every_week:wöchentlich every_month:monatlich every_year:jährlich today:heute tomorrow:morgen at:um and:und starting:ab ending:bis :am,uhr',
+  es: 'every_tuesday:cada_mar every:cada,todos_los,todas_las day:día,días,dia,dias week:semana* month:mes,meses year:año* weekday:día_laborable,días_laborables today:hoy tomorrow:mañana at:a_las,a_la in:en and:y starting:desde ending:hasta :de,el',
   fi: 'every:joka other:toinen day:päivä* week:viikko* month:kuukau* year:vuosi,vuotta weekday:arkipäivä* today:tänään tomorrow:huomenna at:klo and:ja',
   fr: 'every:chaque,tous_les,toutes_les day:jour,jours week:semaine* month:mois year:an,ans,année* weekday:jour_ouvrable,jours_ouvrables,jour_ouvré,jours_ouvrés today:aujourd* tomorrow:demain at:à in:dans and:et starting:depuis,à_partir_du ending:jusqu* :le',
-  it: 'every:ogni day:giorno,giorni week:settiman* month:mese,mesi year:anno,anni weekday:giorno_lavorativo,giorno_feriale today:oggi tomorrow:domani at:alle in:tra,fra and:e starting:dal ending:fino_al :il,ore',
+  it: 'every_tuesday:ogni_mar every:ogni day:giorno,giorni week:settiman* month:mese,mesi year:anno,anni weekday:giorno_lavorativo,giorno_feriale today:oggi tomorrow:domani at:alle in:tra,fra and:e starting:dal ending:fino_al :il,ore',
   ja: 'every:毎 day:日 week:週 month:月 year:年 every_weekday:平日,毎平日 today:今日 tomorrow:明日 :の',
   ko: 'every_day:매일 every_week:매주 every_month:매월,매달 every_year:매년 every_weekday:평일 today:오늘 tomorrow:내일',
   nb: 'every:hver,hvert other:andre day:dag,dager week:uke* month:måned* year:år weekday:ukedag*,hverdag*,arbeidsdag* today:i_dag tomorrow:i_morgen at:kl in:om and:og starting:fra ending:til',
@@ -44,7 +44,7 @@ function calendarWords(language: string): Entry[] {
           .toLowerCase()
           .replace(/[\d.]| de /g, '')
           .trim();
-        entries.push([word, english?.format(day).toLowerCase() ?? '']);
+        if (word) entries.push([word, english?.format(day).toLowerCase() ?? '']);
       }
     }
   }
@@ -54,7 +54,12 @@ function calendarWords(language: string): Entry[] {
   if (isSpaced) {
     add(
       dates(12, (month) => Date.UTC(2001, month, 15)),
-      [{ month: 'long' }, { month: 'short' }, { month: 'long', day: 'numeric' }],
+      [
+        { month: 'long' },
+        { month: 'short' },
+        { month: 'long', day: 'numeric' },
+        { month: 'short', day: 'numeric' },
+      ],
     );
   }
   add(
@@ -117,7 +122,8 @@ export function toEnglish(written: string, code: string): string {
       : english.replace(/\b(\d\d?)h(\d\d)?\b/, (_, hour, minute = '00') => `${hour}:${minute}`);
   return hours
     .replace(/\s+/g, ' ')
-    .replace(/([a-z]|(?:^| )\d\d?) ?\.(?= |$)/g, '$1')
+    .replace(/^(\d\d?)\. (\d\d?)\. ?(?=\d{4}|$)/, '$1.$2.')
+    .replace(/([a-z]|(?:^| )\d\d?|\d{4}) ?\.(?= |$)/g, '$1')
     .replace(/ ([,!])/g, '$1')
     .trim();
 }

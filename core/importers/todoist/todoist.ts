@@ -20,11 +20,12 @@ interface Task {
 type ReadDate = (written: string, language: string) => TodoistDate;
 
 /** A project repeats few dates many times, and each is slow to read. */
-function dateReader(file: SourceFile, { now, localTime }: ImportMoment): ReadDate {
+function dateReader(file: SourceFile, moment: ImportMoment): ReadDate {
+  const { now, localTime } = moment;
   const savedAt = file.modifiedAt ? localTime(file.modifiedAt) : now;
   // A zip or a copy that has lost its date says 1970 or 1980.
   const exportedOn = dateOf(savedAt > '2007' && savedAt < now ? savedAt : now);
-  const days = { today: dateOf(now), exportedOn };
+  const days = { today: dateOf(now), exportedOn, moment };
   const known = new Map<string, TodoistDate>();
   return (written, language) => {
     const key = `${language} ${written}`;
@@ -63,6 +64,7 @@ function toItem({ cell, groups, comments }: Task, readDate: ReadDate): ForeignIt
     cell('deadline') && (date.due || !deadline.due) && `Deadline: ${cell('deadline')}`,
     duration > 0 && `Duration: ${duration} ${cell('duration_unit')}`,
   ];
+  const level = /^p?([1-4])(?:[.,]0+)?$/i.exec(cell('priority').normalize('NFKC'))?.[1];
   const labels = content.match(/(?:^|\s)@[^\s@,]+/g) ?? [];
   return {
     kind: 'note',
@@ -70,12 +72,13 @@ function toItem({ cell, groups, comments }: Task, readDate: ReadDate): ForeignIt
     text: paragraphs([written, details.filter(Boolean).join('\n')]),
     isTask: true,
     // In a CSV file 1 is the highest and 4 is none. Todoist's API counts the other way.
-    priority: PRIORITIES[parseInt(cell('priority').replace(/^p/i, '')) - 1],
+    priority: PRIORITIES[Number(level) - 1],
     due,
     tags: [...labels.map((label) => label.trim().slice(1)), ...groups],
     notKept: remarks(content, [
       ...date.problems,
       ...(date.due ? [] : deadline.problems),
+      !level && cell('priority') !== '' && 'A priority that could not be read is not set',
       parseInt(cell('indent')) > 1 && REASONS.subtask,
       cell('responsible') !== '' && REASONS.sharing,
       comments.some((comment) => comment.includes('[[file {')) &&
@@ -94,13 +97,13 @@ export const todoist = fileImporter({
     let groups = project;
     const tasks: Task[] = [];
     for (const cell of await readCsv(file, COLUMNS)) {
-      const type = cell('type').toLowerCase();
+      const type = cell('type').normalize('NFKC').toLowerCase().replace(/\W/g, '');
       const above = tasks.at(-1);
       if (type === 'task') tasks.push({ cell, groups, comments: [] });
       else if (type === 'section') groups = [...project, cell('content')].filter(Boolean);
       else if (type === 'note' && above) above.comments.push(cell('content'));
-      else if (type !== 'meta') {
-        yield skipped('Rows that belong to no task are not imported', cell('content') || type);
+      else if (type !== 'meta' && cell('content')) {
+        yield skipped('Rows that belong to no task are not imported', cell('content'));
       }
     }
     const readDate = dateReader(file, moment);

@@ -1,0 +1,128 @@
+import { expect, test } from 'vitest';
+import { png } from '../../links/testing/png';
+import { importText } from '../testing/import-into-app';
+
+const noteOf = (body: string, rest = '', title = 'T') =>
+  `<note><title>${title}</title><content><![CDATA[<?xml version="1.0"?><!DOCTYPE en-note SYSTEM "enml2.dtd"><en-note>${body}</en-note>]]></content>${rest}</note>`;
+const bring = (notes: string) => importText('a.enex', `<en-export>${notes}</en-export>`);
+const resource = (data: string, mime: string) =>
+  `<resource><data encoding="base64">\n${data.replace(/.{20}/g, '$&\n  ')}</data><mime>${mime}</mime></resource>`;
+
+test.each([
+  ['lines', '<div>a</div><div><br/></div><div>b<br/>c <b>d</b>e</div>', 'a\n\nb\nc de'],
+  ['entities', 'a&nbsp;b &amp;lt; &eacute; ]]]]><![CDATA[>', 'a b &lt; é ]]>'],
+  [
+    'older checkboxes',
+    '<div><en-todo checked="true"/>a</div><div><en-todo></en-todo>b</div>',
+    '- [x] a\n- [ ] b',
+  ],
+  [
+    'newer checkboxes',
+    '<ul style="--en-todo:true;"><li style="--en-checked:true;"><div>a</div></li><ul style="--en-todo:true;"><li><div>b</div></li></ul></ul>',
+    '- [x] a\n  - [ ] b',
+  ],
+  ['lists', '<ol><li>a<ul><li>b</li></ul></li><li><div>c</div></li></ol>d', '1. a\n  - b\n2. c\nd'],
+  ['an empty item', '<ul><li><div><br/></div></li></ul><h1></h1><div>a</div>', 'a'],
+  ['headings and quotations', '<h2>a</h2><blockquote><p>b</p></blockquote>', '## a\n> b'],
+  [
+    'code',
+    '<div style="--en-codeblock:true"><div>if a:</div><div>  b</div></div>',
+    '```\nif a:\n  b\n```',
+  ],
+  [
+    'tables',
+    '<table><tr><td><div>a</div><div>b</div></td><td/></tr><tr><td>c</td><td><en-todo/>d</td></tr></table>',
+    '| a b | |\n| --- | --- |\n| c | - [ ] d |',
+  ],
+  [
+    'tables that only lay out a page',
+    '<table><tr><td><h1>a</h1><p>b</p></td></tr></table>',
+    '# a\nb',
+  ],
+  [
+    'links',
+    '<a href="https://a.example/x">the <b>map</b></a>, <a href="https://b.example/">b.example</a> <a href="evernote:///view/1">Note</a>',
+    '[the map](https://a.example/x), https://b.example/ Note',
+  ],
+  ['struck text', '<s>a <a href="https://a.example">b</a></s>', '~~a [b](https://a.example)~~'],
+  ['styles and scripts', '<style>p {}</style><script>x()</script>a', 'a'],
+])('%s become text', async (_, body, text) => {
+  expect((await bring(noteOf(body))).note.text).toBe(`T\n\n${text}`);
+});
+
+test('keeps dates, tags, the source and the reminder', async () => {
+  const { note } = await bring(
+    noteOf(
+      'See https://b.example',
+      `<created>20240301T100000Z</created><tag>R&amp;D</tag><note-attributes>
+       <source-url>https://a.example/?a=1&b=2</source-url><reminder-time>20270701T130000Z</reminder-time>
+       </note-attributes>`,
+      'Fish & chips &amp;lt;3',
+    ),
+  );
+  expect(note).toMatchObject({
+    text: 'Fish & chips &lt;3\n\nhttps://a.example/?a=1&b=2\n\nSee https://b.example',
+    url: 'https://a.example/?a=1&b=2',
+    createdAt: '2024-03-01T10:00:00.000Z',
+    tags: ['R&D'],
+    dueDate: '2027-07-01',
+    dueTime: '09:00',
+  });
+});
+
+test('tasks take the place of their placeholder, in their own order', async () => {
+  const task = (title: string, rest: string) =>
+    `<task><title>${title}</title><taskGroupNoteLevelID>g</taskGroupNoteLevelID>${rest}</task>`;
+  const { note } = await bring(
+    noteOf(
+      '<div style="--en-task-group:true; --en-id:g;"><div>Content not supported</div></div>after',
+      task('b', '<sortWeight>M</sortWeight><dueDate>20270202T045959Z</dueDate>') +
+        task('a', '<sortWeight>B</sortWeight><taskStatus>completed</taskStatus>'),
+    ),
+  );
+  expect(note.text).toBe('T\n\n- [x] a\n- [ ] b (due 2027-02-01)\nafter');
+});
+
+test('images become photos, and what cannot be kept is reported', async () => {
+  const image = png().toString('base64');
+  const { note, reasons } = await bring(
+    noteOf(
+      `<en-media hash="0" type="image/png"/><img src="data:image/png;base64,${image}"/><en-crypt>c2VjcmV0</en-crypt>`,
+      resource(image, 'image/png') +
+        resource('JVBERg==', 'application/pdf') +
+        resource('*', 'image/png'),
+    ),
+  );
+  expect(note).toMatchObject({
+    text: 'T\n\n[encrypted text]',
+    photos: [{ width: 120 }, { width: 120 }],
+  });
+  expect(reasons).toEqual([
+    'Attachments other than images are not kept',
+    'A damaged image is not kept',
+    'Encrypted text is not kept',
+  ]);
+});
+
+test('text that spans many pieces of the file arrives whole', async () => {
+  const title = 'é&amp;😀'.repeat(900);
+  const { texts } = await bring(Array.from({ length: 20 }, () => noteOf('a', '', title)).join(''));
+  expect(texts).toEqual(Array(20).fill(`${'é&😀'.repeat(900)}\n\na`));
+});
+
+test('entities that the file declares are not expanded', async () => {
+  const { note } = await importText(
+    'a.enex',
+    `<!DOCTYPE en-export [<!ENTITY a "ha"><!ENTITY b SYSTEM "notes.txt">]><en-export>${noteOf('&b;', '', '&a;')}</en-export>`,
+  );
+  expect(note.text).toBe('&a;\n\n&b;');
+});
+
+test.each([
+  [`<note><title>A</title>${noteOf('b')}`, 'note 1 of a.enex is not closed'],
+  [`${noteOf('a')}<note><title>B</note>`, 'note 2 of a.enex has no </title>'],
+  [noteOf('a', '<a>'.repeat(70)), 'nests over 64 deep'],
+  [noteOf('<div>'.repeat(1100)), 'nests more than 1000 elements'],
+])('damage is refused with its place (%#)', async (notes, cause) => {
+  await expect(bring(notes)).rejects.toThrow(cause);
+});

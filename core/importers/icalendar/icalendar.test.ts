@@ -1,0 +1,145 @@
+import { expect, test } from 'vitest';
+import { memoryFile } from '../../testing/memory-backups';
+import { emptyApp, importText } from '../testing/import-into-app';
+
+const part = (name: string, lines: string) => `BEGIN:${name}\n${lines}\nEND:${name}\n`;
+const todo = (lines: string) => part('VTODO', `UID:1\nSUMMARY:Task\n${lines}`);
+const bring = (parts: string) => importText('a.ics', part('VCALENDAR', parts));
+
+const zone = (summerRule: string) =>
+  part(
+    'VTIMEZONE',
+    'TZID:W. Europe Standard Time\n' +
+      part(
+        'STANDARD',
+        'DTSTART:16010101T030000\nTZOFFSETFROM:+0200\nTZOFFSETTO:+0100\nRRULE:FREQ=YEARLY;INTERVAL=1;BYDAY=-1SU;BYMONTH=10',
+      ) +
+      part(
+        'DAYLIGHT',
+        `DTSTART:16010101T020000\nTZOFFSETFROM:+0100\nTZOFFSETTO:+0200\nRRULE:${summerRule}`,
+      ),
+  );
+const OUTLOOK_DUE = 'DUE;TZID="W. Europe Standard Time":20270701T150000';
+
+test('keeps the text, tags, priority and completion', async () => {
+  const { note } = await bring(
+    todo(
+      'DESCRIPTION:One\\, two\\nthr\n ee\nLOCATION:Shed\nCATEGORIES:a,b\\,c\nCATEGORIES:d\nPRIORITY:5\nCREATED:20260101T120000Z\nCOMPLETED:20260102T120000Z',
+    ),
+  );
+  expect(note).toMatchObject({
+    text: 'Task\n\nOne, two\nthree\n\nLocation: Shed',
+    tags: ['a', 'b,c', 'd'],
+    priority: 'medium',
+    createdAt: '2026-01-01T12:00:00.000Z',
+    doneAt: '2026-01-02T12:00:00.000Z',
+  });
+});
+
+test.each([
+  ['PRIORITY:1', { priority: 'high' }],
+  ['PRIORITY:9', { priority: 'low' }],
+  ['PRIORITY:0', { priority: null }],
+  ['STATUS:CANCELLED', { shelf: 'archived', done: false }],
+  ['STATUS:NEEDS-ACTION\nCOMPLETED:20260102T120000Z', { done: false }],
+  ['DUE:20270701T150000', { dueDate: '2027-07-01', dueTime: '15:00' }],
+  ['DUE:20270701T010000Z', { dueDate: '2027-06-30', dueTime: '21:00' }],
+  ['DUE:20270701', { dueDate: '2027-07-01', dueTime: null }],
+  ['DUE:20270231T100000', { dueDate: null }],
+  ['DUE;TZID=Asia/Kolkata:20270701T150000', { dueTime: '05:30' }],
+  ['DUE;TZID=/mozilla.org/20070129_1/Europe/Paris:20270320T000000', { dueTime: '19:00' }],
+  ['DUE;TZID=America/New_York:20270314T023000', { dueTime: '03:30' }],
+  ['DUE;TZID=Nowhere:20270701T150000', { dueTime: '15:00' }],
+  [OUTLOOK_DUE, { dueTime: '09:00' }],
+  ['DTSTART:20270701T150000\nDURATION:PT90M', { dueTime: '16:30' }],
+  ['DTSTART;VALUE=DATE:20270701', { text: 'Task\n\nStarts: 2027-07-01', dueDate: null }],
+])('%s', async (lines, expected) => {
+  const { note } = await bring(zone('FREQ=YEARLY;BYDAY=-1SU;BYMONTH=3') + todo(lines));
+  expect(note).toMatchObject(expected);
+});
+
+test('a zone whose rule would never end is not followed', async () => {
+  const { note, reasons } = await bring(zone('FREQ=SECONDLY') + todo(OUTLOOK_DUE));
+  expect(note.dueTime).toBe('15:00');
+  expect(reasons).toEqual([expect.stringContaining('unknown time zone')]);
+});
+
+test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+  'a day stays that day in %s',
+  async (here) => {
+    const file = memoryFile('a.ics', todo('DUE;VALUE=DATE:20270201'));
+    const { note } = await (await emptyApp(here)).bring(file);
+    expect(note).toMatchObject({ dueDate: '2027-02-01', dueTime: null });
+  },
+);
+
+test.each([
+  ['FREQ=DAILY;INTERVAL=3', { freq: 'daily', interval: 3 }],
+  ['FREQ=WEEKLY', { freq: 'weekly', weekdays: [0] }],
+  ['FREQ=DAILY;BYDAY=SU,WE', { freq: 'weekly', weekdays: [0, 3] }],
+  ['FREQ=MONTHLY;BYMONTHDAY=28', { freq: 'monthly', anchor: '2027-02-28' }],
+  ['FREQ=MONTHLY;BYMONTHDAY=-1', { freq: 'monthly', anchor: '2027-01-31' }],
+  ['FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=28', { freq: 'yearly' }],
+  ['FREQ=DAILY;UNTIL=20280101T000000Z', { freq: 'daily' }],
+])('the rule %s is kept', async (rule, repeat) => {
+  const { note } = await bring(todo(`DUE;VALUE=DATE:20270228\nRRULE:${rule}`));
+  expect(note).toMatchObject({ dueDate: '2027-02-28', repeat });
+});
+
+test.each(['FREQ=HOURLY', 'FREQ=MONTHLY;BYDAY=2TU', 'FREQ=MONTHLY;BYMONTHDAY=1,15'])(
+  'the rule %s stays as text, and the date is kept',
+  async (rule) => {
+    const { note, reasons } = await bring(todo(`DUE:20270201T090000\nRRULE:${rule}`));
+    expect(note).toMatchObject({
+      text: `Task\n\nRepeats: ${rule}`,
+      dueDate: '2027-02-01',
+      repeat: null,
+    });
+    expect(reasons).toHaveLength(1);
+  },
+);
+
+test.each(['COUNT=3', 'UNTIL=20260301'])(
+  'a repeat that ended by %s does not ring again',
+  async (end) => {
+    const { note } = await bring(todo(`DUE:20260201T090000\nRRULE:FREQ=WEEKLY;${end}`));
+    expect(note).toMatchObject({ dueDate: '2026-02-01', repeat: null });
+  },
+);
+
+test('Monday morning in Tokyo repeats on Sunday evening in New York', async () => {
+  const { note } = await bring(
+    todo('DUE;TZID=Asia/Tokyo:20270111T080000\nRRULE:FREQ=WEEKLY;BYDAY=MO,TH'),
+  );
+  expect(note).toMatchObject({
+    dueDate: '2027-01-10',
+    dueTime: '18:00',
+    repeat: { weekdays: [0, 3] },
+  });
+});
+
+test('occurrences that are done or left out move the series on, and are no notes', async () => {
+  const { notes } = await bring(
+    todo('RECURRENCE-ID:20270104T090000\nSTATUS:COMPLETED') +
+      todo('DTSTART:20270104T090000\nRRULE:FREQ=DAILY\nEXDATE:20270105T090000'),
+  );
+  expect(notes).toMatchObject([{ dueDate: '2027-01-06', done: false }]);
+});
+
+test('events are skipped, an alarm’s text is not the task’s, and calendars may follow one another', async () => {
+  const first = part('VEVENT', 'SUMMARY:Party') + todo(part('VALARM', 'DESCRIPTION:Ring'));
+  const second = part('VTODO', 'SUMMARY:Other');
+  const { texts, summary } = await importText(
+    'a.ics',
+    part('VCALENDAR', first) + part('VCALENDAR', second),
+  );
+  expect(texts).toEqual(['Other', 'Task']);
+  expect(summary.skipped).toBe(1);
+});
+
+test.each([
+  ['BEGIN:VTODO\nSUMMARY:A\n', 'END:VCALENDAR is out of place'],
+  [todo('a line with no colon'), 'a.ics is not valid iCalendar'],
+])('damage is refused (%#)', async (parts, cause) => {
+  await expect(bring(parts)).rejects.toThrow(cause);
+});

@@ -1,0 +1,85 @@
+import { expect, test } from 'vitest';
+import { png } from '../../links/testing/png';
+import { importFiles, importText, zipFile } from '../testing/import-into-app';
+
+const bring = (yaml: string, body = 'Body') => importText('Name.md', `---\n${yaml}\n---\n${body}`);
+
+test.each([
+  ['Title: 007', { text: '007\n\nBody' }],
+  ['title: Plan: part two', { text: 'Plan: part two\n\nBody' }],
+  ['title: |-\n  Two\n  lines', { text: 'Two lines\n\nBody' }],
+  ['tags: [a, b c, a]', { tags: ['a', 'b c'], text: 'Name\n\nBody' }],
+  ['tags: a, b c', { tags: ['a', 'b c'] }],
+  ['tags: #a #b', { tags: ['a', 'b'] }],
+  ['tags:\n    - a\n  - "#b"\n- 3', { tags: ['3', 'a', 'b'] }],
+  ['tags:\n- a\n  - b', { tags: ['a', 'b'] }],
+  ['keywords: [a]\ntags:', { tags: ['a'] }],
+  ['created: 2024-03-01', { createdOn: '2024-03-01' }],
+  ['date: 2024-03-01 23:30:00 +0100', { createdAt: '2024-03-01T22:30:00.000Z' }],
+  ['created: March 1st, 2024 5:02 PM', { createdAt: '2024-03-01T22:02:00.000Z' }],
+  ['created_at: 25-03-2024 05:02 PM', { createdAt: '2024-03-25T21:02:00.000Z' }],
+  ['created: 1709290800000', { createdAt: '2024-03-01T11:00:00.000Z' }],
+  ['created: 01/02/2024', { createdOn: '2027-01-06', text: 'Name\n\nBody\n\ncreated: 01/02/2024' }],
+  ['completed?: yes', { done: true, category: 'task' }],
+  ['completed?: no\ndue: 2027-08-22 00:00', { done: false, dueDate: '2027-08-22', dueTime: null }],
+  ['due: 2027-08-22 13:00:00Z', { dueTime: '09:00' }],
+  [
+    'pinned: true\narchived: true\npriority: High',
+    { pinned: true, shelf: 'archived', priority: 'high' },
+  ],
+  ['source: https://a.example', { url: 'https://a.example' }],
+  [
+    'author:\n- name: Ada\nrating: 4\nlayout: post',
+    { text: 'Name\n\nBody\n\nauthor: Ada\nrating: 4' },
+  ],
+])('front matter %j', async (yaml, expected) => {
+  expect((await bring(yaml)).note).toMatchObject(expected);
+});
+
+test('a title is not repeated, and a second fenced block is text', async () => {
+  expect((await bring('title: Soup', '# Soup\nLeeks')).note.text).toBe('# Soup\nLeeks');
+  expect((await bring('title: A', '\n---\nb: c\n---')).note.text).toBe('A\n\n---\nb: c\n---');
+  expect((await bring('Just a line')).note.text).toBe('Name\n\n---\nJust a line\n---\nBody');
+});
+
+test.each([
+  ['broken', 'tags: [a'],
+  ['made of aliases', 'a: &a [x, x]\nb: &b [*a, *a]\ntags: [*b, *b]'],
+  ['an alias of itself', 'tags: &a [*a]'],
+  ['nested too deep', `tags: ${'['.repeat(200)}${']'.repeat(200)}`],
+])('front matter that is %s stays as text, and is reported', async (_, yaml) => {
+  const { note, reasons } = await bring(yaml);
+  expect(note).toMatchObject({ text: `Name\n\n---\n${yaml}\n---\nBody`, tags: [] });
+  expect(reasons).toEqual(['Front matter that could not be read is kept as text']);
+});
+
+test('a vault gives titles from names, tags from folders, and photos from embeds', async () => {
+  const body = [
+    '![[plan.png|300]]',
+    'Front ![the door](../img/my%20door%20(1).png "Door")',
+    '<img width="9" src="plan.png">',
+    `![](data:image/png;base64,${png(30).toString('base64')})`,
+    '![](gone.png) ![](https://a.example/far.png) `![[code.png]]`',
+    '```\n![[code.png]]\n```',
+  ].join('\n');
+  const { notes, summary } = await importFiles(
+    zipFile({
+      'Vault/House/Hall.md': body,
+      'Vault/Untitled.md': 'Loose #idea',
+      'Vault/.obsidian/app.json': '{}',
+      'Vault/img/plan.png': png(10),
+      'Vault/img/my door (1).png': png(20),
+      'Vault/img/code.png': png(),
+    }),
+  );
+  expect(notes).toMatchObject([
+    {
+      text: 'Hall\n\nFront the door\n![](gone.png) ![](https://a.example/far.png) `![[code.png]]`\n```\n![[code.png]]\n```',
+      tags: ['House'],
+      photos: [{ width: 10 }, { width: 20 }, { width: 30 }],
+    },
+    { text: 'Loose #idea', tags: ['idea'] },
+  ]);
+  expect(summary.notKept).toMatchObject([{ examples: ['gone.png'] }]);
+  expect(summary.whySkipped).toMatchObject([{ examples: ['Vault/img/code.png'] }]);
+});
