@@ -1,9 +1,8 @@
-import type { Core, Note, Undo } from '@notesort/core';
+import { counted, type Core, type Note, type Undo } from '@notesort/core';
 
 import { useCommands } from '../../data/use-commands';
 import { useOverlays } from '../../ui/overlays';
 import { useCategoryPicker } from '../category-picker';
-import { countNotes } from '../count-notes';
 import { TagField } from '../tags/tag-field';
 import { archiveLook } from './archive-look';
 
@@ -22,7 +21,7 @@ export function useNoteActions(): ActOnNotes {
     const ids = notes.map(({ id }) => id);
     function change(done: string, command: (core: Core) => Promise<Undo>): void {
       onDone?.();
-      runUndoable(`${ids.length === 1 ? 'Note' : countNotes(ids.length)} ${done}`, command);
+      runUndoable(`${ids.length === 1 ? 'Note' : counted(ids.length, 'note')} ${done}`, command);
     }
     function tag(name: string): void {
       closeSheet();
@@ -34,7 +33,7 @@ export function useNoteActions(): ActOnNotes {
         return pickCategory(notes, change);
       case 'tag':
         return openSheet(
-          `Tag ${countNotes(ids.length)}`,
+          `Tag ${counted(ids.length, 'note')}`,
           <TagField autoFocus label="Add a tag" action="Add" offers={() => true} onName={tag} />,
         );
       case 'pin': {

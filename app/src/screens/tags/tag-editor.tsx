@@ -1,10 +1,9 @@
-import { tagKey, type Tag, type TagUse } from '@notesort/core';
+import { counted, tagKey, type Tag, type TagUse } from '@notesort/core';
 import Hash from 'lucide-react-native/icons/hash';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
-import { countNotes } from '../../components/count-notes';
 import { TagField } from '../../components/tags/tag-field';
 import { useCommands, type Commands } from '../../data/use-commands';
 import { LinkRow } from '../../ui/link-row';
@@ -47,7 +46,7 @@ export function TagEditor({ tag, others }: { tag: TagUse; others: readonly Tag[]
       )}
       <Row
         label="Delete tag"
-        detail={`Takes it off ${countNotes(tag.count)}. No note is deleted.`}
+        detail={`Takes it off ${counted(tag.count, 'note')}. No note is deleted.`}
         glyph={Trash2}
         glyphColor="danger"
         onPress={() => change(`Deleted #${tag.name}`, ({ tags }) => tags.erase(tag.id))}

@@ -1,7 +1,7 @@
+import { counted } from '@notesort/core';
 import Hash from 'lucide-react-native/icons/hash';
 import type { ReactNode } from 'react';
 
-import { countNotes } from '../../components/count-notes';
 import { useLive } from '../../data/use-live';
 import { EmptyState } from '../../ui/empty-state';
 import { Group } from '../../ui/group';
@@ -31,7 +31,7 @@ export function TagsScreen(): ReactNode {
                 glyph={Hash}
                 label={tag.name}
                 count={tag.count}
-                aria-label={`${tag.name}, ${countNotes(tag.count)}`}
+                aria-label={`${tag.name}, ${counted(tag.count, 'note')}`}
                 onPress={() =>
                   openSheet(
                     `#${tag.name}`,

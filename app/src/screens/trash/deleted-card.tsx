@@ -1,4 +1,4 @@
-import { daysLeft, type Note } from '@notesort/core';
+import { counted, daysLeft, type Note } from '@notesort/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -41,7 +41,7 @@ export function DeletedCard({ note }: { note: Note }): ReactNode {
           </Text>
         )}
         {note.text.trim() !== '' && <Text numberOfLines={4}>{excerpt(note.text)}</Text>}
-        {photos > 0 && <Text color="pencil">{photos === 1 ? '1 photo' : `${photos} photos`}</Text>}
+        {photos > 0 && <Text color="pencil">{counted(photos, 'photo')}</Text>}
       </View>
       <View style={styles.footer}>
         <TimeLeft deletedAt={note.deletedAt ?? note.updatedAt} />

@@ -1,9 +1,8 @@
-import { DAYS_IN_TRASH } from '@notesort/core';
+import { counted, DAYS_IN_TRASH } from '@notesort/core';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { countNotes } from '../../components/count-notes';
 import { NoteList } from '../../components/note-list';
 import { useCommands } from '../../data/use-commands';
 import { useNoteCounts } from '../../data/use-note-counts';
@@ -45,7 +44,7 @@ function EmptyButton({ count }: { count: number }): ReactNode {
   const { openSheet } = useOverlays();
   const ask = (): void =>
     openSheet(
-      `Delete ${countNotes(count)} for good?`,
+      `Delete ${counted(count, 'note')} for good?`,
       <Confirmation
         message="Their text and photos are erased from this device. This cannot be undone."
         confirmLabel="Delete for good"

@@ -1,9 +1,8 @@
-import { CATEGORIES } from '@notesort/core';
+import { CATEGORIES, counted } from '@notesort/core';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { countNotes } from '../../../components/count-notes';
 import { useLive } from '../../../data/use-live';
 import { Chip } from '../../../ui/chip';
 import { space } from '../../../ui/tokens';
@@ -83,7 +82,7 @@ export function Board({ inbox }: { inbox: Inbox }): ReactNode {
         </ScrollView>
         {waiting > 0 && (
           <View style={styles.waiting}>
-            <Chip look="dashed" label={`sorting ${countNotes(waiting)}`} />
+            <Chip look="dashed" label={`sorting ${counted(waiting, 'note')}`} />
           </View>
         )}
         <MoveOverlay {...carry} geometry={geometry} />
