@@ -110,6 +110,7 @@ describe('a repeat that no rule can hold is never bent into one', () =>
     book club 2nd tuesday of every month => 01-12
     renew passport every 10 years
     every 0 days
+    invoices 1st & 15th monthly
     swim every monday and every other friday
     pay 2 days before the 1st of every month
   `));

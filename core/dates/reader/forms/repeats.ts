@@ -55,6 +55,11 @@ function trustAdverb({ words, before, after }: Surroundings): Trust {
 
 export const REPEAT_FORMS: readonly Form[] = [
   {
+    // `the 1st and 15th of every month`
+    pattern: `\\d+${ORDINAL}(?:,| and| ?[&+/]) ?(?:the )?\\d+${ORDINAL} (?:(?:of )?${EVERY} month|monthly)`,
+    read: () => ({ kind: 'unsupported' }),
+  },
+  {
     pattern:
       `${EVERY} (?:(?:\\d+|other|half(?: an)?|few|couple(?: of)?) ?)?(?:h|hours?|minutes?)|hourly|` +
       `every (?:few|couple(?: of)?|\\d+ ?(?:-|to|or) ?\\d+) ${UNIT}s|bi-?monthly|` +
