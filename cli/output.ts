@@ -48,6 +48,8 @@ function toLine(note: Note): string {
   const facts = [
     note.linkTitle && `“${note.linkTitle}”`,
     due && `due ${due}`,
+    note.photos.length > 0 &&
+      (note.photos.length === 1 ? '1 photo' : `${note.photos.length} photos`),
     note.done && 'done',
     note.deletedAt && 'deleted',
   ].filter(Boolean);

@@ -53,10 +53,14 @@ export const NoteCard = memo(function NoteCard(props: Props): ReactNode {
       style={styles.card(compact)}
     >
       <WithTickBox note={note}>
-        {!isBlank(note.text) && <Words note={note} query={query} compact={compact} onOpen={open} />}
+        {isBlank(note.text) ? (
+          <CardPhotos note={note} compact={compact} onOpen={open} />
+        ) : (
+          <Words note={note} query={query} compact={compact} onOpen={open} />
+        )}
       </WithTickBox>
       <CardMedia note={note} query={query} compact={compact} />
-      <CardPhotos note={note} compact={compact} onOpen={open} />
+      {!isBlank(note.text) && <CardPhotos note={note} compact={compact} onOpen={open} />}
       <View style={styles.footer}>
         <View style={styles.facts}>
           <CategoryBadge note={note} />

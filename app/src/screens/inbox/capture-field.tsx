@@ -24,32 +24,34 @@ export function CaptureField({ onSaved }: { onSaved: (note: Note) => void }): Re
   return (
     <View style={styles.capture}>
       <View style={styles.frame(focused)}>
-        <View style={styles.entry}>
-          <DraftPhotos intake={intake} />
-          <GrowingInput
-            ref={input}
-            label="New note"
-            placeholder="A task, a link, a thought…"
-            enterKeyHint="done"
-            // On a phone, the keyboard would hide the notes at every launch.
-            autoFocus={Platform.OS === 'web'}
-            value={capture.text}
-            onChangeText={capture.type}
-            onSubmit={capture.save}
-            onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
-            style={styles.input}
+        <DraftPhotos intake={intake} />
+        <View style={styles.line}>
+          <View style={styles.entry}>
+            <GrowingInput
+              ref={input}
+              label="New note"
+              placeholder="A task, a link, a thought…"
+              enterKeyHint="done"
+              // On a phone, the keyboard would hide the notes at every launch.
+              autoFocus={Platform.OS === 'web'}
+              value={capture.text}
+              onChangeText={capture.type}
+              onSubmit={capture.save}
+              onFocus={() => setFocused(true)}
+              onBlur={() => setFocused(false)}
+              style={styles.input}
+            />
+            <TypedDateChip date={capture.date} onToggled={() => input.current?.focus()} />
+          </View>
+          <AddPhotoButton intake={intake} onPicked={() => input.current?.focus()} />
+          <SaveButton
+            ready={capture.text !== '' || intake.photos.length > 0}
+            onPress={() => {
+              capture.save();
+              input.current?.focus();
+            }}
           />
-          <TypedDateChip date={capture.date} onToggled={() => input.current?.focus()} />
         </View>
-        <AddPhotoButton intake={intake} />
-        <SaveButton
-          ready={capture.text !== '' || intake.photos.length > 0}
-          onPress={() => {
-            capture.save();
-            input.current?.focus();
-          }}
-        />
       </View>
       <HashtagSuggestions text={capture.text} onChange={capture.type} input={input} />
       <FieldError message={capture.problem ?? intake.problem} />
@@ -71,17 +73,16 @@ function SaveButton({ ready, onPress }: { ready: boolean; onPress: () => void })
 const styles = StyleSheet.create((theme, rt) => ({
   capture: { marginBottom: space.sm },
   frame: (focused: boolean) => ({
-    flexDirection: 'row',
-    alignItems: 'flex-end',
     borderRadius: radius.slip,
     borderWidth: 1,
     borderColor: focused ? theme.colors.ink : theme.colors.pencil,
     backgroundColor: theme.colors.slip,
   }),
+  line: { flexDirection: 'row', alignItems: 'flex-end' },
   entry: { flex: 1 },
   input: {
     maxHeight: Math.max(2 * size.touch, rt.screen.height / 4),
-    paddingHorizontal: space.md + 2,
+    paddingLeft: space.md + 2,
     paddingTop: 14,
     paddingBottom: 15,
   },
