@@ -12,7 +12,8 @@ import { useLive } from '../../data/use-live';
 import { IconButton } from '../../ui/button';
 import { space } from '../../ui/tokens';
 
-const TILE = { width: 80, height: 80 };
+// On a phone this cuts a tile at the edge, which shows that there are more.
+const TILE = { width: 72, height: 72 };
 
 /** The photos that wait in the capture field. */
 export function useDraftPhotos(): PhotoIntake {
