@@ -48,6 +48,19 @@ test('bookmarklets and browser queries are skipped, and a page saved twice is tw
   expect(summary).toMatchObject({ new: 2, skipped: 2 });
 });
 
+test('markup that was not escaped stays text, and loses no later bookmark', async () => {
+  const { notes } = await bring(`<DT><A HREF="https://a.example/1">The <script> element</A>
+    <DD>Vec<T>, see <a href="https://b.example">this</a>
+    <DT><A HREF="https://a.example/2">Two</A>`);
+  expect(notes).toMatchObject([
+    {
+      linkTitle: 'The <script> element',
+      text: 'https://a.example/1\n\nVec<T>, see this (https://b.example)',
+    },
+    { linkTitle: 'Two' },
+  ]);
+});
+
 test('a long flat list is not mistaken for deep nesting, which is refused', async () => {
   expect((await bring(`${link('')}<DD>Words\n`.repeat(1200))).summary.new).toBe(1200);
   await expect(bring('<DL>'.repeat(70))).rejects.toThrow('nests more than 64 folders');

@@ -31,6 +31,9 @@ const BROWSER_NAMES =
 /** These are never closed, so the parser would nest each entry in the one before. */
 const UNCLOSED = /<(dt|dd|p)>/gi;
 
+/** Some services do not escape a title, and a `<script>` in one would swallow all that follows. */
+const STRAY_BRACKET = /<(?!\/?(?:a|d[ltd]|p|h[13r]|br|ul|li|html|body)[\s/>]|!)/gi;
+
 function scanBookmarks(html: string, file: SourceFile): Bookmark[] {
   const found: Bookmark[] = [];
   const folders: (Entry | undefined)[] = [];
@@ -39,6 +42,8 @@ function scanBookmarks(html: string, file: SourceFile): Bookmark[] {
   let section: Entry | undefined;
   let field: 'title' | 'description' | undefined;
   let isCutShort = false;
+  /** A link inside a description. */
+  let mention: { href: string; words: string } | undefined;
 
   function begin(name: string, attributes: Entry['attributes']): void {
     const entry = { attributes, title: '', description: '', folders: [...folders], section };
@@ -49,10 +54,11 @@ function scanBookmarks(html: string, file: SourceFile): Bookmark[] {
     field = 'title';
   }
 
-  scanHtml(html.replace(UNCLOSED, '<$1/>'), file.path, {
+  scanHtml(html.replace(STRAY_BRACKET, '&lt;').replace(UNCLOSED, '<$1/>'), file.path, {
     onopentag(name, attributes) {
-      const isEntry = name === 'a' ? field !== 'description' || 'add_date' in attributes : false;
-      if (isEntry || name === 'h1' || name === 'h3') begin(name, attributes);
+      const isMention = name === 'a' && field === 'description' && !('add_date' in attributes);
+      if (isMention) mention = { href: attributes.href ?? '', words: '' };
+      else if (/^(?:a|h1|h3)$/.test(name)) begin(name, attributes);
       else if (name === 'dd') field = 'description';
       else if (name === 'dt' || name === 'hr') field = undefined;
       else if ((name === 'br' || name === 'p') && last && field) last[field] += '\n';
@@ -65,8 +71,14 @@ function scanBookmarks(html: string, file: SourceFile): Bookmark[] {
     },
     ontext(text) {
       if (last && field) last[field] += text;
+      if (mention) mention.words += text;
     },
     onclosetag(name, isImplied) {
+      if (name === 'a' && last && mention) {
+        if (mention.href && mention.href !== mention.words)
+          last.description += ` (${mention.href})`;
+        mention = undefined;
+      }
       if (name === 'dl') folders.pop();
       if (name === 'dl' || (field === 'title' && /^(?:a|h1|h3)$/.test(name))) field = undefined;
       if (isImplied && (name === 'dl' || name === 'ul')) isCutShort = true;

@@ -34,9 +34,15 @@ const KeepNote = z.object({
 });
 type KeepNote = z.infer<typeof KeepNote>;
 
+const OWN_FIELDS = [
+  'isTrashed',
+  'textContent',
+  'listContent',
+  'userEditedTimestampUsec',
+  'createdTimestampUsec',
+];
 /** A long list of links can come before all of the note's own fields. */
-const KEEP_FIELD =
-  /"(?:isTrashed|textContent|listContent|userEditedTimestampUsec|createdTimestampUsec)"\s*:|"WEBLINK"/;
+const KEEP_FIELD = new RegExp(`"(?:${OWN_FIELDS.join('|')})"\\s*:|"WEBLINK"`);
 
 async function isKeepNote(file: SourceFile): Promise<boolean> {
   const head = await readHead(file);
@@ -90,7 +96,8 @@ async function readNote(
   moment: ImportMoment,
 ): Promise<ForeignItem> {
   const json = await readJson(file);
-  if (source.isZip && !(await isKeepNote(file))) return skipped(REASONS.otherFile, file.path);
+  const isNote = OWN_FIELDS.some((field) => field in Object(json));
+  if (!isNote) return skipped(REASONS.otherFile, file.path);
   const note = checked(KeepNote, json, file);
   const text = textOf(note, file);
   if (note.isTrashed) return skipped(REASONS.trashed, text || file.path);

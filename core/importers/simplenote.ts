@@ -50,7 +50,7 @@ function toItem(note: z.infer<typeof SimpleNote>, moment: ImportMoment): Foreign
 
 export const simplenote = fileImporter({
   name: 'Simplenote',
-  inZip: /\.json$/i,
+  inZip: /(?:^|\/)notes\.json$/i,
   // The zip has each note again as a text file.
   companions: /\.txt$/i,
   begins: (head) => /^\s*\{/.test(head) && /"(?:active|trashed)Notes"\s*:/.test(head),

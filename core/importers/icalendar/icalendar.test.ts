@@ -75,6 +75,8 @@ test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
 
 test.each([
   ['FREQ=DAILY;INTERVAL=3', { freq: 'daily', interval: 3 }],
+  ['FREQ=DAILY;INTERVAL=2;  ', { freq: 'daily', interval: 2 }],
+  ['', null],
   ['FREQ=WEEKLY', { freq: 'weekly', weekdays: [0] }],
   ['FREQ=DAILY;BYDAY=SU,WE', { freq: 'weekly', weekdays: [0, 3] }],
   ['FREQ=MONTHLY;BYMONTHDAY=28', { freq: 'monthly', anchor: '2027-02-28' }],

@@ -14,12 +14,13 @@ import { zonesOf } from './zones';
 
 const NOT_TASKS = new Set(['vevent', 'vjournal']);
 
-/** Drops blank lines, and spaces at the end of a line unless the next one continues it. */
+/** Drops what careless writers add: blank lines, empty rules, and padding at the end of a line. */
 function withoutPadding(text: string): string {
-  const lines = text.split('\n').filter((line) => line.trim() !== '');
-  return lines
-    .map((line, at) => (/^[ \t]/.test(lines[at + 1] ?? '') ? line : line.trimEnd()))
-    .join('\n');
+  const lines = text.split('\n').filter((line) => !/^(?:RRULE:)?$/i.test(line.trim()));
+  const trim = (line: string): string =>
+    /^(?:RRULE|EXDATE)[:;]/i.test(line) ? line.trimEnd().replace(/[;,]$/, '') : line.trimEnd();
+  const isContinued = (at: number): boolean => /^[ \t]/.test(lines[at + 1] ?? '');
+  return lines.map((line, at) => (isContinued(at) ? line : trim(line))).join('\n');
 }
 
 /** The parser ends a component at any `END`, so a line that is lost would join two tasks. */

@@ -26,7 +26,8 @@ const WORDS: Readonly<Record<string, string>> = {
 };
 
 const UNSPACED = ['ja', 'ko', 'zh'];
-const LETTER = '\\p{L}\\p{M}';
+/** Latin and Cyrillic, in lower case. */
+const LETTER = 'a-z\\u00df-\\u024f\\u0430-\\u045f';
 
 type Entry = readonly [word: string, english: string];
 
@@ -90,8 +91,8 @@ function translator(language: string): Translate {
 
   const choices = entries.map(([word]) => `(${word.replace(/\*$/, `[${LETTER}'’]*`)})`).join('|');
   const pattern = UNSPACED.includes(language)
-    ? new RegExp(`()(?:${choices})`, 'gu')
-    : new RegExp(`(^|[^${LETTER}])(?:${choices})(?![${LETTER}])`, 'gu');
+    ? new RegExp(`()(?:${choices})`, 'g')
+    : new RegExp(`(^|[^${LETTER}])(?:${choices})(?![${LETTER}])`, 'g');
   return (text) =>
     text.replace(pattern, (_, before: string, ...groups: unknown[]) => {
       const english = entries[groups.findIndex((group) => group !== undefined)]?.[1];
@@ -115,7 +116,7 @@ export function toEnglish(written: string, code: string): string {
   const language = named in WORDS ? named : 'en';
   const translate = translators.get(language) ?? translator(language);
   translators.set(language, translate);
-  const english = translate(withoutDateMarks(written.toLowerCase()));
+  const english = translate(withoutDateMarks(written.normalize('NFC').toLowerCase()));
   const hours =
     language === 'en'
       ? english

@@ -12,8 +12,8 @@ const COLUMNS = ['type', 'content'];
 
 interface Task {
   readonly cell: CsvRow;
-  /** Its project and section. */
-  readonly groups: readonly string[];
+  readonly project: string;
+  readonly section: string;
   readonly comments: string[];
 }
 
@@ -49,7 +49,7 @@ function withUploadAsLink(comment: string): string {
   return `${comment.slice(0, start)}[${field('file_name') ?? field('title') ?? 'File'}](${url})`;
 }
 
-function toItem({ cell, groups, comments }: Task, readDate: ReadDate): ForeignItem {
+function toItem({ cell, project, section, comments }: Task, readDate: ReadDate): ForeignItem {
   // A star marks a task that cannot be ticked.
   const content = cell('content').replace(/^\* /, '');
   const date = readDate(cell('date'), cell('date_lang'));
@@ -57,7 +57,7 @@ function toItem({ cell, groups, comments }: Task, readDate: ReadDate): ForeignIt
   const due = date.due ?? deadline.due;
   const isDateWhole = date.due && !date.problems.includes(REASONS.repeatEnd);
   const written = paragraphs([content, cell('description'), ...comments.map(withUploadAsLink)]);
-  if (!written) return skipped(REASONS.empty, groups.join(', '));
+  if (!written) return skipped(REASONS.empty, section || project);
   const duration = Number(cell('duration').replace(',', '.'));
   const details = [
     cell('date') && !isDateWhole && `Date: ${cell('date')}`,
@@ -68,13 +68,13 @@ function toItem({ cell, groups, comments }: Task, readDate: ReadDate): ForeignIt
   const labels = content.match(/(?:^|\s)@[^\s@,]+/g) ?? [];
   return {
     kind: 'note',
-    key: [...groups, content, cell('description'), cell('date')].join('\n'),
+    key: [section, content, cell('description'), cell('date')].join('\n'),
     text: paragraphs([written, details.filter(Boolean).join('\n')]),
     isTask: true,
     // In a CSV file 1 is the highest and 4 is none. Todoist's API counts the other way.
     priority: PRIORITIES[Number(level) - 1],
     due,
-    tags: [...labels.map((label) => label.trim().slice(1)), ...groups],
+    tags: [...labels.map((label) => label.trim().slice(1)), project, section],
     notKept: remarks(content, [
       ...date.problems,
       ...(date.due ? [] : deadline.problems),
@@ -93,14 +93,14 @@ export const todoist = fileImporter({
   begins: (head, file) => hasColumns(head, file, COLUMNS),
   async *read(file, moment, { isZip }) {
     // A backup names each file after its project: `Home [2203306141].csv`.
-    const project = isZip ? [stemOf(file.path).replace(/ \[\w+\]$/, '')] : [];
-    let groups = project;
+    const project = isZip ? stemOf(file.path).replace(/ \[\w+\]$/, '') : '';
+    let section = '';
     const tasks: Task[] = [];
     for (const cell of await readCsv(file, COLUMNS)) {
       const type = cell('type').normalize('NFKC').toLowerCase().replace(/\W/g, '');
       const above = tasks.at(-1);
-      if (type === 'task') tasks.push({ cell, groups, comments: [] });
-      else if (type === 'section') groups = [...project, cell('content')].filter(Boolean);
+      if (type === 'task') tasks.push({ cell, project, section, comments: [] });
+      else if (type === 'section') section = cell('content');
       else if (type === 'note' && above) above.comments.push(cell('content'));
       else if (type !== 'meta' && cell('content')) {
         yield skipped('Rows that belong to no task are not imported', cell('content'));
