@@ -1,8 +1,10 @@
+import { imageDimensionsFromData } from 'image-dimensions';
 import { describe, expect, test, vi } from 'vitest';
 import { createMemoryMedia } from '../testing/memory-media';
 import { createTestCore } from '../testing/test-core';
 import { previewStage, type PreviewOutcome } from './index';
 import { createFakePreviewer, found } from './testing/fake-previewer';
+import { png } from './testing/png';
 
 const POST = 'https://example.org/post';
 
@@ -34,10 +36,10 @@ describe('a bare address', () => {
       category: 'reference',
       linkState: 'ok',
       linkTitle: 'Notes on sleep',
-      linkThumbUrl: 'https://example.org/cover.jpg',
+      linkThumbUrl: 'https://example.org/cover.png',
       updatedAt: note.createdAt,
     });
-    expect(await media.read(note.linkThumbPath!)).toEqual(Uint8Array.of(1, 2, 3));
+    expect(await media.read(note.linkThumbPath!)).toEqual(png());
     await restart();
     now().core.wake('network');
     expect(await look(id)).toEqual(note);
@@ -99,6 +101,17 @@ describe('a bare address', () => {
       POST,
       'unavailable',
     ]);
+  });
+
+  test('has a large picture stored small, and a damaged one not at all', async () => {
+    const { save, look, media, previewer, now } = await launch(found('Large', png(1200, 630)));
+    const { linkThumbPath } = await look(await save(POST));
+    const stored = imageDimensionsFromData((await media.read(linkThumbPath!))!);
+    expect(stored).toMatchObject({ width: 800, height: 420 });
+
+    previewer.answer = found('Damaged', png().subarray(0, 40));
+    const note = await look(await save(`${POST}/2`));
+    expect([note.linkTitle, note.linkThumbPath, now().problems]).toEqual(['Damaged', null, []]);
   });
 
   test('keeps its headline when the thumbnail cannot be stored', async () => {

@@ -5,8 +5,9 @@ import { readSettings } from '../settings/settings';
 import type { Context } from '../store/context';
 import { afterFailure, afterSuccess, applyVisit, nextToVisit, visitKey } from './preview-queue';
 import type { LinkPorts, Preview, PreviewOutcome, Thumbnail } from './previewer';
+import { shrinkThumbnail, type ShrinkPort } from './shrink-thumbnail';
 
-export interface VisitPorts extends LinkPorts, MediaPort {
+export interface VisitPorts extends LinkPorts, MediaPort, ShrinkPort {
   /** Runs the jobs and live queries again. */
   readonly refresh: () => void;
   readonly report: (problem: unknown) => void;
@@ -45,10 +46,12 @@ export function createVisits({ store, newId }: Context, ports: VisitPorts): Visi
   let begun = 0;
   let stopped = false;
 
-  async function keepThumbnail({ format, bytes }: Thumbnail): Promise<string | null> {
-    const name = `${newId()}.${format}`;
+  async function keepThumbnail(downloaded: Thumbnail): Promise<string | null> {
     try {
-      await media.write(name, bytes);
+      const thumbnail = await shrinkThumbnail(ports, downloaded);
+      if (!thumbnail) return null;
+      const name = `${newId()}.${thumbnail.format}`;
+      await media.write(name, thumbnail.bytes);
       return name;
     } catch (problem) {
       ports.report(problem);

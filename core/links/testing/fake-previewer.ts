@@ -1,11 +1,12 @@
 import type { PreviewOutcome } from '../previewer';
+import { png } from './png';
 
-export function found(title: string | null, withPicture = true): PreviewOutcome {
+export function found(title: string, bytes: Uint8Array = png()): PreviewOutcome {
   return {
     kind: 'found',
     title,
-    imageUrl: withPicture ? 'https://example.org/cover.jpg' : null,
-    thumbnail: withPicture ? { format: 'jpeg', bytes: Uint8Array.of(1, 2, 3) } : null,
+    imageUrl: 'https://example.org/cover.png',
+    thumbnail: { format: 'png', bytes },
   };
 }
 

@@ -16,6 +16,7 @@ export function PreviewChip({ note }: { note: Note }): ReactNode {
 function Stage({ note }: { note: Note }): ReactNode {
   const { stage, load } = usePreviewStage(note);
   if (stage === 'offline') return <Chip look="outline" glyph={CloudOff} label="offline" />;
+  if (stage === 'retrying') return <Chip look="outline" label="no preview yet" />;
   if (stage === 'loading') {
     return (
       <Breathe>

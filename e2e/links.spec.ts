@@ -1,0 +1,182 @@
+import AxeBuilder from '@axe-core/playwright';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+
+import { png } from '../core/links/testing/png';
+import { article, file, html, startSite, type Site } from '../core/links/testing/site';
+import { expect, test as base, type NotesortPage } from './notesort-page';
+
+/** The shared server is `--offline`. These tests have one that fetches, and a site on loopback. */
+const test = base.extend<{ site: Site }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
+  baseURL: async ({}, use) => {
+    const root = process.env.E2E_WEB_ROOT;
+    const command = process.env.E2E_NOTESORT ?? 'dist/notesort.js';
+    const server = spawn(process.execPath, [command, '--port', '0', '--no-open', '--json'], {
+      env: { ...process.env, ...(root && { NOTESORT_WEB_ROOT: root }) },
+    });
+    await use(JSON.parse((await once(createInterface(server.stdout), 'line'))[0]).url);
+    server.kill();
+  },
+  // eslint-disable-next-line no-empty-pattern -- as above
+  site: async ({}, use) => {
+    const site = await startSite({
+      '/post': html(article('Notes on sleep', '/cover.png')),
+      '/cover.png': file('image/png', png()),
+    });
+    await use(site);
+    await site.close();
+  },
+});
+
+async function save(app: NotesortPage, text: string) {
+  await app.field.fill(text);
+  await app.field.press('Enter');
+  await expect(app.field).toHaveValue('');
+}
+
+const picture = (app: NotesortPage) => app.cards.first().locator('img');
+
+test('acceptance 4: a link saved offline shows its host, then its headline and thumbnail', async ({
+  app,
+  site,
+  context,
+  page,
+}) => {
+  await app.capture('buy milk');
+  await context.grantPermissions(['clipboard-write']);
+  await context.setOffline(true);
+  await page.evaluate((url) => navigator.clipboard.writeText(url), site.url('/post'));
+  await app.field.press('ControlOrMeta+V');
+  await app.field.press('Enter');
+  await expect(app.card(`127.0.0.1:${site.port}`)).toContainText(/reference.*offline/);
+  expect(site.requests).toEqual([]);
+
+  await page.goto('about:blank');
+  await context.setOffline(false);
+  await app.launch();
+  await expect(app.card('Notes on sleep')).toContainText(`127.0.0.1:${site.port}`);
+  await expect(picture(app)).toHaveJSProperty('naturalWidth', 120);
+
+  await app.launch();
+  await expect(picture(app)).toHaveJSProperty('naturalWidth', 120);
+  expect(site.paths()).toEqual(['/post', '/cover.png']);
+});
+
+test('a preview loads on reconnecting, without a relaunch', async ({ app, site, context }) => {
+  await app.capture('buy milk');
+  await context.setOffline(true);
+  await save(app, site.url('/post'));
+  await expect(app.cards.first()).toContainText('offline');
+  await context.setOffline(false);
+  await expect(app.card('Notes on sleep')).toBeVisible();
+});
+
+test('a link among words waits for Load preview', async ({ app, site, page }) => {
+  await app.capture(`for the weekend: ${site.url('/post')}`);
+  expect(site.requests).toEqual([]);
+  await page.getByRole('button', { name: 'Load preview' }).click();
+  await expect(app.card('for the weekend')).toContainText('Notes on sleep');
+});
+
+test('a failed page offers Retry, which leaves the user’s title alone', async ({
+  app,
+  site,
+  page,
+  context,
+}) => {
+  await save(app, site.url('/later'));
+  await app.open('/later');
+  await expect(page.getByText('The page could not be read')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Link title' }).pressSequentially('My own name');
+  site.routes['/later'] = site.routes['/post']!;
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.locator('img:visible')).toHaveCount(1);
+  await expect(page.getByRole('textbox', { name: 'Link title' })).toHaveValue('My own name');
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+
+  const opening = context.waitForEvent('page');
+  await page.getByRole('button', { name: 'Open' }).click();
+  const opened = await opening;
+  await expect(opened).toHaveURL(site.url('/later'));
+  expect(await opened.evaluate(() => [window.opener, document.referrer])).toEqual([null, '']);
+});
+
+test('markup in a title stays text', async ({ app, site }) => {
+  site.routes['/odd'] = html('<title><img src=/x onerror=alert(1)> &lt;b&gt;</title>');
+  await save(app, site.url('/odd'));
+  await expect(app.card('<img src=/x onerror=alert(1)> <b>')).toBeVisible();
+  await expect(picture(app)).toHaveCount(0);
+});
+
+test('a link that was already saved says so, and can be saved again', async ({
+  app,
+  site,
+  page,
+}) => {
+  await save(app, site.url('/post'));
+  await app.field.fill(site.url('/post?utm_source=mail'));
+  await expect(page.getByRole('button', { name: /Already saved.*Notes on sleep/ })).toBeVisible();
+  await app.field.press('Enter');
+  await expect(app.cards).toHaveCount(2);
+  await page.getByRole('button', { name: 'Show' }).click();
+  await expect(app.editor).toHaveValue(site.url('/post'));
+});
+
+test('with previews off nothing is visited', async ({ app, site, page }) => {
+  await app.goTo('Settings');
+  await page.getByRole('switch', { name: 'Link previews' }).click();
+  await expect(page.getByRole('switch', { name: 'Link previews' })).not.toBeChecked();
+  await app.goTo('Inbox');
+  await save(app, site.url('/post'));
+  await app.open('/post');
+  await expect(page.getByText('Link previews are off')).toBeVisible();
+  expect(site.requests).toEqual([]);
+});
+
+test('served by something else, the app keeps the link and shows its host', async ({
+  app,
+  site,
+  page,
+}) => {
+  await page.route('**/link-preview', (route) => route.fulfill({ status: 404, body: 'Not found' }));
+  await save(app, site.url('/post'));
+  await app.open(`127.0.0.1:${site.port}`);
+  await expect(page.getByText('Previews need the phone app')).toBeVisible();
+  expect(site.requests).toEqual([]);
+});
+
+test('scrolling 300 link cards makes no request', async ({ app, site, page, context }) => {
+  test.slow();
+  for (let number = 1; number <= 300; number++) {
+    site.routes[`/${number}`] = html(article(`Story ${number}.`, '/cover.png'));
+  }
+  // From inside the page, as 300 round trips to the browser would take most of the time.
+  await app.field.evaluate(async (field, start) => {
+    for (let number = 1; number <= 300; number++) {
+      document.execCommand('insertText', false, start + number);
+      field.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  }, site.url('/'));
+  await expect.poll(() => site.requests.length, { timeout: 120_000 }).toBeGreaterThanOrEqual(600);
+  await page.waitForLoadState('networkidle');
+  await app.launch();
+  await expect(picture(app)).toBeVisible();
+  await page.waitForLoadState('networkidle');
+
+  const requests: string[] = [];
+  context.on('request', (request) => requests.push(request.url()));
+  const visited = site.requests.length;
+  await app.cards.first().hover();
+  const last = app.card('Story 1.');
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(last).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+  await expect(last.locator('img')).toHaveJSProperty('naturalWidth', 120);
+  // A `blob:` is a stored picture, and the daily backup goes by the clock.
+  expect(requests.filter((url) => !/^blob:|\/backups$/.test(url))).toEqual([]);
+  expect(site.requests).toHaveLength(visited);
+});
