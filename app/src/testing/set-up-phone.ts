@@ -23,3 +23,9 @@ for (const dialog of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   const spec = `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}Picker`;
   jest.doMock(spec, () => ({ open: jest.fn(), dismiss: jest.fn() }));
 }
+
+// Where Node's `Buffer` exists, this library takes Expo's UTF-8-only decoder for a full one.
+const { Buffer } = globalThis;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@exodus/bytes/single-byte.js');
+Object.assign(globalThis, { Buffer });
