@@ -61,6 +61,14 @@ test('markup that was not escaped stays text, and loses no later bookmark', asyn
   ]);
 });
 
+test('a file with no outer list is read, but not if its page is left open', async () => {
+  const head = '<!DOCTYPE NETSCAPE-Bookmark-file-1>';
+  expect((await importText('b.html', head + link(''))).summary.new).toBe(1);
+  await expect(importText('b.html', `${head}<HTML><DL>${link('')}</DL>`)).rejects.toThrow(
+    'cut short',
+  );
+});
+
 test('a long flat list is not mistaken for deep nesting, which is refused', async () => {
   expect((await bring(`${link('')}<DD>Words\n`.repeat(1200))).summary.new).toBe(1200);
   await expect(bring('<DL>'.repeat(70))).rejects.toThrow('nests more than 64 folders');

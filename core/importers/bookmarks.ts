@@ -81,10 +81,13 @@ function scanBookmarks(html: string, file: SourceFile): Bookmark[] {
       }
       if (name === 'dl') folders.pop();
       if (name === 'dl' || (field === 'title' && /^(?:a|h1|h3)$/.test(name))) field = undefined;
-      if (isImplied && (name === 'dl' || name === 'ul')) isCutShort = true;
+      if (isImplied && name === 'dl') isCutShort = true;
     },
   });
-  const hasEnd = /<\/html>/i.test(html) || (!isCutShort && /<\/(?:dl|ul)>/i.test(html));
+  // Safari's file has no outer list, and some services write no list at all.
+  const hasEnd = /<html[\s>]/i.test(html.slice(0, 500))
+    ? /<\/html>/i.test(html)
+    : !isCutShort && (found.length > 0 || /<\/dl>/i.test(html));
   if (!hasEnd) throw notABackup(`${file.path} is cut short, before the end of its list`);
   return found;
 }

@@ -6,6 +6,7 @@ test.each([
   ['(B) Wash up', { priority: 'medium', category: 'task' }],
   ['(Q) Wash up', { priority: 'low' }],
   ['(a) Wash up (B)', { text: '(a) Wash up (B)', priority: null }],
+  ['due:2027-02-01', { text: 'due:2027-02-01', dueDate: '2027-02-01' }],
   ['xerox it', { text: 'xerox it', done: false }],
   [
     'x 2026-03-04 2026-03-02 Wash up pri:A',

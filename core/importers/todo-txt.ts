@@ -9,7 +9,7 @@ import { withLineFeeds } from './reading/compose-text';
 import { fileImporter } from './reading/file-importer';
 import { readYearFirst, toDue, toInstant } from './reading/moments';
 import { isPlainText } from './reading/plain-text';
-import { REASONS, remarks, skipped } from './reading/remarks';
+import { REASONS, remarks } from './reading/remarks';
 import { repeatRule } from './reading/repeat-rule';
 import { readWrittenDate } from './reading/written-date';
 
@@ -101,8 +101,7 @@ function readTask(written: string, moment: ImportMoment): ForeignItem {
     return rule;
   });
 
-  const text = line.rest;
-  if (isBlank(text)) return skipped(REASONS.empty, written);
+  const text = isBlank(line.rest) ? written : line.rest;
   return {
     kind: 'note',
     key: written,

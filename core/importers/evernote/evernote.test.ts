@@ -45,6 +45,7 @@ test.each([
     '[the map](https://a.example/x), https://b.example/ Note',
   ],
   ['struck text', '<s>a <a href="https://a.example">b</a></s>', '~~a [b](https://a.example)~~'],
+  ['empty elements', 'a<br></br>b<title/><style/><iframe/><textarea/><div>c</div>', 'a\nb\nc'],
   ['styles and scripts', '<style>p {}</style><script>x()</script>a', 'a'],
 ])('%s become text', async (_, body, text) => {
   expect((await bring(noteOf(body))).note.text).toBe(`T\n\n${text}`);

@@ -27,6 +27,7 @@ test.each([
     'pinned: true\narchived: true\npriority: High',
     { pinned: true, shelf: 'archived', priority: 'high' },
   ],
+  ['id: 0a1b2c3d4e5f60718293a4b5c6d7e8f9\ntitle: A', { text: 'A\n\nBody' }],
   ['source: https://a.example', { url: 'https://a.example' }],
   [
     'author:\n- name: Ada\nrating: 4\nlayout: post',

@@ -210,8 +210,9 @@ export function htmlToText(html: string, where: string, replace?: Replace): stri
   const converter = new Converter();
   const closers: ((() => void) | undefined)[] = [];
   scanHtml(html, where, {
-    onopentag(name, attributes) {
-      if (converter.hidden > 0) return void closers.push(undefined);
+    onopentag(name, attributes, isImplied) {
+      // The parser takes the end of `<br></br>` for a second break.
+      if (converter.hidden > 0 || isImplied) return void closers.push(undefined);
       const replacement = replace?.(name, attributes);
       if (replacement !== undefined) converter.ownLine(replacement);
       closers.push(replacement === undefined ? converter.open(name, attributes) : converter.hide());
