@@ -46,7 +46,8 @@ export function toRecord(note: Note, completions: Completions | undefined): Note
 
 /** In the one spelling that sorts by time. */
 export function toInstant(written: string): Instant {
-  return written.length === 24 && written.endsWith('Z') ? written : new Date(written).toISOString();
+  if (written[10] === 'T' && written[23] === 'Z') return written;
+  return new Date(written.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')).toISOString();
 }
 
 function toDue({ dueDate, dueTime, repeat }: DueRecord): Due {

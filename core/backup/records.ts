@@ -10,15 +10,19 @@ import { notABackup } from './not-a-backup';
 export const BACKUP_VERSION = 1;
 
 const MAX_INTERVAL = 1000;
-const MAX_LABEL_LENGTH = 20_000;
+
+/** ISO 8601 with a zone, also as databases and scripts spell it: `2027-01-06 10:00:00+0100`. */
+const CLOCK = '(?:[01]\\d|2[0-3]):?[0-5]\\d';
+const INSTANT = new RegExp(
+  `${z.regexes.date.source.slice(0, -1)}[T ](?=..:)${CLOCK}(?::[0-5]\\d(?:\\.\\d+)?)?(?:Z|[+-]${CLOCK})$`,
+);
 
 const id = z.string().check(z.regex(/^[\w-]{1,64}$/));
-const label = z.string().check(z.maxLength(MAX_LABEL_LENGTH));
 const day = z.iso.date();
-const instant = z.iso.datetime({ offset: true });
+const instant = z.string().check(z.regex(INSTANT));
 const localTime = z.iso.datetime({ local: true });
 const timeOfDay = z.iso.time();
-const webAddress = label.check(z.regex(/^https?:\/\//i));
+const webAddress = z.string().check(z.regex(/^https?:\/\//i));
 const category = z.enum(CATEGORIES);
 const wholeNumber = (least: number, most: number): z.ZodMiniInt =>
   z.int().check(z.gte(least), z.lte(most));
@@ -58,7 +62,7 @@ export const noteRecord = z.object({
   dueTime: z.nullish(timeOfDay),
   repeat: z.nullish(repeat),
   dueSource: z.nullish(z.enum(['none', 'text', 'user'])),
-  dueReading: z.nullish(z.extend(dueRecord, { phrase: label, writtenAt: localTime })),
+  dueReading: z.nullish(z.extend(dueRecord, { phrase: z.string(), writtenAt: localTime })),
   dueUnreadAt: z.nullish(localTime),
   postponedFrom: z.nullish(day),
   snoozedUntil: z.nullish(instant),

@@ -177,6 +177,8 @@ describe('ordinary differences change nothing in the result', () => {
       'unknown fields',
       (text) => JSON.stringify({ app: { a: [1] }, ...JSON.parse(text), more: [1] }),
     ],
+    ['times with a space', (text) => text.replace(/T(\d\d:\d\d:)/g, ' $1')],
+    ['times in another zone', (text) => text.replace(/T15(:[\d:.]+)Z/g, 'T16$1+0100')],
     ['two records on a line', (text) => text.replace('},\n{', '},{')],
     ['escapes', (text) => text.replace(/[^\n -~]/g, escape).replaceAll('/', '\\/')],
     ['UTF-16, as PowerShell writes', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],

@@ -1,6 +1,7 @@
 import { isBlank, isTooLong, MAX_TEXT_LENGTH } from '../../model/note-text';
 import { MAX_PHOTOS } from '../../model/photo';
 import { MAX_TAG_LENGTH } from '../../model/tag';
+import { toInstant } from '../note-record';
 import type { NoteRecord } from '../records';
 import { derivedId } from './derived-id';
 import type { Remarks } from './summary';
@@ -51,7 +52,7 @@ export function fitNote(record: NoteRecord, notKept: Remarks): NoteRecord[] {
     ...(part === 0 ? record : { ...filing, createdOn, updatedAt, tags, tagIds }),
     id: part === 0 ? id : derivedId(id, 'part', part),
     // A moment older each, so that a list, newest first, shows them in reading order.
-    createdAt: new Date(Date.parse(createdAt) - part).toISOString(),
+    createdAt: new Date(Date.parse(toInstant(createdAt)) - part).toISOString(),
     text: texts[part] ?? '',
     url: undefined,
     photoIds: photoIds.slice(part * MAX_PHOTOS, (part + 1) * MAX_PHOTOS),

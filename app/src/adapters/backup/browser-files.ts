@@ -13,7 +13,7 @@ function failToWrite(cause: unknown): never {
 }
 
 export interface PrivateFolder {
-  /** Without those that were never finished. */
+  /** Without backups that were never finished. */
   list(): Promise<string[]>;
   file(name: string): Promise<File>;
   create(name: string): Promise<FileSink>;
@@ -55,8 +55,7 @@ export function privateFolder(folderName: string): PrivateFolder {
     async list() {
       const names: string[] = [];
       for await (const name of (await folder()).keys()) {
-        // Chromium shows the file that a stream is writing to under this ending.
-        if (!name.endsWith('.crswap') && (await sizeOf(name)) > 0) names.push(name);
+        if (!name.endsWith('.json') || (await sizeOf(name)) > 0) names.push(name);
       }
       return names;
     },

@@ -1,0 +1,78 @@
+import { createTestCore } from '@notesort/core/testing/test-core';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+
+import { backupPorts } from '../../adapters/backup/backup-ports';
+import { renderApp, settle } from '../../testing/render-app';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+async function press(app: App, name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle(app);
+}
+
+/** The next pick gives a copy in the cache, as the system's picker does. */
+function offer(name: string, content: string | Uint8Array) {
+  const copy = new File(Paths.cache, name);
+  copy.write(content);
+  const assets = [{ uri: copy.uri, name, lastModified: 0 }];
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
+  return copy;
+}
+
+/** Five notes, on the phone's own file adapters. */
+async function fiveNotes() {
+  const app = await createTestCore(backupPorts);
+  const ids = await app.core.notes.captureMany(['A', 'B', 'C', 'D', 'É']);
+  await app.core.settled();
+  return { app, deleteTwo: () => app.core.notes.remove(ids.slice(3)) };
+}
+
+test.each([
+  ['JSON', 'notesort-2027-01-06.json', 'application/json'],
+  ['Markdown', 'notesort-2027-01-06.zip', 'application/zip'],
+])(
+  'a %s export goes to the share sheet, and picking it restores',
+  async (format, name, mimeType) => {
+    const { app, deleteTwo } = await fiveNotes();
+    await renderApp(app, '/settings');
+    await press(app, new RegExp(`^Export as ${format}`));
+    const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
+    expect([Paths.basename(uri), options?.mimeType]).toEqual([name, mimeType]);
+    expect(screen.getByText(new RegExp(`Last export: Today.*5 notes as ${format}`))).toBeTruthy();
+
+    await deleteTwo();
+    const copy = offer(name, await new File(uri).bytes());
+    await press(app, /^Import/);
+    expect(screen.getByText('2 restored, 3 unchanged')).toBeTruthy();
+    expect(copy.exists).toBe(false);
+  },
+);
+
+test('a wrong file says why, and leaves no file behind', async () => {
+  const { app } = await fiveNotes();
+  await renderApp(app, '/settings');
+  const before = await backupPorts.backupFolder.list();
+  offer('cut.json', '{"version":1,"notes":[{');
+  await press(app, /^Import/);
+  expect(screen.getByText('Not a valid backup: the file is cut short.')).toBeTruthy();
+  expect(await backupPorts.backupFolder.list()).toEqual(before);
+});
+
+test('an automatic backup is listed, and restores after a question', async () => {
+  const { app, deleteTwo } = await fiveNotes();
+  await app.core.backup.backUpIfDue();
+  await deleteTwo();
+  await renderApp(app, '/backups');
+  await press(app, /5 notes/);
+  expect(screen.getByText(/Nothing is deleted/)).toBeTruthy();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Restore' }).at(-1)!);
+  await settle(app);
+  expect(screen.getByText('2 restored, 3 unchanged')).toBeTruthy();
+});

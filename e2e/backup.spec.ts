@@ -1,0 +1,234 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
+import { createInterface } from 'node:readline';
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect, NotesortPage, test } from './notesort-page';
+
+const NOTESORT = process.env.E2E_NOTESORT ?? 'dist/notesort.js';
+
+/** Runs the command on a data folder of this test's own, and gives the objects that it prints. */
+function notesort(...args: string[]) {
+  const shared = ['--data', test.info().outputPath('data'), '--offline', '--json'];
+  const lines = execFileSync(process.execPath, [NOTESORT, ...shared, ...args], {
+    encoding: 'utf8',
+  });
+  return lines
+    .split('\n')
+    .slice(0, -1)
+    .map((line) => JSON.parse(line));
+}
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const sheet = (page: Page) => page.getByRole('dialog');
+
+async function exportAs(app: NotesortPage, format: 'JSON' | 'Markdown') {
+  await app.goTo('Settings');
+  const downloading = app.page.waitForEvent('download');
+  await button(app.page, `Export as ${format}`).click();
+  const download = await downloading;
+  const path = test.info().outputPath(download.suggestedFilename());
+  await download.saveAs(path);
+  return path;
+}
+
+async function importFile(app: NotesortPage, file: string | { name: string; text: string }) {
+  await app.goTo('Settings');
+  const choosing = app.page.waitForEvent('filechooser');
+  await button(app.page, /^Import/).click();
+  await (
+    await choosing
+  ).setFiles(
+    typeof file === 'string'
+      ? file
+      : { name: file.name, mimeType: '', buffer: Buffer.from(file.text) },
+  );
+}
+
+async function expectSummary(page: Page, words: string) {
+  await expect(sheet(page).getByText(words, { exact: true })).toBeVisible({ timeout: 40_000 });
+  await button(page, 'Done').click();
+}
+
+function manyNotes(count: number) {
+  const at = '2026-05-01T09:00:00Z';
+  const note = (_: unknown, id: number) => ({
+    id: `n${id}`,
+    text: `idea ${id}`,
+    createdAt: at,
+    updatedAt: at,
+    category: 'idea',
+  });
+  return {
+    name: 'many.json',
+    text: JSON.stringify({ version: 1, notes: Array.from({ length: count }, note) }),
+  };
+}
+
+test('acceptance 9: importing an export brings back two deleted notes and removes none', async ({
+  app,
+  page,
+}) => {
+  const texts = ['note alpha', 'note bravo', 'note charlie', 'note delta', 'note echo'];
+  for (const text of texts) await app.capture(text);
+  const file = await exportAs(app, 'JSON');
+  await expect(page.getByText(/^Last export: Today, .* 5 notes as JSON/)).toBeVisible();
+
+  await app.goTo('Inbox');
+  for (const text of ['note bravo', 'note delta']) {
+    await app.open(text);
+    await button(page, /^Delete/).click();
+    await expect(app.card(text)).toHaveCount(0);
+  }
+  await importFile(app, file);
+  await expectSummary(page, '2 restored, 3 unchanged');
+  await app.goTo('Inbox');
+  for (const text of texts) await expect(app.card(text)).toBeVisible();
+  await expect(app.cards).toHaveCount(5);
+
+  await app.capture('note foxtrot');
+  await importFile(app, file);
+  await expectSummary(page, '5 unchanged');
+  await app.goTo('Inbox');
+  await expect(app.cards).toHaveCount(6);
+});
+
+for (const [format, name] of [
+  ['JSON', 'moved.json'],
+  ['Markdown', 'moved.zip'],
+] as const) {
+  test(`a ${format} backup moves from the command line to the browser, and back`, async ({
+    app,
+    page,
+  }) => {
+    const [, sample = ''] =
+      /```json\n([^]*?)```/.exec(readFileSync('docs/backup.md', 'utf8')) ?? [];
+    await importFile(app, { name: 'sample.json', text: sample });
+    await expectSummary(page, '2 new');
+    notesort('add', 'dentist tomorrow 3pm #health');
+    notesort('export', test.info().outputPath(name));
+    await importFile(app, test.info().outputPath(name));
+    await expectSummary(page, '1 new');
+    await app.goTo('Inbox');
+    await expect(app.card('dentist tomorrow')).toBeVisible();
+    await expect(app.card('Paint for the hall').locator('img').first()).toHaveJSProperty(
+      'naturalWidth',
+      1,
+    );
+
+    expect(notesort('import', await exportAs(app, format))).toMatchObject([
+      { new: 2, unchanged: 1 },
+    ]);
+    notesort('export', test.info().outputPath('again.json'));
+    const again = JSON.parse(readFileSync(test.info().outputPath('again.json'), 'utf8'));
+    expect(again.notes.slice(1)).toEqual(JSON.parse(sample).notes);
+    expect(again.photos).toEqual(JSON.parse(sample).photos);
+  });
+}
+
+test('a damaged file says "Not a valid backup" with the cause, and changes nothing', async ({
+  app,
+  page,
+}) => {
+  await app.capture('buy milk');
+  await importFile(app, { name: 'cut.json', text: manyNotes(5).text.slice(0, -20) });
+  await expect(sheet(page).getByRole('alert')).toContainText(
+    'Not a valid backup: the file is cut short.',
+  );
+  await button(page, 'OK').click();
+  await app.goTo('Inbox');
+  await expect(app.cards).toHaveCount(1);
+});
+
+test('a file dropped on the window is imported, and its notes sort themselves', async ({
+  app,
+  page,
+}) => {
+  const dataTransfer = await page.evaluateHandle(async () => {
+    const canvas = new OffscreenCanvas(3000, 30);
+    canvas.getContext('2d');
+    const keep = { isTrashed: false, title: '', userEditedTimestampUsec: 1.7e15 };
+    const attachments = [{ filePath: 'a.png', mimetype: 'image/png' }];
+    const json = (name: string, note: object) =>
+      new File([JSON.stringify({ ...keep, ...note })], name, { type: 'application/json' });
+    const transfer = new DataTransfer();
+    transfer.items.add(json('a.json', { textContent: 'buy milk and eggs', attachments }));
+    transfer.items.add(json('b.json', { textContent: 'thrown away', isTrashed: true }));
+    transfer.items.add(new File([await canvas.convertToBlob()], 'a.png', { type: 'image/png' }));
+    return transfer;
+  });
+  await app.field.dispatchEvent('dragenter', { dataTransfer });
+  await expect(page.getByText('Drop to import')).toBeVisible();
+  await app.field.dispatchEvent('drop', { dataTransfer });
+  await sheet(page).getByRole('button', { name: 'Import' }).click();
+
+  await expect(sheet(page)).toContainText('thrown away');
+  await expect
+    .poll(
+      async () => (await new AxeBuilder({ page }).include('[role=dialog]').analyze()).violations,
+    )
+    .toEqual([]);
+  await expectSummary(page, '1 new, 1 skipped');
+  await expect(app.badge('buy milk')).toHaveText('task');
+  await expect(app.card('buy milk').locator('img').first()).toHaveJSProperty('naturalWidth', 480);
+});
+
+test('a long import shows its progress, and cancelling it changes nothing', async ({
+  app,
+  page,
+}) => {
+  await importFile(app, manyNotes(100_000));
+  await expect(page.getByRole('progressbar', { name: 'Saving' })).toBeVisible({ timeout: 30_000 });
+  await button(page, 'Cancel').click();
+  await expect(page.getByText('Import cancelled')).toBeVisible();
+  await app.launch();
+  await app.capture('buy milk');
+  await expect(app.cards).toHaveCount(1);
+});
+
+test('an automatic backup restores from Settings, and after the storage is cleared', async ({
+  browser,
+}) => {
+  const data = test.info().outputPath('data');
+  const server = spawn(
+    process.execPath,
+    [NOTESORT, '--data', data, '--port', '0', '--no-open', '--offline', '--json'],
+    {
+      env: {
+        ...process.env,
+        ...(process.env.E2E_WEB_ROOT && { NOTESORT_WEB_ROOT: process.env.E2E_WEB_ROOT }),
+      },
+    },
+  );
+  try {
+    const baseURL = JSON.parse((await once(createInterface(server.stdout), 'line'))[0]).url;
+    const launch = async () => {
+      const app = new NotesortPage(await browser.newPage({ baseURL }));
+      await app.launch();
+      return app;
+    };
+    const before = await launch();
+    await before.capture('buy milk');
+    await before.capture('tyres 33 front 31 rear');
+    const stored = () => readdirSync(data, { recursive: true }).join();
+    await expect(() => expect(stored()).toMatch(/2-notes-\w+\.json$/)).toPass({ timeout: 40_000 });
+    await before.goTo('Settings');
+    await button(before.page, 'Automatic backups').click();
+    await button(before.page, /^Today.*2 notes/).click();
+    await sheet(before.page).getByRole('button', { name: 'Restore' }).click();
+    await expectSummary(before.page, '2 unchanged');
+    await before.page.close();
+
+    const cleared = await launch();
+    await expect(cleared.page.getByText('This computer has a backup of your notes')).toBeVisible();
+    await button(cleared.page, 'Restore').click();
+    await expectSummary(cleared.page, '2 new');
+    await expect(cleared.cards).toHaveCount(2);
+    await expect(button(cleared.page, 'Restore')).toHaveCount(0);
+    await cleared.page.close();
+  } finally {
+    server.kill();
+  }
+});
