@@ -7,6 +7,8 @@ import { Toast, ToastDock, type ToastContent } from './toast';
 export interface Overlays {
   /** Shows a message for five seconds, in place of the one before. */
   showToast: (toast: ToastContent) => void;
+  /** For a control that appears where the toast is. */
+  closeToast: () => void;
   /** The content is drawn at the root, so a list may recycle the card that opened it. */
   openSheet: (title: string, content: ReactNode) => void;
   closeSheet: () => void;
@@ -27,13 +29,14 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
   const overlays = useMemo<Overlays>(
     () => ({
       showToast: (content) => setToast(({ serial }) => ({ serial: serial + 1, content })),
+      closeToast,
       openSheet(title, content) {
         Keyboard.dismiss();
         setSheet({ title, content });
       },
       closeSheet: () => setSheet(undefined),
     }),
-    [],
+    [closeToast],
   );
 
   return (
