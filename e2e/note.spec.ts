@@ -25,7 +25,7 @@ test('text, priority and tags save themselves and show on the card', async ({ ap
 
 test('a deleted note comes back with Undo', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Delete note' }).click();
-  await expect(page.getByRole('status')).toContainText('Note deleted');
+  await expect(page.getByRole('status').last()).toContainText('Note deleted');
   await expect(page.getByText('Write anything')).toBeVisible();
 
   await page.getByRole('button', { name: 'Undo' }).click();

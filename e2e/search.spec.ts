@@ -32,3 +32,23 @@ test('results follow an edit made from them', async ({ app, page }) => {
   await app.back();
   await expect(page.getByText('No notes match')).toBeVisible();
 });
+
+test('Search narrows by category, links and tag, with words or without', async ({ app, page }) => {
+  await app.capture('buy a tent #trip');
+  await app.capture('tent review https://example.org/tents');
+  await app.file('tent review', 'Reference');
+  await app.search('tent');
+  await expect(app.cards).toHaveCount(2);
+
+  await page.getByRole('radio', { name: 'Task' }).click();
+  await expect(app.cards).toHaveText([/buy a tent/]);
+  await page.getByRole('checkbox', { name: 'Links' }).click();
+  await page.getByRole('button', { name: 'Clear filters' }).click();
+  await page.getByRole('button', { name: 'Filter by tag trip' }).click();
+  await expect(app.cards).toHaveText([/buy a tent/]);
+  await page.getByRole('button', { name: 'Remove filter #trip' }).click();
+
+  await page.getByRole('button', { name: 'Clear search' }).click();
+  await page.getByRole('checkbox', { name: 'Links' }).click();
+  await expect(app.cards).toHaveText([/tent review/]);
+});

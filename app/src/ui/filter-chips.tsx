@@ -41,14 +41,18 @@ export function FilterChips({ rewindOn, children }: FilterChipsProps): ReactNode
   );
 }
 
-/** Chips of which one is chosen. */
+/** Chips of which one is chosen. In a row that wraps, they flow with the chips around them. */
 export function ChipChoice(props: {
   label: string;
   wraps: boolean;
   children: ReactNode;
 }): ReactNode {
   return (
-    <View role="radiogroup" aria-label={props.label} style={styles.row(props.wraps)}>
+    <View
+      role="radiogroup"
+      aria-label={props.label}
+      style={props.wraps ? styles.inline : styles.row(false)}
+    >
       {props.children}
     </View>
   );
@@ -93,12 +97,13 @@ export function FilterChip(props: FilterChipProps): ReactNode {
   );
 }
 
-/** The square chip that opens the other filters. */
+/** The chip that opens the other filters. */
 export function MoreFiltersChip({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <Touchable aria-label="Filters" onPress={onPress} style={styles.target}>
       <View style={styles.chip}>
         <Icon glyph={ListFilter} size={17} color="ink" />
+        {usePane().wide && <Text variant="label">Filters</Text>}
       </View>
     </Touchable>
   );
@@ -109,8 +114,8 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     flexWrap: wraps ? 'wrap' : 'nowrap',
     columnGap: space.sm - 2,
-    maxWidth: wraps ? '100%' : undefined,
   }),
+  inline: { display: 'contents' },
   gutters: (gutter: number) => ({ paddingHorizontal: gutter }),
   target: {
     minWidth: size.touch,

@@ -11,6 +11,7 @@ import { Touchable } from './touchable';
 export interface Segment<Value> {
   value: Value;
   label: string;
+  /** Stands for the label where only icons are shown. */
   glyph?: Glyph;
   /** Shows a lock. It can still be pressed, to learn how it is unlocked. */
   locked?: boolean;
@@ -34,7 +35,7 @@ export function Segmented<Value>(props: Props<Value>): ReactNode {
       {segments.map((segment) => {
         const chosen = segment.value === value;
         const color = chosen ? 'ink' : 'pencil';
-        const glyph = segment.locked && !iconsOnly ? Lock : segment.glyph;
+        const glyph = iconsOnly ? segment.glyph : segment.locked && Lock;
         return (
           <Touchable
             key={segment.label}
@@ -45,7 +46,7 @@ export function Segmented<Value>(props: Props<Value>): ReactNode {
             style={styles.target}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
-              {glyph && <Icon glyph={glyph} size={17} color={color} />}
+              {glyph && <Icon glyph={glyph} size={iconsOnly ? 17 : 13} color={color} />}
               {iconsOnly && segment.locked && (
                 <View style={styles.lock}>
                   <Icon glyph={Lock} size={10} />

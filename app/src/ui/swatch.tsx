@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type Glyph } from './icon';
 import type { Accent } from './themes';
 
-const DIAMETER = 32;
+const DIAMETER = 28;
 
 /** A theme's colour, whichever theme is in use. */
 export function Swatch({ accent, glyph }: { accent: Accent; glyph?: Glyph }): ReactNode {

@@ -27,6 +27,7 @@ describe.each(Object.keys(ACCENTS) as Accent[])('the %s theme', (accent) => {
       { name: `${ink} on a slip`, ratio: contrast(colors[ink], colors.slip) },
       { name: `a label on ${ink}`, ratio: contrast(colors.slip, colors[ink]) },
       { name: `${ink} on a pressed card`, ratio: contrast(colors[ink], colors.pressed) },
+      { name: `${ink} in a column`, ratio: contrast(colors[ink], colors.well) },
       { name: `${ink} on its wash`, ratio: contrast(colors[ink], washes[ink]) },
       { name: `ink on the ${ink} wash`, ratio: contrast(colors.ink, washes[ink]) },
       { name: `pencil on the ${ink} wash`, ratio: contrast(colors.pencil, washes[ink]) },

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { Shortcuts } from './use-shortcuts';
 
 /** Holding a key down repeats only moves: never an archive or a delete. */
-const REPEATING = ['j', 'k', 'ArrowDown', 'ArrowUp'];
+const REPEATING = ['j', 'k'];
 
 let allowed = true;
 

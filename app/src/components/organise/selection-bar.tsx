@@ -4,13 +4,14 @@ import Hash from 'lucide-react-native/icons/hash';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useLive } from '../../data/use-live';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Appear } from '../../ui/motion';
+import { useOverlays } from '../../ui/overlays';
 import { Text } from '../../ui/text';
 import { floatingShadow, radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -43,6 +44,8 @@ export function SelectionBar({ ids, onAction }: Props): ReactNode {
   const notes = useLatest(
     useLive(['selected', sample], (core) => core.notes.getMany(sample), { fresh: true }),
   );
+  const { closeToast } = useOverlays();
+  useEffect(closeToast, [closeToast]);
   const idle = ids.length === 0;
   return (
     <View style={styles.dock}>

@@ -1,12 +1,10 @@
 import type { Product } from '@notesort/core';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { ItemBox } from '../../components/checklist/item-box';
 import { Chip } from '../../ui/chip';
-import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -32,7 +30,7 @@ export function PlanChoice({ plans, chosen, onChoose }: Props): ReactNode {
             onPress={() => onChoose(id)}
             style={[styles.plan, on && styles.chosen]}
           >
-            <Icon glyph={on ? CircleDot : Circle} color={on ? 'accent' : 'pencil'} />
+            <ItemBox checked={on} size={20} />
             <View style={styles.name}>
               <Text variant="strong">{NAMES[period]}</Text>
               {trial && <Chip color="accent" label="Free trial" />}

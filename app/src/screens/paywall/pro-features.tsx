@@ -29,7 +29,7 @@ export function ProFeatures(): ReactNode {
         glyph={Columns3}
         glyphColor="accent"
         label="The board"
-        detail="A column for each category. Move a card to file it."
+        detail="Move a card to a column to file it"
       />
       <Row glyph={Palette} glyphColor="accent" label="Three themes" detail="Green, blue and purple">
         <View style={styles.swatches}>

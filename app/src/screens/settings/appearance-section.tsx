@@ -44,9 +44,11 @@ function ThemeChoice(): ReactNode {
             aria-checked={chosen}
             aria-label={locked ? `${NAMES[theme]}, locked` : NAMES[theme]}
             onPress={() => choose({ theme })}
-            style={[styles.target, chosen && styles.chosen]}
+            style={styles.target}
           >
-            <Swatch accent={theme} glyph={chosen ? Check : locked ? Lock : undefined} />
+            <View style={[styles.ring, chosen && styles.chosen]}>
+              <Swatch accent={theme} glyph={chosen ? Check : locked ? Lock : undefined} />
+            </View>
           </Touchable>
         );
       })}
@@ -55,15 +57,14 @@ function ThemeChoice(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  themes: { flexDirection: 'row', gap: 2 },
+  themes: { flexDirection: 'row' },
   target: {
     width: size.touch,
     height: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: size.touch / 2,
-    borderWidth: 2,
-    borderColor: 'transparent',
   },
+  ring: { padding: 2, borderRadius: size.touch / 2, borderWidth: 2, borderColor: 'transparent' },
   chosen: { borderColor: theme.colors.accent },
 }));

@@ -16,7 +16,7 @@ import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { DeletedCard } from './deleted-card';
 
-const RULE = `Deleted notes stay here for ${DAYS_IN_TRASH} days, then they are erased.`;
+const RULE = `Notes are erased ${DAYS_IN_TRASH} days after you delete them.`;
 
 export function TrashScreen(): ReactNode {
   const pages = useNotePages(['deleted'], ({ trash }, after) => trash.list({ after }));

@@ -68,7 +68,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: 'transparent',
-    backgroundColor: theme.colors.pressed,
+    backgroundColor: theme.colors.well,
     _web: { scrollSnapAlign: 'center' },
   }),
   aimedAt: (color: Ink) => ({

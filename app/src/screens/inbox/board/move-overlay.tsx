@@ -84,7 +84,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: aimedAt ? theme.colors[color] : theme.washes[color],
   }),
   own: { opacity: 0.35 },
-  // Above the finger, which would hide it, and clear of the tile under the finger.
+  // Above the finger, which would hide it.
   slip: {
     width: SLIP_WIDTH,
     padding: space.md,
@@ -93,6 +93,6 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.ink,
     backgroundColor: theme.colors.slip,
     boxShadow: floatingShadow,
-    transform: [{ translateX: -SLIP_WIDTH / 2 }, { translateY: -76 }, { rotate: '-2deg' }],
+    transform: [{ translateX: -SLIP_WIDTH / 2 }, { translateY: -60 }, { rotate: '-2deg' }],
   },
 }));

@@ -4,8 +4,9 @@ import { Animated, type View } from 'react-native';
 
 import { feel } from '../../../adapters/haptics/haptics';
 import { useCommands } from '../../../data/use-commands';
+import { useOverlays } from '../../../ui/overlays';
 import type { Drag } from '../../../ui/use-drag';
-import { categoryAt, type BoardGeometry, type Point } from './board-geometry';
+import { categoryAt, trayFrame, type BoardGeometry, type Point } from './board-geometry';
 
 export interface CardMove {
   /** The card in the hand. */
@@ -31,6 +32,7 @@ export function useCardMove(
   scrolled: RefObject<number>,
 ): CardMove {
   const { runUndoable } = useCommands();
+  const { closeToast } = useOverlays();
   const [held, setHeld] = useState<Note>();
   const [target, setTarget] = useState<Category>();
   const [pointer] = useState(() => new Animated.ValueXY(OFF_SCREEN));
@@ -56,11 +58,13 @@ export function useCardMove(
     lift(note) {
       board.current?.measure((_x, _y, _width, _height, x, y) => (origin.current = { x, y }));
       feel('lift');
+      closeToast();
       setHeld(note);
     },
     move(drag) {
       const { point, category } = locate(drag);
-      pointer.setValue(point);
+      // The slip stops short of the tray, whose names it would hide.
+      pointer.setValue({ x: point.x, y: Math.min(point.y, trayFrame(geometry).top) });
       if (category && category !== target) feel('tick');
       setTarget(category);
     },

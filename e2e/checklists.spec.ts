@@ -1,0 +1,59 @@
+import { expect, test } from './notesort-page';
+import { button } from './organising';
+
+test('a list becomes a checklist with a tap, and ticks on the card', async ({ app, page }) => {
+  await app.capture('milk, eggs, bread');
+  await button(app, 'Make checklist').click();
+  await page.getByRole('checkbox', { name: 'eggs', exact: true }).click();
+  await expect(app.cards).toContainText('1 of 3');
+
+  await page.reload();
+  await expect(page.getByRole('checkbox', { name: 'eggs', exact: true })).toBeChecked();
+  await button(app, /^Checklist/).click();
+  await button(app, 'Edit as text').click();
+  await expect(app.editor).toHaveValue('- [ ] milk\n- [x] eggs\n- [ ] bread');
+});
+
+test('in Note detail, items are ticked, reworded, added and removed', async ({ app, page }) => {
+  await app.capture('Packing: tent, pegs, map');
+  await app.open('Packing');
+  await button(app, 'Make checklist').click();
+  await page.getByRole('checkbox', { name: 'tent' }).click();
+  await button(app, 'Remove pegs').click();
+  const items = page.getByRole('textbox', { name: 'Item' });
+  await items.last().fill('paper map');
+  await button(app, 'Add item').click();
+  await page.keyboard.type('stove\ntorch\n\n');
+  await expect(items).toHaveCount(4);
+
+  await button(app, 'Edit as text').click();
+  await expect(app.editor).toHaveValue(
+    'Packing:\n- [x] tent\n- [ ] paper map\n- [ ] stove\n- [ ] torch',
+  );
+});
+
+test('typing an item by hand does not take the editor away', async ({ app, page }) => {
+  await app.capture('Packing');
+  await app.open('Packing');
+  await app.editor.press('End');
+  await page.keyboard.type('\n- [ ] tent');
+  await button(app, 'Show checklist').click();
+  await expect(page.getByRole('checkbox', { name: 'tent' })).not.toBeChecked();
+});
+
+test('a tick on the next day moves neither the date nor the link', async ({
+  unlaunched: app,
+  page,
+}) => {
+  await page.clock.setSystemTime('2027-01-06T10:00Z');
+  await app.launch();
+  await app.capture('Buy these things tomorrow at 5pm\n- [ ] milk\n- [ ] https://example.org/tea');
+  await expect(app.cards).toContainText('Tomorrow');
+
+  await page.clock.setSystemTime('2027-01-07T10:00Z');
+  await page.reload();
+  await page.getByRole('checkbox', { name: 'milk', exact: true }).click();
+  await expect(app.cards).toContainText('1 of 2');
+  await expect(app.cards).toContainText(/Today.*17:00/);
+  await expect(app.cards.getByText('example.org', { exact: true })).toBeVisible();
+});

@@ -1,0 +1,162 @@
+import { expect, test as base, type NotesortPage } from './notesort-page';
+import {
+  actOnSelection,
+  button,
+  chooseFilter,
+  openFromSettings,
+  select,
+  subscribeToBoard,
+  toast,
+} from './organising';
+
+const CORAL = 'rgb(194, 63, 44)';
+const PURPLE = 'rgb(116, 67, 196)';
+
+const test = base.extend({
+  app: async ({ unlaunched, page }, use) => {
+    await page.clock.setSystemTime('2027-01-06T10:00Z');
+    await unlaunched.launch();
+    await use(unlaunched);
+  },
+});
+
+const radio = ({ page }: NotesortPage, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true });
+
+/** The open tab's icon is drawn in the accent. */
+async function expectAccent({ page }: NotesortPage, color: string) {
+  await expect(page.getByRole('tab', { selected: true }).locator('svg')).toHaveCSS('stroke', color);
+}
+
+async function relaunchAfterLapse(app: NotesortPage) {
+  await app.page.clock.setSystemTime('2027-02-07T10:00Z');
+  await app.launch();
+}
+
+async function subscribeToPurpleBoard(app: NotesortPage) {
+  await subscribeToBoard(app);
+  await app.goTo('Settings');
+  await radio(app, 'Purple').click();
+  await expectAccent(app, PURPLE);
+}
+
+test('acceptance 10: purple opens the Paywall, and a test purchase applies it and unlocks the board', async ({
+  app,
+  page,
+}) => {
+  await app.goTo('Settings');
+  await expectAccent(app, CORAL);
+  await radio(app, 'Purple, locked').click();
+  await expect(radio(app, /^Yearly/)).toContainText(/Free trial.*\d/);
+  await expect(radio(app, /^Monthly/)).not.toContainText('trial');
+  await expect(page.getByText('This is a test purchase. It charges nothing.')).toBeVisible();
+  await expect(page.getByText('Lock Screen')).toBeHidden();
+  await button(app, 'Start free trial').click();
+
+  await expect(radio(app, 'Purple')).toBeChecked();
+  await expectAccent(app, PURPLE);
+  await expect(button(app, /^Notesort Pro/)).toContainText('Active until 6 Jan 2028');
+  await app.goTo('Inbox');
+  await radio(app, 'Board').click();
+  await expect(page.getByRole('group', { name: 'Task column' })).toBeVisible();
+});
+
+test('acceptance 11: after a lapse and a relaunch, the layout is grid and the theme coral', async ({
+  app,
+  page,
+}) => {
+  await subscribeToPurpleBoard(app);
+  await relaunchAfterLapse(app);
+  await expect(radio(app, 'Grid')).toBeChecked();
+  await expect(page.getByTestId('grid-paper')).toBeVisible();
+  await expectAccent(app, CORAL);
+});
+
+test('renewing offers no trial, and brings the theme and the board back', async ({ app, page }) => {
+  await subscribeToPurpleBoard(app);
+  await relaunchAfterLapse(app);
+  await app.goTo('Settings');
+  await button(app, /^Notesort Pro Ended yesterday/).click();
+  await expect(radio(app, /^Yearly/)).not.toContainText('trial');
+  await button(app, 'Subscribe').click();
+  await app.goTo('Inbox');
+  await expect(page.getByTestId('board')).toBeVisible();
+  await expectAccent(app, PURPLE);
+});
+
+test('a lapse shows when the app comes back to the foreground', async ({ app, page }) => {
+  await subscribeToPurpleBoard(app);
+  await page.clock.setSystemTime('2027-02-07T10:00Z');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expectAccent(app, CORAL);
+  await expect(radio(app, 'Purple, locked')).not.toBeChecked();
+});
+
+test('closing the Paywall changes nothing, and Restore says how it went', async ({ app }) => {
+  await radio(app, 'Board, locked').click();
+  await button(app, 'Restore purchases').click();
+  await expect(toast(app)).toContainText('no purchase to restore');
+  await button(app, 'Close').click();
+  await expect(radio(app, 'List')).toBeChecked();
+
+  await subscribeToBoard(app);
+  await openFromSettings(app, 'Restore purchases');
+  await expect(toast(app)).toContainText('Your subscription is restored');
+});
+
+for (const lapsed of [false, true]) {
+  test(`every free feature works ${lapsed ? 'after a lapse' : 'without a subscription'}`, async ({
+    app,
+    page,
+  }) => {
+    test.slow();
+    if (lapsed) {
+      await subscribeToPurpleBoard(app);
+      await relaunchAfterLapse(app);
+    }
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expectAccent(app, 'rgb(255, 138, 115)');
+    for (const layout of ['Grid', 'List']) {
+      await radio(app, layout).click();
+      await expect(radio(app, layout)).toBeChecked();
+    }
+
+    await app.capture('milk, eggs, bread');
+    await button(app, 'Make checklist').click();
+    await page.getByRole('checkbox', { name: 'eggs', exact: true }).click();
+    await expect(app.cards).toContainText('1 of 3');
+    await app.capture('read later https://example.org/sleep #health');
+    await app.file('read later', 'Knowledge');
+    await app.capture('call the plumber today');
+    await expect(app.badge('plumber')).toHaveText('task');
+
+    await select(app, 'read later');
+    await actOnSelection(app, 'Pin');
+    await expect(app.cards.first()).toContainText('pinned');
+    await select(app, 'read later');
+    await actOnSelection(app, 'Mark read');
+    await chooseFilter(app, 'Archived');
+    await select(app, 'read later');
+    await actOnSelection(app, 'Delete');
+    await chooseFilter(app, 'Recently Deleted');
+    await button(app, 'Restore').click();
+    await app.back();
+
+    await app.search('#health');
+    await expect(app.cards).toHaveText([/read later/]);
+    await app.goTo('Calendar');
+    await expect(
+      page.getByText('call the plumber').filter({ visible: true }).first(),
+    ).toBeVisible();
+    await app.goTo('Today');
+    await page.getByRole('checkbox', { name: /plumber/ }).click();
+    await expect(page.getByText('Nothing due today.')).toBeVisible();
+
+    await openFromSettings(app, 'Tags');
+    await expect(button(app, 'health, 1 note')).toBeVisible();
+    await app.back();
+    const download = page.waitForEvent('download');
+    await button(app, /^Export as JSON/).click();
+    expect((await download).suggestedFilename()).toMatch(/\.json$/);
+  });
+}
