@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RestoreOffer } from '../../components/backup/restore-offer';
 import { LayoutChoice } from '../../components/layout-choice';
 import { NoteList } from '../../components/note-list';
 import { Organiser } from '../../components/organise/organiser';
@@ -25,6 +26,7 @@ export function InboxScreen(): ReactNode {
     >
       <Column>
         <CaptureField onSaved={inbox.showSaved} />
+        <RestoreOffer />
       </Column>
       {layout === 'board' ? <Board inbox={inbox} /> : <Notes inbox={inbox} layout={layout} />}
     </Organiser>
