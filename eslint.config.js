@@ -21,7 +21,7 @@ export default defineConfig(
   { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     // Metro, Babel and Jest load their configuration as CommonJS.
-    files: ['app/*.js', '*.cjs'],
+    files: ['app/*.js', 'app/targets/*/*.js', '*.cjs'],
     languageOptions: {
       globals: { module: 'writable', require: 'readonly', __dirname: 'readonly' },
     },

@@ -4,6 +4,7 @@ import { createCalendar, type Calendar } from './calendar/calendar';
 import { createChecklists, type Checklists } from './checklists/checklists';
 import { createDates, type Dates } from './dates/dates';
 import { IMPORTERS } from './importers';
+import { createIntake, type Intake } from './intake/intake';
 import type { Job, WakeReason } from './jobs/job';
 import { createRunner } from './jobs/runner';
 import { watchClock } from './jobs/watch-clock';
@@ -26,6 +27,7 @@ import { createTasks, type Tasks } from './tasks/tasks';
 import type { Clock } from './time/clock';
 import { eraseExpired } from './trash/erase-notes';
 import { createTrash, type Trash } from './trash/trash';
+import { createWidgets, type Widgets } from './widgets/widgets';
 
 export interface Core {
   readonly notes: Notes;
@@ -45,6 +47,8 @@ export interface Core {
   readonly sorting: Sorting;
   readonly settings: SettingsApi;
   readonly subscription: Subscription;
+  readonly intake: Intake;
+  readonly widgets: Widgets;
   readonly clock: Clock;
 
   /** Starts the background jobs. Call it after the first screen has drawn. */
@@ -90,9 +94,17 @@ export async function createCore(ports: Ports): Promise<Core> {
   const settings = createSettings(context);
   const { photos, jobs: mediaJobs } = createPhotos(context, ports);
   const { backup, job: backupJob } = createBackup(context, ports, IMPORTERS);
+  const { intake, job: intakeJob } = createIntake(context, {
+    ...ports,
+    jobsSettled: runner.settled,
+    report,
+  });
+  const subscription = createSubscription(context);
+  const { widgets, job: widgetJob } = createWidgets(context, ports, subscription);
   const unstarted: Job[] = [
     watchClock(clock, runner.wake),
     finishAbandonedEdits(context),
+    intakeJob,
     dateJob,
     remindJob,
     sortJob,
@@ -100,6 +112,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     visits.job,
     ...mediaJobs,
     backupJob,
+    widgetJob,
   ];
 
   return {
@@ -119,7 +132,9 @@ export async function createCore(ports: Ports): Promise<Core> {
     search: createSearch(context),
     sorting,
     settings,
-    subscription: createSubscription(context),
+    subscription,
+    intake,
+    widgets,
     clock,
 
     start: () => unstarted.splice(0).forEach(runner.add),

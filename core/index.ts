@@ -16,6 +16,7 @@ export * from './backup';
 export * from './calendar';
 export * from './checklists';
 export * from './dates';
+export * from './intake';
 export * from './links';
 export * from './media';
 export * from './photos';
@@ -23,6 +24,7 @@ export * from './reminders';
 export * from './tags';
 export * from './tasks';
 export * from './trash';
+export * from './widgets';
 
 export type { CaptureOptions } from './notes/capture';
 export type { NoteCounts } from './notes/list-notes';

@@ -1,22 +1,26 @@
 import type { BackupPorts } from './backup/backup';
 import type { CalendarPorts } from './calendar/calendar';
 import type { RegionPort } from './dates/region';
+import type { IntakePorts } from './intake/intake';
 import type { LinkPorts } from './links/previewer';
 import type { MediaPort } from './media';
 import type { ReminderPorts } from './reminders/reminders';
 import type { SortingPorts } from './sorting/sorting';
 import type { Sql } from './store/sql';
 import type { Clock } from './time/clock';
+import type { WidgetPorts } from './widgets/widgets';
 
 /** What a client gives the core. Each capability declares its own part. */
 export interface Ports
   extends
     BackupPorts,
     CalendarPorts,
+    IntakePorts,
     LinkPorts,
     MediaPort,
     RegionPort,
     ReminderPorts,
+    WidgetPorts,
     Omit<SortingPorts, 'report'> {
   readonly sql: Sql;
   readonly clock: Clock;

@@ -1,4 +1,5 @@
 import { expect, test } from './notesort-page';
+import { quarters } from './sample-photos';
 
 test('acceptance 7: a completed note is found by its tag', async ({ app, page }) => {
   await app.capture('buy milk');
@@ -51,4 +52,19 @@ test('Search narrows by category, links and tag, with words or without', async (
   await page.getByRole('button', { name: 'Clear search' }).click();
   await page.getByRole('checkbox', { name: 'Links' }).click();
   await expect(app.cards).toHaveText([/tent review/]);
+});
+
+test('Search narrows to notes with photos', async ({ app, page }) => {
+  await app.capture('receipt for the tent');
+  await app.capture('receipt for the stove');
+  await app.open('receipt for the tent');
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await (await chooser).setFiles(await quarters(page));
+  await expect(page.getByRole('button', { name: /^Open photo/ })).toBeVisible();
+  await app.back();
+
+  await app.search('receipt');
+  await page.getByRole('checkbox', { name: 'Photos' }).click();
+  await expect(app.cards).toHaveText([/the tent/]);
 });

@@ -6,6 +6,7 @@ import { useReminderResponses } from '../components/tasks/use-reminder-responses
 import { CoreProvider, useCore } from '../data/core-provider';
 import { problemMessage } from '../data/problem-message';
 import { useAccess } from '../data/use-access';
+import { useCaptureButtons } from '../screens/arrivals/use-capture-buttons';
 import { Shell } from '../screens/shell/shell';
 import { useAppShortcuts } from '../screens/shortcuts/use-app-shortcuts';
 import { OverlayProvider, useOverlays } from '../ui/overlays';
@@ -30,6 +31,7 @@ function Background(): null {
   useAccent(useAccess()?.theme ?? 'coral');
   useBackgroundJobs();
   useAppShortcuts();
+  useCaptureButtons();
   useReminderResponses();
   return null;
 }

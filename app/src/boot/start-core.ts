@@ -5,6 +5,7 @@ import { media } from '../adapters/media/media';
 import { backupPorts } from '../adapters/backup/backup-ports';
 import { clock } from '../adapters/clock/clock';
 import { createDeviceCalendar } from '../adapters/device-calendar/device-calendar';
+import { extensions } from '../adapters/extensions/extensions';
 import { onReconnect, previewer } from '../adapters/links/previewer';
 import { createNotifier } from '../adapters/notifier/notifier';
 import { pause } from '../adapters/pause/pause';
@@ -12,6 +13,7 @@ import { region } from '../adapters/region/region';
 import { openSql } from '../adapters/sql/open-sql';
 import { systemSorter } from '../adapters/system-sorter/system-sorter';
 import { loadWeights } from '../adapters/weights/load-weights';
+import { widgetHost } from '../widgets/widget-host';
 
 async function open(): Promise<Core> {
   const core = await createCore({
@@ -23,6 +25,8 @@ async function open(): Promise<Core> {
     media,
     ...backupPorts,
     previewer,
+    intakeQueue: extensions?.queue,
+    widgetHost,
     newId: randomUUID,
     pause,
     systemSorter,

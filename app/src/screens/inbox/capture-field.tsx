@@ -11,6 +11,7 @@ import { GrowingInput } from '../../ui/growing-input';
 import { Icon } from '../../ui/icon';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useCaptureRequests } from './capture-request';
 import { RepeatedLink } from './repeated-link';
 import { AddPhotoButton, DraftPhotos, useDraftPhotos } from './draft-photos';
 import { useCapture } from './use-capture';
@@ -19,6 +20,7 @@ export function CaptureField({ onSaved }: { onSaved: (note: Note) => void }): Re
   const intake = useDraftPhotos();
   const capture = useCapture(onSaved, intake);
   const input = useRef<TextInput>(null);
+  useCaptureRequests(input, capture.fill);
   const [focused, setFocused] = useState(false);
 
   return (

@@ -12,6 +12,8 @@ export interface Capture {
   problem: string | undefined;
   date: TypedDate;
   type: (text: string) => void;
+  /** Adds text that a link brought. It is stored only once the user types or saves. */
+  fill: (text: string) => void;
   save: () => void;
 }
 
@@ -58,6 +60,10 @@ export function useCapture(onSaved: (note: Note) => void, intake: PhotoIntake): 
     core.draft.save(next).catch(report);
   }
 
+  function fill(added: string): void {
+    if (!latest.current.includes(added)) show(joinLines(latest.current, added));
+  }
+
   function saved(note: Note): void {
     date.forget();
     onSaved(note);
@@ -88,5 +94,5 @@ export function useCapture(onSaved: (note: Note) => void, intake: PhotoIntake): 
       });
   }
 
-  return { text, problem, date, type, save };
+  return { text, problem, date, type, fill, save };
 }

@@ -1,8 +1,9 @@
 import type { Category } from '@notesort/core';
 import Columns3 from 'lucide-react-native/icons/columns-3';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { CATEGORY_LOOKS } from '../../components/category-look';
@@ -38,6 +39,14 @@ export function ProFeatures(): ReactNode {
           <Swatch accent="purple" />
         </View>
       </Row>
+      {Platform.OS === 'ios' && (
+        <Row
+          glyph={Smartphone}
+          glyphColor="accent"
+          label="The Lock Screen card"
+          detail="Tick today’s tasks without opening the app. Needs iOS 18."
+        />
+      )}
     </Group>
   );
 }

@@ -1,4 +1,4 @@
-import type { Note } from '@notesort/core';
+import type { Note } from '../model/note';
 
 const TITLE_LENGTH = 200;
 

@@ -1,0 +1,1 @@
+export { CaptureLinkScreen as default } from '../screens/arrivals/capture-link-screen';
