@@ -1,4 +1,4 @@
-import type { Note } from '@notesort/core';
+import { taskTitle, type Note } from '@notesort/core';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -8,7 +8,6 @@ import { HoldContext } from '../../ui/hold';
 import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { ItemBox } from '../checklist/item-box';
-import { taskTitle } from '../tasks/task-title';
 import { useListSelection } from './use-selection';
 
 const MARK_SIZE = 22;

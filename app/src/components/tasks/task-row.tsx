@@ -1,4 +1,4 @@
-import { isOverdue, type LocalDate, type Note } from '@notesort/core';
+import { taskTitle, isOverdue, type LocalDate, type Note } from '@notesort/core';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Flame from 'lucide-react-native/icons/flame';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -19,7 +19,6 @@ import { DueChip } from '../due-chip';
 import { openNote } from '../note-card';
 import { PriorityDot } from '../priority-dot';
 import { repeatWords } from './repeat-words';
-import { taskTitle } from './task-title';
 import { TickBox } from './tick-box';
 import { useHabitRecord } from './use-habit-record';
 import { useTaskCommands } from './use-task-commands';

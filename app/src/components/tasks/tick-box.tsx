@@ -1,4 +1,4 @@
-import type { Note } from '@notesort/core';
+import { taskTitle, type Note } from '@notesort/core';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,7 +9,6 @@ import { Icon } from '../../ui/icon';
 import { Appear } from '../../ui/motion';
 import { radius, size } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { taskTitle } from './task-title';
 import { useTaskCommands } from './use-task-commands';
 
 const BOX_SIZE = 20;

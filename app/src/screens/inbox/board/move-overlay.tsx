@@ -1,10 +1,9 @@
-import { CATEGORIES, type Note } from '@notesort/core';
+import { taskTitle, CATEGORIES, type Note } from '@notesort/core';
 import type { ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { CATEGORY_LOOKS } from '../../../components/category-look';
-import { taskTitle } from '../../../components/tasks/task-title';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import type { Ink } from '../../../ui/themes';
