@@ -47,7 +47,7 @@ function toRecord(id: string, note: ForeignNote, clock: Clock): NoteRecord {
     ...filingOf(note),
     ...(note.due ? dueRecord.safeParse(note.due).data : { dueUnreadAt: written }),
     ...(note.done && { done: true, doneAt: usable(note.doneAt) ?? updatedAt }),
-    ...(title && { linkTitle: title, linkState: 'ok' }),
+    ...(title && { linkTitle: title }),
     archivedAt: note.archived ? updatedAt : undefined,
     pinned: note.pinned,
     priority: note.priority,
