@@ -1,0 +1,3 @@
+export * from './remote';
+export * from './sync-api';
+export * from './sync-error';

@@ -1,0 +1,56 @@
+export const RECORD_KINDS = ['note', 'tag'] as const;
+export type RecordKind = (typeof RECORD_KINDS)[number];
+
+/** Kind and id name a record. Records are never deleted: a tombstone is a body like any other. */
+export interface RemoteRecord {
+  readonly kind: RecordKind;
+  /** Up to 64 ASCII letters, digits, `_` and `-`. */
+  readonly id: string;
+  /** Opaque and never empty. It changes with every save. */
+  readonly version: string;
+  /** JSON text that a remote never looks into. Empty if the stored record has none. */
+  readonly body: string;
+}
+
+export interface OutgoingRecord extends Omit<RemoteRecord, 'version'> {
+  /** The version last seen. Null if the remote should not have the record yet. */
+  readonly version: string | null;
+}
+
+export interface PulledPage {
+  /** The current version of each changed record. A page may be empty although more follow. */
+  readonly records: readonly RemoteRecord[];
+  readonly token: string;
+  readonly more: boolean;
+}
+
+export type PushOutcome =
+  | { readonly outcome: 'saved'; readonly version: string }
+  /** The version was not the remote's. `current` is null if it has no such record. */
+  | { readonly outcome: 'conflict'; readonly current: RemoteRecord | null }
+  /** This record alone is not accepted, as when it is too large. */
+  | { readonly outcome: 'refused' };
+
+/**
+ * A place in the cloud that holds one person's records and photo files: a CloudKit zone or a
+ * CouchDB database. It keeps no state of its own, and never waits or retries. Any call may reject
+ * with a `SyncError`, also after all or part of it has taken effect.
+ */
+export interface SyncRemote {
+  /** Names whose place this is. The client asks before every sync, and pauses if it changes. */
+  account(): Promise<string>;
+  /** Makes the place if it is not there. Until then, and after `removeAll`, other calls fail. */
+  create(): Promise<void>;
+  /** One page of what has changed since a token, this device's own saves included. */
+  pull(token: string | null): Promise<PulledPage>;
+  /** One outcome for each record, in order. The adapter splits a list that is past its limits. */
+  push(records: readonly OutgoingRecord[]): Promise<PushOutcome[]>;
+  /** A name (`isMediaName`) always means the same bytes, so a second upload succeeds unchanged. */
+  uploadPhoto(name: string, bytes: Uint8Array): Promise<void>;
+  /** Null if there is no such file. */
+  downloadPhoto(name: string): Promise<Uint8Array | null>;
+  /** Does nothing if there is no such file. */
+  removePhoto(name: string): Promise<void>;
+  /** Removes the place with all that it holds. Does nothing if it is not there. */
+  removeAll(): Promise<void>;
+}
