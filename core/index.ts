@@ -21,6 +21,7 @@ export * from './links';
 export * from './media';
 export * from './photos';
 export * from './reminders';
+export * from './sync';
 export * from './tags';
 export * from './tasks';
 export * from './trash';

@@ -7,6 +7,7 @@ import type { MediaPort } from './media';
 import type { ReminderPorts } from './reminders/reminders';
 import type { SortingPorts } from './sorting/sorting';
 import type { Sql } from './store/sql';
+import type { SyncPorts } from './sync/sync-api';
 import type { Clock } from './time/clock';
 import type { WidgetPorts } from './widgets/widgets';
 
@@ -20,6 +21,7 @@ export interface Ports
     MediaPort,
     RegionPort,
     ReminderPorts,
+    SyncPorts,
     WidgetPorts,
     Omit<SortingPorts, 'report'> {
   readonly sql: Sql;
