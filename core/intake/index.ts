@@ -1,0 +1,2 @@
+export type { IntakeQueue } from './queue';
+export { joinSharedParts, type Share } from './shared-note';

@@ -1,0 +1,47 @@
+import { derivedId } from '../backup/import/derived-id';
+import type { MediaPort } from '../media';
+import { textProblem } from '../model/note-text';
+import { MAX_PHOTOS, TOO_MANY_PHOTOS, type Photo } from '../model/photo';
+import { UserError } from '../model/user-error';
+import type { Context } from '../store/context';
+import { notesById } from '../store/read-notes';
+import { knownIds, saveArrivals, storePhoto } from './save-arrivals';
+import { sharedNote, type Share } from './shared-note';
+
+export interface Receipt {
+  readonly noteId: string;
+  /** False if it was saved before. */
+  readonly isNew: boolean;
+  /** Why each photo that was left out was refused. */
+  readonly problems: readonly UserError[];
+}
+
+export async function receiveShare(
+  context: Context & MediaPort,
+  { text, images }: Share,
+  replayKey?: string,
+): Promise<Receipt> {
+  const { store, clock, newId } = context;
+  let noteId = replayKey === undefined ? newId() : derivedId('share', replayKey);
+  const [before] = await store.read((db) => notesById(db, [noteId]));
+  if (before?.deletedAt === null) return { noteId, isNew: false, problems: [] };
+  if ((await store.read((db) => knownIds(db, [noteId]))).size > 0) noteId = newId();
+
+  const refusal = textProblem(text, images.length > 0);
+  if (refusal) throw refusal;
+  if (images.length > MAX_PHOTOS) throw new UserError('bad-input', TOO_MANY_PHOTOS);
+
+  const now = clock.now();
+  const words = { text, url: '', title: '' };
+  const note = sharedNote(noteId, words, now.toISOString(), clock.toLocal(now));
+  const photos: Photo[] = [];
+  const problems: UserError[] = [];
+  for (const image of images) {
+    const photo = await storePhoto(context, image, note, photos.length);
+    if (photo instanceof UserError) problems.push(photo);
+    else photos.push(photo);
+  }
+  if (textProblem(text, photos.length > 0)) throw problems[0];
+  await saveArrivals(context, [{ note, photos }]);
+  return { noteId, isNew: true, problems };
+}
