@@ -1,7 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 
-const APP_ID = 'app.notesort';
+// The only ids to change for a build of your own. Those of the extensions, the app group and the
+// Android package follow from them.
+const APP_ID = process.env.NOTESORT_APP_ID ?? 'app.notesort';
+const APPLE_TEAM_ID = process.env.NOTESORT_APPLE_TEAM_ID;
+
 const PAPER = { light: '#F0F3EC', dark: '#111613' };
+
+/** Why the app and its libraries call the APIs for which Apple asks a reason. */
+const API_REASONS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '3B52.1'],
+  DiskSpace: ['E174.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
+const font = (family: string, weight: string): string =>
+  `../node_modules/@expo-google-fonts/ibm-plex-${family.toLowerCase()}/${weight}/IBMPlex${family}_${weight}.ttf`;
 
 const config: ExpoConfig = {
   name: 'Notesort',
@@ -10,10 +25,28 @@ const config: ExpoConfig = {
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: APPLE_TEAM_ID,
+    supportsTablet: true,
+    entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
   android: {
     package: APP_ID,
-    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE'],
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -52,6 +85,39 @@ const config: ExpoConfig = {
         dark: { backgroundColor: PAPER.dark },
       },
     ],
+    [
+      'expo-sharing',
+      {
+        android: {
+          enabled: true,
+          singleShareMimeTypes: ['text/plain', 'image/*'],
+          multipleShareMimeTypes: ['image/*'],
+        },
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        fonts: [font('Sans', '400Regular'), font('Mono', '500Medium')],
+        widgets: [
+          {
+            name: 'Today',
+            label: 'Today',
+            description: 'Today’s tasks, and a button to capture a note',
+            minWidth: '180dp',
+            minHeight: '110dp',
+            targetCellWidth: 4,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            // The shortest that Android allows.
+            updatePeriodMillis: 1_800_000,
+          },
+        ],
+      },
+    ],
+    './plugins/with-backup-rules.ts',
+    './plugins/with-siri-intents.ts',
+    '@bacons/apple-targets',
   ],
 };
 

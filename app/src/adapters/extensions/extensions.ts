@@ -1,0 +1,4 @@
+import type { ExtensionLink } from './extension-link';
+
+/** Only iOS runs parts of the app in other processes. */
+export const extensions: ExtensionLink | null = null;

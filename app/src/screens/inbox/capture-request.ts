@@ -1,0 +1,40 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useLayoutEffect, useRef, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+let waiting: string | undefined;
+let deliver: (() => void) | undefined;
+
+/** Shows the capture field with the keyboard up, and any text added to it. Nothing is saved. */
+export function openCapture(text = ''): void {
+  waiting = text;
+  if (deliver) deliver();
+  else if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
+}
+
+/** Answers `openCapture` once the field is on screen. */
+export function useCaptureRequests(
+  input: RefObject<TextInput | null>,
+  fill: (text: string) => void,
+): void {
+  const latestFill = useRef(fill);
+  useLayoutEffect(() => {
+    latestFill.current = fill;
+  });
+  useFocusEffect(
+    useCallback(() => {
+      deliver = () => {
+        if (waiting === undefined) return;
+        latestFill.current(waiting);
+        waiting = undefined;
+        // A screen that is coming back is still hidden in this frame.
+        requestAnimationFrame(() => input.current?.focus());
+      };
+      deliver();
+      return () => {
+        deliver = undefined;
+      };
+    }, [input]),
+  );
+}
