@@ -16,7 +16,10 @@ const KEEP_WRITING = 'You can close this and keep writing.';
 export const STEPS: Readonly<Record<Progress['step'], { label: string; hint: string }>> = {
   exporting: { label: 'Writing the file', hint: KEEP_WRITING },
   checking: { label: 'Checking', hint: `Nothing has changed yet. ${KEEP_WRITING}` },
-  saving: { label: 'Saving', hint: 'It is saved all at once, so cancelling changes nothing.' },
+  saving: {
+    label: 'Saving',
+    hint: 'Other changes wait until this is done. If you cancel, none of it is kept.',
+  },
 };
 
 /** The content of the sheet while a task runs. `onShown` hears when it opens and closes. */

@@ -59,7 +59,14 @@ function createActions(core: Core, { openSheet, closeSheet, showToast }: Overlay
   }
 
   function start(kind: TaskKind, work: (options: WorkOptions) => Promise<TaskEnd | null>): void {
-    if (!runningTask()) void runTask(kind, work).then((end) => report(kind, end));
+    const other = runningTask();
+    if (other && !(other.kind === 'Export' && kind === 'Export')) {
+      return openSheet(
+        kind,
+        <TaskFailure message={`${other.kind} in progress. Try again when it has finished.`} />,
+      );
+    }
+    if (!other) void runTask(kind, work).then((end) => report(kind, end));
     showProgress();
   }
 
