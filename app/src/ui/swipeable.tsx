@@ -43,8 +43,8 @@ export function Swipeable(props: Props): ReactNode {
   const { rightwards, leftwards, enabled, version, onArmed, children } = props;
   const [offset] = useState(() => new Animated.Value(0));
   const [width, setWidth] = useState(0);
-  const [started, setSwipe] = useState<Swipe>();
-  const swipe = started?.version === version ? started : undefined;
+  const [swipe, setSwipe] = useState<Swipe>();
+  if (swipe && swipe.version !== version) setSwipe(undefined);
   const actionOn = (side: number): SwipeAction => (side > 0 ? rightwards : leftwards);
   const isArmed = ({ dx }: Drag): boolean =>
     Math.abs(dx) > Math.max(SLOP, Math.min(ARMED_AT.most, width * ARMED_AT.share));
