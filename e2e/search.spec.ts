@@ -37,6 +37,7 @@ test('results follow an edit made from them', async ({ app, page }) => {
 test('Search narrows by category, links and tag, with words or without', async ({ app, page }) => {
   await app.capture('buy a tent #trip');
   await app.capture('tent review https://example.org/tents');
+  await app.file('buy a tent', 'Task');
   await app.file('tent review', 'Reference');
   await app.search('tent');
   await expect(app.cards).toHaveCount(2);

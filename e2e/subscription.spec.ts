@@ -9,7 +9,7 @@ import {
   toast,
 } from './organising';
 
-const CORAL = 'rgb(194, 63, 44)';
+const CORAL = 'rgb(187, 58, 40)';
 const PURPLE = 'rgb(116, 67, 196)';
 
 const test = base.extend({

@@ -45,7 +45,7 @@ test('tags are renamed, merged and deleted in Settings', async ({ app, page }) =
 
   await button(app, 'job, 1 note').click();
   await button(app, 'Merge into another tag').click();
-  await button(app, 'office').click();
+  await button(app, 'Merge into office').click();
   await expect(button(app, 'office, 2 notes')).toBeVisible();
 
   await button(app, 'garden, 1 note').click();

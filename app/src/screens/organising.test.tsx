@@ -60,7 +60,7 @@ test('Settings leads to the tags and to Recently Deleted', async () => {
   await press('button', 'Tags');
   await press('button', 'job, 1 note');
   await press('button', 'Merge into another tag');
-  await press('button', 'work');
+  await press('button', 'Merge into work');
   expect(await core.tags.uses()).toMatchObject([{ name: 'work', count: 2 }]);
 
   await core.notes.remove(ids.slice(0, 1));

@@ -1,7 +1,7 @@
 export type Scheme = 'light' | 'dark';
 
 export const ACCENTS = {
-  coral: { light: '#C23F2C', dark: '#FF8A73' },
+  coral: { light: '#BB3A28', dark: '#FF8A73' },
   green: { light: '#1F7444', dark: '#68CE91' },
   blue: { light: '#1F62C2', dark: '#82B4FF' },
   purple: { light: '#7443C4', dark: '#BFA0FF' },

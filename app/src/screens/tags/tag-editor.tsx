@@ -6,12 +6,31 @@ import type { ReactNode } from 'react';
 
 import { TagField } from '../../components/tags/tag-field';
 import { useCommands, type Commands } from '../../data/use-commands';
+import { useLive } from '../../data/use-live';
 import { LinkRow } from '../../ui/link-row';
 import { useOverlays } from '../../ui/overlays';
 import { Row } from '../../ui/row';
 
+function useOtherTags(tag: Tag): Tag[] {
+  const all = useLive(['tag-uses'], (core) => core.tags.uses()) ?? [];
+  return all.filter(({ id }) => id !== tag.id);
+}
+
+function OtherTags({ tag, onChoose }: { tag: Tag; onChoose: (other: Tag) => void }): ReactNode {
+  return useOtherTags(tag).map((other) => (
+    <Row
+      key={other.id}
+      glyph={Hash}
+      label={other.name}
+      aria-label={`Merge into ${other.name}`}
+      onPress={() => onChoose(other)}
+    />
+  ));
+}
+
 /** The content of a tag's sheet. Every change can be undone, so none asks first. */
-export function TagEditor({ tag, others }: { tag: TagUse; others: readonly Tag[] }): ReactNode {
+export function TagEditor({ tag }: { tag: TagUse }): ReactNode {
+  const others = useOtherTags(tag);
   const { openSheet, closeSheet } = useOverlays();
   const { runUndoable } = useCommands();
 
@@ -32,10 +51,7 @@ export function TagEditor({ tag, others }: { tag: TagUse; others: readonly Tag[]
   }
 
   function chooseOther(): void {
-    const rows = others.map((other) => (
-      <Row key={other.id} glyph={Hash} label={other.name} onPress={() => merge(other)} />
-    ));
-    openSheet(`Merge #${tag.name} into`, rows);
+    openSheet(`Merge #${tag.name} into`, <OtherTags tag={tag} onChoose={merge} />);
   }
 
   return (

@@ -32,12 +32,7 @@ export function TagsScreen(): ReactNode {
                 label={tag.name}
                 count={tag.count}
                 aria-label={`${tag.name}, ${counted(tag.count, 'note')}`}
-                onPress={() =>
-                  openSheet(
-                    `#${tag.name}`,
-                    <TagEditor tag={tag} others={tags.filter((other) => other !== tag)} />,
-                  )
-                }
+                onPress={() => openSheet(`#${tag.name}`, <TagEditor tag={tag} />)}
               />
             ))}
           </Group>
