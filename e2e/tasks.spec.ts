@@ -139,7 +139,7 @@ test('a waiting note is followed up, and a task is ticked on its card', async ({
   await expect(app.card('lent the drill')).toContainText('13 Jan');
 
   await tick(page, 'lent the drill');
-  await expect(page.getByText('Done', { exact: true })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Done' })).toBeVisible();
   await app.search('drill');
   await expect(page.getByRole('checkbox', { name: 'Done: lent the drill' })).toBeChecked();
 });
