@@ -22,6 +22,7 @@ export * from './media';
 export * from './photos';
 export * from './reminders';
 export * from './sync';
+export * from './sync/cloudkit';
 export * from './tags';
 export * from './tasks';
 export * from './trash';

@@ -11,6 +11,7 @@ import { createNotifier } from '../adapters/notifier/notifier';
 import { pause } from '../adapters/pause/pause';
 import { region } from '../adapters/region/region';
 import { openSql } from '../adapters/sql/open-sql';
+import { syncPorts } from '../adapters/sync/sync-ports';
 import { systemSorter } from '../adapters/system-sorter/system-sorter';
 import { loadWeights } from '../adapters/weights/load-weights';
 import { widgetHost } from '../widgets/widget-host';
@@ -24,6 +25,7 @@ async function open(): Promise<Core> {
     region,
     media,
     ...backupPorts,
+    ...syncPorts,
     previewer,
     intakeQueue: extensions?.queue,
     widgetHost,

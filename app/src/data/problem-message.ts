@@ -1,7 +1,7 @@
-import { UserError } from '@notesort/core';
+import { SyncError, UserError } from '@notesort/core';
 
 /** What to tell the user about a failure. */
 export function problemMessage(error: unknown): string {
-  if (error instanceof UserError) return error.message;
+  if (error instanceof UserError || error instanceof SyncError) return error.message;
   return `Something went wrong: ${error instanceof Error ? error.message : String(error)}`;
 }
