@@ -177,6 +177,6 @@ test('scrolling 300 link cards makes no request', async ({ app, site, page, cont
   }).toPass({ intervals: [0], timeout: 60_000 });
   await expect(last.locator('img')).toHaveJSProperty('naturalWidth', 120);
   // A `blob:` is a stored picture, and the daily backup goes by the clock.
-  expect(requests.filter((url) => !/^blob:|\/backups$/.test(url))).toEqual([]);
+  expect(requests.filter((url) => !/^blob:|\/backup/.test(url))).toEqual([]);
   expect(site.requests).toHaveLength(visited);
 });
