@@ -1,0 +1,23 @@
+import { createCloudKitRemote, type CloudKitBridge, type SyncPorts } from '@notesort/core';
+import { requireOptionalNativeModule } from 'expo';
+import * as SecureStore from 'expo-secure-store';
+import { fetch } from 'expo/fetch';
+
+const KEY = 'sync-password';
+// A sync may outlast the screen's lock. "This device only" keeps the password from moving to
+// another phone in a backup.
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+/** Null on Android. */
+const cloudKit = requireOptionalNativeModule<CloudKitBridge>('CloudKitSync');
+
+export const syncPorts: SyncPorts = {
+  icloud: cloudKit && createCloudKitRemote(cloudKit),
+  syncPassword: {
+    read: () => SecureStore.getItemAsync(KEY, KEYCHAIN),
+    write: (password) => SecureStore.setItemAsync(KEY, password, KEYCHAIN),
+    remove: () => SecureStore.deleteItemAsync(KEY, KEYCHAIN),
+  },
+  // React Native's own passes bytes through Base64.
+  syncFetch: fetch as typeof globalThis.fetch,
+};

@@ -1,0 +1,67 @@
+import type { PulledPage, SyncRemote } from '../remote';
+import { SyncError } from '../sync-error';
+import { BATCH_ITEMS } from './batches';
+import { failed, REPLIES, type CloudKitBridge, type ErrorCode } from './bridge';
+import { succeeded } from './failures';
+import { pushRecords } from './push';
+import { RECORD_TYPES, recordName, toRemoteRecord } from './records';
+
+const photoName = (id: string): string => recordName({ kind: 'photo', id });
+
+/** Waits for a call that has no result. `harmless` failures mean that it was already so. */
+async function done(call: Promise<unknown>, ...harmless: ErrorCode[]): Promise<void> {
+  const reply = REPLIES.done.parse(await call);
+  if (!failed(reply, ...harmless)) succeeded(reply);
+}
+
+/** The user's private iCloud database as a remote. */
+export function createCloudKitRemote(bridge: CloudKitBridge): SyncRemote {
+  const signedIn = async (): Promise<string> =>
+    succeeded(REPLIES.account.parse(await bridge.account())).account;
+
+  // A request goes to whoever is signed in, and that can change while a sync is suspended.
+  let toldAccount: string | undefined;
+  async function keepToAccount(): Promise<void> {
+    if (toldAccount && toldAccount !== (await signedIn())) throw new SyncError('account-changed');
+  }
+
+  async function pull(since: string | null, limit: number): Promise<PulledPage> {
+    const reply = REPLIES.changes.parse(await bridge.changes(since, limit));
+    if (failed(reply, 'limitExceeded') && limit > 1) return pull(since, limit >> 1);
+    await keepToAccount();
+    const { results, token, more } = succeeded(reply);
+    // A record that failed fails the page: the token would otherwise pass it for good.
+    const records = results.flatMap((result) => toRemoteRecord(succeeded(result)) ?? []);
+    return { records, token, more };
+  }
+
+  return {
+    account: async () => (toldAccount = await signedIn()),
+    create: () => done(bridge.saveZone()),
+    pull: (token) => pull(token, BATCH_ITEMS),
+    async push(records) {
+      const outcomes = await pushRecords(bridge, records, keepToAccount);
+      // A conflict brings a record back, and it must not be another account's.
+      await keepToAccount();
+      return outcomes;
+    },
+    async uploadPhoto(name, bytes) {
+      await keepToAccount();
+      const saving = bridge.saveAsset(RECORD_TYPES.photo, photoName(name), bytes);
+      await done(saving, 'serverRecordChanged');
+    },
+    async downloadPhoto(name) {
+      const reply = REPLIES.asset.parse(await bridge.fetchAsset(photoName(name)));
+      await keepToAccount();
+      return failed(reply, 'unknownItem') ? null : succeeded(reply).bytes;
+    },
+    async removePhoto(name) {
+      await keepToAccount();
+      await done(bridge.deleteRecord(photoName(name)), 'unknownItem');
+    },
+    async removeAll() {
+      await keepToAccount();
+      await done(bridge.deleteZone(), 'zoneNotFound', 'userDeletedZone');
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export type { CloudKitBridge } from './bridge';
+export { createCloudKitRemote } from './cloudkit-remote';
