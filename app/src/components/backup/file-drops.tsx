@@ -49,7 +49,6 @@ const styles = StyleSheet.create((theme) => ({
     inset: 0,
     padding: space.lg,
     backgroundColor: theme.colors.paper,
-    opacity: 0.96,
   },
   target: {
     flex: 1,

@@ -25,7 +25,8 @@ export function MergeQuestion({ subject, label, onConfirm }: Props): ReactNode {
           {subject}
         </Text>
         <Text variant="secondary" color="pencil">
-          These notes are merged with yours. Nothing is deleted, and your newer changes stay.
+          These notes are merged with yours. Nothing is deleted, your newer changes stay, and any of
+          them that you deleted come back.
         </Text>
       </View>
       <View style={styles.close}>

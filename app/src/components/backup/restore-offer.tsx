@@ -24,7 +24,7 @@ export function RestoreOffer(): ReactNode {
         glyph={History}
         color="blue"
         title="This computer has a backup of your notes"
-        message={`${counted(found.notes, 'note')}, without photos · ${whenMade(found.madeAt, today)}`}
+        message={`${whenMade(found.madeAt, today)}\n${counted(found.notes, 'note')}, without photos`}
       >
         <Button label="Restore" onPress={() => restore(found.name)} style={styles.button} />
       </Notice>
