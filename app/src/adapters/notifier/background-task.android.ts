@@ -12,9 +12,10 @@ const TASK = 'reminders';
  */
 export function answerInBackground(startCore: () => Promise<Core>): void {
   defineTask<NotificationTaskPayload>(TASK, async ({ data }) => {
-    const { reminders } = await startCore();
+    const { reminders, widgets } = await startCore();
     if (data && 'actionIdentifier' in data) await reminders.respond(readResponse(data));
     else await reminders.refresh();
+    await widgets.refresh();
   });
   void registerTaskAsync(TASK);
 }
