@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { feel } from '../../adapters/haptics/haptics';
 import { useCommands } from '../../data/use-commands';
 import { Icon } from '../../ui/icon';
 import { Appear } from '../../ui/motion';
@@ -39,6 +40,7 @@ export function TickBox({ note }: { note: Note }): ReactNode {
     if (note.done) return run((core) => core.tasks.setDone(note.id, false));
     if (ticking === version) return;
     setTicking(version);
+    feel('success');
     setTimeout(() => tick(note, () => setTicking(undefined)), LINGER_MS);
   }
 
