@@ -10,6 +10,9 @@ test.each([
   ['www.example.org/x and http://other.example', 'https://www.example.org/x'],
   ['HTTP://EXAMPLE.ORG', 'HTTP://EXAMPLE.ORG'],
   ['http://[::1]:8080/a', 'http://[::1]:8080/a'],
+  ['run `https://example.org/a` first', 'https://example.org/a'],
+  ['\u202ahttps://example.org/a\u202c', 'https://example.org/a'],
+  ['【https://example.org/a】', 'https://example.org/a'],
   ['awww.so.cute', null],
   ['me@www.example.org', null],
   ['www. and https:// alone', null],
@@ -19,6 +22,8 @@ test.each([
 test.each([
   [' https://example.org/a \n', true],
   ['<www.example.org>.', true],
+  ['\ufffchttps://example.org/a\u200b', true],
+  ['«https://example.org/a»。', true],
   ['read https://example.org', false],
   ['https://example.org https://example.com', false],
 ])('%j is a bare address: %s', (text, bare) => expect(isBareAddress(text)).toBe(bare));

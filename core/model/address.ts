@@ -19,7 +19,15 @@ export const NO_PREVIEW = {
   linkTries: 0,
 } as const;
 
-const CANDIDATE = /(?:https?:\/\/|www\.)[^\s<>"“”«»，。、！？；（）「」]+/gi;
+/** Marks that take no room, which other apps copy along with an address. */
+const UNSEEN = '\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2060\\u2066-\\u2069\\ufffc';
+const CANDIDATE = new RegExp(
+  `(?:https?://|www\\.)[^\\s${UNSEEN}<>"\`“”«»，。、！？；（）「」『』【】《》]+`,
+  'gi',
+);
+const NO_WORDS = new RegExp(
+  `^[\\s${UNSEEN}<>()[\\]"'\`“”‘’«».,;!?…，。、！？；（）「」『』【】《》]*$`,
+);
 const TRAILING_PUNCTUATION = `.,;:!?'’*…`;
 const OPENERS = '([{';
 const CLOSERS = ')]}';
@@ -65,7 +73,7 @@ export function linkOf(text: string): string | null {
 export function isBareAddress(text: string): boolean {
   const [address] = findAddresses(text);
   if (!address) return false;
-  return /^[\s<>()[\]"'“”.,;!?]*$/.test(text.slice(0, address.start) + text.slice(address.end));
+  return NO_WORDS.test(text.slice(0, address.start) + text.slice(address.end));
 }
 
 const PARTS = /^https?:\/\/(?:[^/?#\\]*@)?(?:www\.)?([^/?#\\]*)([^?#]*)(?:\?([^#]*))?(#.*)?$/i;
