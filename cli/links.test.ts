@@ -36,16 +36,19 @@ describe('the command line', () => {
     expect(existsSync(join(data, 'media'))).toBe(false);
   });
 
-  test('--offline, list and search make no request, and the next add catches up', async () => {
-    const [site, { json }] = [await newSite(), newDevice()];
-    const waiting = [{ linkState: 'fetching', linkTitle: null }];
-    expect(await json(['--offline', 'add', site.url('/post')])).toMatchObject(waiting);
-    expect(await json(['list'])).toMatchObject(waiting);
-    expect(await json(['search', 'post'])).toMatchObject(waiting);
-    expect(site.requests).toEqual([]);
-    await json(['add', 'buy milk']);
-    expect(await json(['search', 'sleep'])).toMatchObject([{ linkState: 'ok' }]);
-  });
+  test.each([['list'], ['search', 'sleep'], ['add', 'buy milk']])(
+    'acceptance 4: a link saved offline gets its headline at the next %s',
+    async (...command) => {
+      const [site, { json }] = [await newSite(), newDevice()];
+      const waiting = [{ linkState: 'fetching', linkTitle: null }];
+      expect(await json(['--offline', 'add', site.url('/post')])).toMatchObject(waiting);
+      expect(await json(['--offline', 'list'])).toMatchObject(waiting);
+      await json(['today']);
+      expect(site.requests).toEqual([]);
+      expect(await json(command)).toHaveLength(1);
+      expect(await json(['--offline', 'search', 'sleep'])).toMatchObject([{ linkState: 'ok' }]);
+    },
+  );
 });
 
 describe('the preview endpoint', () => {

@@ -12,7 +12,7 @@ import { today } from './commands/today';
 import { parseCategory, parseLocalTime, wholeNumber } from './options';
 import { reportFailure } from './output';
 import { DEFAULT_PORT } from './server/web-server';
-import { withCore, withSettledCore } from './with-core';
+import { withCore, withPreviews, withSettledCore } from './with-core';
 
 const ABOUT = `Write anything. It is saved at once and sorted on this machine.
 
@@ -57,7 +57,7 @@ command<AddOptions>(
 ).option('--jsonl', 'read one {"text": …} object a line');
 
 command('list', 'print every note, newest first', (_, options) =>
-  withSettledCore(options, (core) => printPages((page) => core.notes.list({}, page), options)),
+  withPreviews(options, (core) => printPages((page) => core.notes.list({}, page), options)),
 ).addOption(limit());
 
 command('today', 'print the tasks that are overdue or due today, then habits', (_, options) =>
@@ -65,7 +65,7 @@ command('today', 'print the tasks that are overdue or due today, then habits', (
 ).addOption(limit());
 
 command('search <words...>', 'print the notes that hold every word', (words, options) =>
-  withSettledCore(options, (core) =>
+  withPreviews(options, (core) =>
     printPages((page) => core.search.find(words.join(' '), page), options),
   ),
 ).addOption(limit());

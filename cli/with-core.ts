@@ -60,9 +60,16 @@ export const withCore: typeof withIdleCore = (options, command) =>
     await core.backup.backUpIfDue();
   });
 
-/** For commands that read notes, which should find them sorted and never wait for a page. */
+/** For commands that should find the notes sorted and never wait for a page. */
 export const withSettledCore: typeof withCore = (options, command) =>
   withCore({ ...options, offline: true }, async (core) => {
     await core.settled();
+    await command(core);
+  });
+
+/** For commands that show headlines: links that were left waiting are visited first. */
+export const withPreviews: typeof withCore = (options, command) =>
+  withCore(options, async (core) => {
+    await core.links.settled();
     await command(core);
   });
