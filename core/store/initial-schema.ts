@@ -92,7 +92,6 @@ CREATE TABLE completions (
 ) WITHOUT ROWID;
 
 CREATE TABLE tombstones (id TEXT PRIMARY KEY NOT NULL, kind TEXT NOT NULL, deletedAt TEXT NOT NULL);
-CREATE TABLE sync_bases (id TEXT PRIMARY KEY NOT NULL, version TEXT NOT NULL, record TEXT NOT NULL);
 CREATE TABLE device_values (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL) WITHOUT ROWID;
 CREATE TABLE change_counter (value INTEGER NOT NULL);
 INSERT INTO change_counter VALUES (0);
@@ -196,4 +195,56 @@ CREATE TRIGGER release_replaced AFTER UPDATE OF linkThumbPath ON notes
 BEGIN ${release('old.linkThumbPath', 'old.id')} END;
 `;
 
-export const INITIAL_SCHEMA = TABLES + MEDIA + COUNTS + TASKS + EXAMPLES + SEARCH;
+const SYNC_ON = `EXISTS (SELECT 1 FROM device_values WHERE key = 'sync-on')`;
+// A new `seq` for each change keeps the answer to an earlier push from clearing a later edit.
+const toSend = (kind: string, id: string): string => `
+  DELETE FROM sync_outbox WHERE kind = '${kind}' AND id = ${id};
+  INSERT INTO sync_outbox (kind, id) VALUES ('${kind}', ${id});`;
+
+// `sync/ledger.ts` and `sync/photo-files.ts` explain the tables. A tag is queued by its key.
+const SYNC = `
+CREATE TABLE sync_bases (
+  id TEXT PRIMARY KEY NOT NULL,
+  version TEXT,
+  behind INTEGER NOT NULL,
+  sentStamp INTEGER,
+  record TEXT,
+  sent TEXT
+);
+CREATE TABLE sync_outbox (
+  seq INTEGER PRIMARY KEY AUTOINCREMENT,
+  kind TEXT NOT NULL,
+  id TEXT NOT NULL,
+  UNIQUE (kind, id)
+);
+CREATE TABLE sync_held (
+  id TEXT PRIMARY KEY NOT NULL,
+  kind TEXT NOT NULL,
+  version TEXT NOT NULL,
+  body TEXT NOT NULL
+);
+CREATE TABLE sync_files (
+  name TEXT PRIMARY KEY NOT NULL,
+  noteId TEXT NOT NULL,
+  state TEXT NOT NULL,
+  photo TEXT NOT NULL
+);
+CREATE INDEX sync_files_by_note ON sync_files (noteId);
+CREATE INDEX sync_files_to_move ON sync_files (state, name);
+CREATE TRIGGER send_new AFTER INSERT ON notes WHEN ${SYNC_ON}
+BEGIN ${toSend('note', 'new.id')} END;
+CREATE TRIGGER send_changed AFTER UPDATE OF change ON notes WHEN ${SYNC_ON}
+BEGIN ${toSend('note', 'new.id')} END;
+CREATE TRIGGER send_erased AFTER DELETE ON notes WHEN ${SYNC_ON}
+BEGIN ${toSend('note', 'old.id')} END;
+CREATE TRIGGER send_photo AFTER INSERT ON photos WHEN ${SYNC_ON}
+BEGIN ${toSend('note', 'new.noteId')} END;
+CREATE TRIGGER send_new_tag AFTER INSERT ON tags WHEN ${SYNC_ON}
+BEGIN ${toSend('tag', 'new.key')} END;
+CREATE TRIGGER send_renamed_tag AFTER UPDATE OF name ON tags WHEN ${SYNC_ON}
+BEGIN ${toSend('tag', 'old.key')} ${toSend('tag', 'new.key')} END;
+CREATE TRIGGER send_erased_tag AFTER DELETE ON tags WHEN ${SYNC_ON}
+BEGIN ${toSend('tag', 'old.key')} END;
+`;
+
+export const INITIAL_SCHEMA = TABLES + MEDIA + COUNTS + TASKS + EXAMPLES + SEARCH + SYNC;

@@ -95,13 +95,6 @@ export const tombstones = sqliteTable('tombstones', {
   deletedAt: text().notNull(),
 });
 
-/** The last version of each record that was synced, to merge against. */
-export const syncBases = sqliteTable('sync_bases', {
-  id: text().primaryKey(),
-  version: text().notNull(),
-  record: text({ mode: 'json' }).notNull(),
-});
-
 /** Small values that stay on this device: settings, the draft, the entitlement. */
 export const deviceValues = sqliteTable('device_values', {
   key: text().primaryKey(),

@@ -14,7 +14,13 @@ export async function eraseRecords(
 ): Promise<void> {
   const ids = erased.map(({ id }) => [id]);
   await driver.runEach(`DELETE FROM ${kind}s WHERE id = ?`, ids);
-  await driver.runEach('DELETE FROM sync_bases WHERE id = ?', ids);
+  // Sync keeps the times and versions, by which it tells a later edit from the erased one.
+  await driver.runEach(
+    `UPDATE sync_bases SET record = json_remove(record, '$.note'), sent = json_remove(sent, '$.note')
+     WHERE id = ?`,
+    ids,
+  );
+  await driver.runEach('DELETE FROM sync_held WHERE id = ?', ids);
   await driver.runEach(
     'REPLACE INTO tombstones (id, kind, deletedAt) VALUES (?, ?, ?)',
     erased.map(({ id, deletedAt }) => [id, kind, deletedAt]),

@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    name: 'couchdb',
+    include: ['{core,cli}/**/*.couchdb.test.ts'],
+    globalSetup: 'cli/testing/build-once.ts',
+    testTimeout: 60_000,
+  },
+});
