@@ -45,7 +45,7 @@ export function SelectionBar({ ids, onAction }: Props): ReactNode {
     useLive(['selected', sample], (core) => core.notes.getMany(sample), { fresh: true }),
   );
   const { closeToast } = useOverlays();
-  useEffect(closeToast, [closeToast]);
+  useEffect(closeToast, [closeToast, ids.length]);
   const idle = ids.length === 0;
   return (
     <View style={styles.dock}>
