@@ -1,11 +1,11 @@
 import type { Note } from '../model/note';
 import type { Clock } from '../time/clock';
 import { answerOf, likeliestFirst } from './built-in-model';
-import type { BuiltInModel } from './built-in/model';
-import type { Outcome } from './decide';
+import type { BuiltInModel, Reading } from './built-in/model';
+import { categoryOf, type Outcome } from './decide';
 import { followOwner, type Example } from './learning/follow-owner';
 import { MAX_FAILURES } from './queue';
-import { parseAnswer, SLOW_CALL_MS, SorterBusyError, type Sorter } from './sorter';
+import { parseAnswer, SLOW_CALL_MS, SorterBusyError, type Answer, type Sorter } from './sorter';
 
 /** The models that can answer now. The built-in one also supplies guesses and learning. */
 export interface Chain {
@@ -20,6 +20,24 @@ function withinLimit<T>(clock: Clock, call: Promise<T>): Promise<T> {
   });
 }
 
+/**
+ * What the system's model said of the owner's filed notes is not kept. Those that the built-in model
+ * reads as it reads this note are taken to have had this answer, so that they can overrule it.
+ */
+function followOwnerAfterSystem(
+  answer: Answer | null,
+  reading: Reading,
+  examples: readonly Example[],
+): Answer | null {
+  const [said, read] = [categoryOf(answer), categoryOf(answerOf(reading))];
+  const followed = followOwner(
+    { category: said, confidence: answer?.confidence ?? 0 },
+    reading.vector,
+    examples.map((one) => (one.predicted === read ? { ...one, predicted: said } : one)),
+  );
+  return followed.category === said ? answer : followed;
+}
+
 /** Asks the chain about one note. It rejects only with `SorterBusyError`. */
 export async function ask(
   { system, builtIn }: Chain,
@@ -30,21 +48,23 @@ export async function ask(
   if (!system && !builtIn) return { kind: 'unavailable' };
   try {
     const reading = await builtIn?.read(note.text);
-    let answer = reading ? answerOf(reading) : null;
+    const answered = (answer: Answer | null): Outcome => ({
+      kind: 'answered',
+      answer,
+      likeliest: reading ? likeliestFirst(reading) : [],
+    });
     if (system) {
       try {
-        answer = parseAnswer(await withinLimit(clock, system.classify(note.text)));
+        const answer = parseAnswer(await withinLimit(clock, system.classify(note.text)));
+        return answered(reading ? followOwnerAfterSystem(answer, reading, examples) : answer);
       } catch (failure) {
         const lastTry = note.sortFailures + 1 >= MAX_FAILURES;
-        if (failure instanceof SorterBusyError || !reading) throw failure;
+        if (failure instanceof SorterBusyError) throw failure;
         if (!lastTry && (await system.isAvailable())) throw failure;
       }
     }
-    return {
-      kind: 'answered',
-      answer: answer && reading ? followOwner(answer, reading.vector, examples) : answer,
-      likeliest: reading ? likeliestFirst(reading) : [],
-    };
+    if (!reading) return { kind: 'failed' };
+    return answered(followOwner(answerOf(reading), reading.vector, examples));
   } catch (failure) {
     if (failure instanceof SorterBusyError) throw failure;
     return { kind: 'failed' };

@@ -172,19 +172,19 @@ describe('the choice of model', () => {
   });
 });
 
+const RECIPES = [
+  'Pancakes: 200g flour, 2 eggs, 300ml milk, pinch of salt',
+  'Tomato soup: 1kg tomatoes, 1 onion, 500ml stock, simmer 20 min',
+  'Flapjacks: 250g oats, 125g butter, 3 tbsp syrup, bake at 180',
+  'Dal: 1 cup red lentils, 3 cups water, 1 tsp turmeric, 2 cloves garlic',
+  'Scones: 350g flour, 85g butter, 175ml milk, bake 10 min at 220',
+];
+const ANOTHER = 'Shortbread: 300g flour, 200g butter, 100g sugar, bake 20 min at 160';
+
 describe.each([
   ['the built-in model', null],
   ['the system’s model', sorterOf(async () => ({ category: 'reference', confidence: 0.9 }))],
 ])('learning while %s answers', (_, systemSorter) => {
-  const RECIPES = [
-    'Pancakes: 200g flour, 2 eggs, 300ml milk, pinch of salt',
-    'Tomato soup: 1kg tomatoes, 1 onion, 500ml stock, simmer 20 min',
-    'Flapjacks: 250g oats, 125g butter, 3 tbsp syrup, bake at 180',
-    'Dal: 1 cup red lentils, 3 cups water, 1 tsp turmeric, 2 cloves garlic',
-    'Scones: 350g flour, 85g butter, 175ml milk, bake 10 min at 220',
-  ];
-  const ANOTHER = 'Shortbread: 300g flour, 200g butter, 100g sugar, bake 20 min at 160';
-
   test('later notes follow corrections, after a restart too, until those notes go', async () => {
     const before = await createTestCore({ systemSorter, loadWeights: realWeights });
     expect((await before.add(ANOTHER)).category).toBe('reference');
@@ -196,4 +196,18 @@ describe.each([
     await core.notes.remove(ids);
     expect((await add(ANOTHER)).category).toBe('reference');
   });
+});
+
+test.each([
+  ['is wrong in its own way', { category: 'idea', confidence: 0.9 }, 'knowledge'],
+  ['alone is wrong', { category: 'idea', confidence: 0.9 }, 'reference'],
+  ['is unsure', { category: 'idea', confidence: 0.3 }, 'knowledge'],
+  ['gives no answer', null, 'knowledge'],
+])('corrections are followed when the system’s model %s', async (_, reply, chosen) => {
+  const systemSorter = sorterOf(async () => reply);
+  const { core, add } = await createTestCore({ systemSorter, loadWeights: realWeights });
+  const unrelated = (await add('slept badly again')).category;
+  await core.notes.file(await core.notes.captureMany(RECIPES), chosen);
+  expect((await add(ANOTHER)).category).toBe(chosen);
+  expect((await add('slept badly again')).category).toBe(unrelated);
 });
