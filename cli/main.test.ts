@@ -43,14 +43,13 @@ describe('standard input', () => {
     expect([status, texts(await json(['list']))]).toEqual([1, ['c', 'a\nb']]);
   });
 
-  test('text that is not UTF-8 is refused rather than garbled', async () => {
-    const { run } = newDevice();
-    const result = await run(['add'], Buffer.from('café au lait\n', 'latin1'));
-    expect(result).toMatchObject({
-      stdout: '',
-      stderr: expect.stringMatching(/utf-8/i),
-      status: 1,
-    });
+  test('a line that is not UTF-8 is refused rather than garbled, and spoils no other', async () => {
+    const { json, run } = newDevice();
+    const windows = await run(['add'], Buffer.from('one\ncafé au lait\nthree\n', 'latin1'));
+    expect([windows.stderr, windows.status]).toEqual([expect.stringMatching(/Line 2 .*UTF-8/), 1]);
+    const wide = await run(['add'], Buffer.from('\ufefffour\r\nfive\r\n', 'utf16le'));
+    expect([wide.stderr, wide.status]).toEqual([expect.stringMatching(/Line 1 .*UTF-8/), 1]);
+    expect(texts(await json(['list']))).toEqual(['three', 'one']);
   });
 });
 

@@ -18,7 +18,8 @@ function textOfJsonLine(line: string): string {
   }
 }
 
-function textOf(line: string, { jsonl }: AddOptions): string {
+function textOf(line: string | null, { jsonl }: AddOptions): string {
+  if (line === null) throw new UserError('bad-input', 'It is not UTF-8. Save the file as UTF-8.');
   const text = jsonl ? textOfJsonLine(line) : line;
   const problem = textProblem(text);
   if (problem) throw problem;
@@ -42,7 +43,7 @@ async function addLines(core: Core, options: AddOptions): Promise<void> {
     const texts: string[] = [];
     for (const line of lines) {
       number++;
-      if (isBlank(line)) continue;
+      if (line !== null && isBlank(line)) continue;
       anyLine = true;
       try {
         texts.push(textOf(line, options));
