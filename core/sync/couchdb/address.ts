@@ -1,0 +1,31 @@
+import { isPrivateHost } from '../../links/fetch/private-host';
+import { toWebUrl } from '../../links/fetch/web-url';
+import { SyncError } from '../sync-error';
+
+const DEFAULT_DATABASE = 'notesort';
+/** CouchDB's own rule for names, less the slash. */
+const DATABASE_NAME = /^[a-z][a-z0-9_$()+-]*$/;
+
+/** The address of a database in one spelling, with no slash at its end. */
+export function parseCouchAddress(typed: string): string {
+  const refusal = (message: string): SyncError => new SyncError('bad-address', { message });
+  const written = typed.trim();
+  const url = toWebUrl(written.includes('://') ? written : `https://${written}`);
+  if (!url?.hostname || url.search || url.hash) throw new SyncError('bad-address');
+  if (url.username || url.password) {
+    throw refusal('Give the name and password by themselves, not inside the address.');
+  }
+  if (url.protocol === 'http:' && !isPrivateHost(url.hostname)) {
+    throw refusal('Use https. Plain http is only for your own machine or network.');
+  }
+  const path = url.pathname.replace(/\/+$/, '') || `/${DEFAULT_DATABASE}`;
+  if (!DATABASE_NAME.test(path.slice(path.lastIndexOf('/') + 1))) {
+    throw refusal('A database’s name starts with a small letter and has no capitals or spaces.');
+  }
+  return `${url.protocol}//${url.host}${path}`;
+}
+
+/** The address of the server that a database is on. */
+export function serverOf(database: string): string {
+  return database.slice(0, database.lastIndexOf('/') + 1);
+}

@@ -1,0 +1,117 @@
+import * as z from 'zod/mini';
+import { RECORD_KINDS, type OutgoingRecord, type PushOutcome } from '../remote';
+import type { RemoteRecord, SyncRemote } from '../remote';
+import type { CouchLogin } from '../sync-api';
+import { SyncError } from '../sync-error';
+import { parseCouchAddress } from './address';
+import { createCouchHttp, TIME_LIMIT_MS, type CouchOptions } from './couch-http';
+
+const PAGE = 500;
+/** nginx, which often stands in front of CouchDB, refuses more than 1 MB unless told otherwise. */
+const TOO_LARGE = 413;
+/** It holds a random name, so a database that was made again is another account. */
+const MARKER = '_local/notesort';
+
+const doc = z.object({ _id: z.string(), _rev: z.string(), body: z.catch(z.string(), '') });
+const row = z.object({ deleted: z.optional(z.boolean()), doc: z.nullish(doc) });
+const changes = z.object({ results: z.array(row), last_seq: z.string() });
+const found = z.object({ rows: z.array(row) });
+const marker = z.object({ database: z.string() });
+const saves = z.array(
+  z.object({ id: z.string(), rev: z.optional(z.string()), error: z.optional(z.string()) }),
+);
+
+const docId = ({ kind, id }: OutgoingRecord): string => `${kind}:${id}`;
+
+/** Photos, deleted documents and whatever else the database holds are no records. */
+function toRecords(rows: readonly z.infer<typeof row>[]): RemoteRecord[] {
+  return rows.flatMap(({ deleted, doc }) => {
+    const kind = RECORD_KINDS.find((one) => doc?._id.startsWith(`${one}:`));
+    if (deleted || !doc || !kind) return [];
+    return { kind, id: doc._id.slice(kind.length + 1), version: doc._rev, body: doc.body };
+  });
+}
+
+/** A record is the document `kind:id`, and a photo the attachment of `photo:name`. */
+export function createCouchRemote(login: CouchLogin, options: CouchOptions = {}): SyncRemote {
+  const database = parseCouchAddress(login.url);
+  const http = createCouchHttp(login, options);
+  const photoUrl = (name: string): string => `${database}/photo:${encodeURIComponent(name)}`;
+  const limitMs = TIME_LIMIT_MS.check;
+
+  async function lookUp(keys: readonly string[]): Promise<z.infer<typeof row>[]> {
+    if (keys.length === 0) return [];
+    const url = `${database}/_all_docs?include_docs=true`;
+    return (await http(url, { method: 'POST', json: { keys } })).json(found).rows;
+  }
+
+  async function push(records: readonly OutgoingRecord[]): Promise<PushOutcome[]> {
+    const docs = records.map((record) => {
+      return { _id: docId(record), _rev: record.version ?? undefined, body: record.body };
+    });
+    const request = { method: 'POST', json: { docs }, expect: [TOO_LARGE] } as const;
+    const reply = await http(`${database}/_bulk_docs`, request);
+    if (reply.status === TOO_LARGE) {
+      if (records.length <= 1) return records.map(() => ({ outcome: 'refused' }));
+      const half = Math.ceil(records.length / 2);
+      return [...(await push(records.slice(0, half))), ...(await push(records.slice(half)))];
+    }
+    const answers = reply.json(saves);
+    const clashes = answers.filter(({ error }) => error === 'conflict').map(({ id }) => id);
+    const theirs = new Map(toRecords(await lookUp(clashes)).map((one) => [docId(one), one]));
+    const byId = new Map(answers.map((answer) => [answer.id, answer]));
+    return records.map(docId).map((id) => {
+      const { error, rev } = byId.get(id) ?? {};
+      if (error === 'conflict') return { outcome: 'conflict', current: theirs.get(id) ?? null };
+      return rev && !error ? { outcome: 'saved', version: rev } : { outcome: 'refused' };
+    });
+  }
+
+  /** Making and removing a database is for the server's admins. Members can do all the rest. */
+  async function asAdmin(method: 'PUT' | 'DELETE', url: string, message: string): Promise<void> {
+    const { status } = await http(url, { method, expect: [401, 403, 404, 412] });
+    if (status === 401 || status === 403) throw new SyncError('login-refused', { message });
+  }
+
+  return {
+    async account() {
+      const reply = await http(`${database}/${MARKER}`, { limitMs, expect: [404] });
+      // Also a proxy's 404, or a database that was emptied: either way the user is asked.
+      if (reply.status === 404) throw new SyncError('purged');
+      return reply.json(marker).database;
+    },
+    async create() {
+      const url = `${database}/${MARKER}`;
+      if ((await http(url, { limitMs, expect: [404] })).status !== 404) return;
+      if ((await http(database, { limitMs, expect: [404] })).status === 404) {
+        // One shard keeps tokens short and requests cheap, and holds a lifetime of notes.
+        await asAdmin('PUT', `${database}?q=1`, 'That database does not exist yet. Ask an admin.');
+      }
+      const json = { database: `${Date.now()}-${Math.random().toString(36).slice(2)}` };
+      await http(url, { method: 'PUT', json, expect: [409] });
+    },
+    async pull(token) {
+      const since = encodeURIComponent(token ?? '0');
+      const url = `${database}/_changes?include_docs=true&limit=${PAGE}&since=${since}`;
+      const reply = await http(url, { expect: token === null ? [] : [400] });
+      if (reply.status === 400) throw new SyncError('token-expired');
+      const { results, last_seq } = reply.json(changes);
+      return { records: toRecords(results), token: last_seq, more: results.length >= PAGE };
+    },
+    push,
+    async uploadPhoto(name, bytes) {
+      await http(`${photoUrl(name)}/file`, { method: 'PUT', bytes, expect: [409] });
+    },
+    async downloadPhoto(name) {
+      const { status, bytes } = await http(`${photoUrl(name)}/file`, { expect: [404] });
+      return status === 404 ? null : bytes;
+    },
+    async removePhoto(name) {
+      const version = (await lookUp([`photo:${name}`]))[0]?.doc?._rev;
+      if (!version) return;
+      const url = `${photoUrl(name)}?rev=${encodeURIComponent(version)}`;
+      await http(url, { method: 'DELETE', expect: [404, 409] });
+    },
+    removeAll: () => asAdmin('DELETE', database, 'Only a server admin can remove the database.'),
+  };
+}

@@ -1,0 +1,59 @@
+import * as z from 'zod/mini';
+import type { CouchLogin, SyncProblem } from '../sync-api';
+import { SyncError } from '../sync-error';
+import { parseCouchAddress, serverOf } from './address';
+import { createCouchHttp, notCouchDb, TIME_LIMIT_MS, within } from './couch-http';
+import type { CouchOptions } from './couch-http';
+
+const session = z.object({ userCtx: z.object({ roles: z.array(z.string()) }) });
+const limitMs = TIME_LIMIT_MS.check;
+
+/** A browser hides why a request failed. One that needs no CORS shows if the server is there. */
+async function whyUnreachable(server: string, options: CouchOptions): Promise<SyncError> {
+  const answers = await within(limitMs, options.signal, (signal) =>
+    (options.fetch ?? fetch)(server, {
+      method: 'HEAD',
+      mode: 'no-cors',
+      credentials: 'omit',
+      signal,
+    }),
+  ).then(
+    ({ type }) => type === 'opaque',
+    () => false,
+  );
+  if (answers) return new SyncError('cors');
+  const message = 'No server answers there. Check the address, its certificate and the connection.';
+  return new SyncError('offline', { message });
+}
+
+async function check(login: CouchLogin, options: CouchOptions): Promise<void> {
+  const database = parseCouchAddress(login.url);
+  const server = serverOf(database);
+  const http = createCouchHttp(login, options);
+  const who = await http(`${server}_session`, { limitMs, expect: [400, 404] }).catch(
+    async (failure: unknown) => {
+      const unreachable = failure instanceof SyncError && failure.code === 'offline';
+      throw unreachable ? await whyUnreachable(server, options) : failure;
+    },
+  );
+  if (who.status >= 400) throw notCouchDb();
+  const isAdmin = who.json(session).userCtx.roles.includes('_admin');
+  if ((await http(database, { limitMs, expect: [404] })).status === 404 && !isAdmin) {
+    const message = 'That database does not exist, and only a server admin can create it.';
+    throw new SyncError('bad-address', { message });
+  }
+}
+
+/** What is wrong with an address and login, or null. It only reads. */
+export async function testCouchConnection(
+  login: CouchLogin,
+  options: CouchOptions = {},
+): Promise<SyncProblem | null> {
+  try {
+    await check(login, options);
+    return null;
+  } catch (failure) {
+    if (!(failure instanceof SyncError)) throw failure;
+    return { code: failure.code, message: failure.message };
+  }
+}

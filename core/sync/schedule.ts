@@ -1,0 +1,64 @@
+import { wokenBy, type Job } from '../jobs/job';
+import type { Context } from '../store/context';
+import { lastWaiting } from './ledger';
+import { TYPING_MS } from './receive-notes';
+import type { SyncError } from './sync-error';
+import { readSyncState } from './sync-state';
+
+/** Changes made within this time go in one sync. */
+const GATHER_MS = 2000;
+/** Nothing announces another device's changes. */
+const POLL_MS = 60_000;
+const FIRST_RETRY_MS = 5000;
+const LONGEST_RETRY_MS = 5 * 60_000;
+
+export interface Schedule {
+  /** It only starts a sync, so `core.settled` never waits for the network. */
+  readonly job: Job;
+  /** Sets the time of the next sync by how this one ended. */
+  ended(failure: SyncError | null, heldForTyping: boolean): void;
+  /** The server has asked to be left alone for now. */
+  resting(): boolean;
+  reset(): void;
+}
+
+export function createSchedule({ store, clock }: Context, start: () => void): Schedule {
+  let cancel: (() => void) | undefined;
+  let next: 'none' | 'soon' | 'later' | 'rest' = 'none';
+  let failures = 0;
+  let noticed = 0;
+
+  function plan(kind: typeof next, ms: number): void {
+    cancel?.();
+    next = kind;
+    cancel = clock.after(ms, () => {
+      next = 'none';
+      start();
+    });
+  }
+
+  return {
+    async job(run) {
+      const state = await store.read(readSyncState);
+      if (!state?.on || state.question || next === 'rest') return;
+      if (wokenBy(run, 'launch', 'foreground', 'network')) return start();
+      const last = await store.read(lastWaiting);
+      if (last <= noticed || failures > 0) return;
+      noticed = last;
+      if (next !== 'soon') plan('soon', GATHER_MS);
+    },
+    ended(failure, heldForTyping) {
+      failures = failure ? failures + 1 : 0;
+      const backOff = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+      if (failure?.retryAfterMs !== undefined) plan('rest', failure.retryAfterMs);
+      else if (failure) plan('later', backOff);
+      else if (next !== 'soon') plan('later', heldForTyping ? TYPING_MS : POLL_MS);
+    },
+    resting: () => next === 'rest',
+    reset() {
+      cancel?.();
+      next = 'none';
+      failures = 0;
+    },
+  };
+}
