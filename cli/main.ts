@@ -8,6 +8,7 @@ import { exportFile } from './commands/export';
 import { importFiles } from './commands/import';
 import { printPages, type ListOptions } from './commands/print-pages';
 import type { ServeOptions } from './commands/serve';
+import { sync, type SyncOptions } from './commands/sync';
 import { today } from './commands/today';
 import { parseCategory, parseLocalTime, wholeNumber } from './options';
 import { reportFailure } from './output';
@@ -98,6 +99,12 @@ command(
   'write a backup: .json for JSON, .zip for Markdown',
   ([file = ''], options) => exportFile(file, options),
 );
+
+command<SyncOptions>('sync <url>', 'sync once with a CouchDB database', ([url = ''], options) =>
+  sync(url, options),
+)
+  .option('--user <name>', 'log in, with the password in NOTESORT_SYNC_PASSWORD or on input')
+  .option('--upload', 'upload again after the database was removed or replaced');
 
 // `notesort list | head` is no failure, and `add` must go on saving when nobody reads its output.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

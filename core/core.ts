@@ -22,6 +22,8 @@ import { createSettings, type SettingsApi } from './settings/settings';
 import { createSorting, type Sorting } from './sorting/sorting';
 import type { Context } from './store/context';
 import { openStore } from './store/store';
+import { createSync } from './sync/sync';
+import type { Sync } from './sync/sync-api';
 import { createTags, type Tags } from './tags/tags';
 import { createTasks, type Tasks } from './tasks/tasks';
 import type { Clock } from './time/clock';
@@ -49,6 +51,7 @@ export interface Core {
   readonly subscription: Subscription;
   readonly intake: Intake;
   readonly widgets: Widgets;
+  readonly sync: Sync;
   readonly clock: Clock;
 
   /** Starts the background jobs. Call it after the first screen has drawn. */
@@ -62,7 +65,7 @@ export interface Core {
   watch(refresh: () => Promise<unknown>): () => void;
   /** Hears of failures in the background. The work is tried again by itself. */
   onProblem(listener: (problem: unknown) => void): () => void;
-  /** Resolves when no job has anything left to do. It does not wait for links' pages. */
+  /** Resolves when no job has anything left to do. It does not wait for links or sync. */
   settled(): Promise<void>;
   close(): Promise<void>;
 }
@@ -101,6 +104,11 @@ export async function createCore(ports: Ports): Promise<Core> {
   });
   const subscription = createSubscription(context);
   const { widgets, job: widgetJob } = createWidgets(context, ports, subscription);
+  const { sync, ...syncing } = createSync(context, {
+    ...ports,
+    refresh: () => runner.wake('commit'),
+    report,
+  });
   const unstarted: Job[] = [
     watchClock(clock, runner.wake),
     finishAbandonedEdits(context),
@@ -113,6 +121,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     ...mediaJobs,
     backupJob,
     widgetJob,
+    syncing.job,
   ];
 
   return {
@@ -135,6 +144,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     subscription,
     intake,
     widgets,
+    sync,
     clock,
 
     start: () => unstarted.splice(0).forEach(runner.add),
@@ -151,6 +161,7 @@ export async function createCore(ports: Ports): Promise<Core> {
     async close() {
       await runner.stop();
       await visits.stop();
+      await syncing.stop();
       await store.close();
     },
   };
