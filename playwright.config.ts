@@ -27,6 +27,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
+  projects: [
+    { name: 'app', testIgnore: '**/e2e/couchdb/**' },
+    // `npm run test:browser:sync` starts the server that these need.
+    { name: 'couchdb', testDir: 'e2e/couchdb' },
+  ],
   webServer: {
     command: `node "${notesort}" --port ${port} --data test-results/${port}/data --no-open --offline`,
     url: `http://127.0.0.1:${port}`,

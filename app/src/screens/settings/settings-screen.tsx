@@ -10,6 +10,7 @@ import { NotesSection } from './notes-section';
 import { RemindersSection } from './reminders-section';
 import { SortingSection } from './sorting-section';
 import { SubscriptionSection } from './subscription-section';
+import { SyncSection } from './sync-section';
 
 export function SettingsScreen(): ReactNode {
   return (
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
         <ManualSortNotice />
         <RemindersSection />
         <LinksSection />
+        <SyncSection />
         <BackupSection />
         <SubscriptionSection />
         <AboutSection />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { usePane } from '../../ui/use-pane';
+import { SyncBanner } from '../sync/sync-banner';
 import { screenLayout } from './screen-options';
 import { TabList } from './tab-list';
 
@@ -13,7 +14,12 @@ export function TabsLayout(): ReactNode {
       backBehavior="history"
       screenOptions={{ headerShown: false }}
       screenLayout={screenLayout}
-      tabBar={() => <TabBar />}
+      tabBar={() => (
+        <>
+          <SyncBanner />
+          <TabBar />
+        </>
+      )}
     />
   );
 }
