@@ -1,0 +1,151 @@
+import type { CouchLogin, SyncFailure, SyncTarget } from '@notesort/core';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, Platform, View, type TextInput } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Button, IconButton } from '../../ui/button';
+import { FieldError } from '../../ui/field-error';
+import { Group } from '../../ui/group';
+import { Notice } from '../../ui/notice';
+import { space } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { useLeaveGuard } from '../note/use-leave-guard';
+import { LoginField } from './login-field';
+import { useAttempt } from './use-attempt';
+
+const PASSWORD_NOTE = Platform.select({
+  web: 'The password is kept in this browser, unencrypted, and never goes into a backup.',
+  default: 'The password is kept in this phone’s secure storage, and never goes into an export.',
+});
+
+/** The field beside which a problem shows. Any other shows by the buttons. */
+const FIELD_AT_FAULT: Partial<Record<SyncFailure, keyof CouchLogin>> = {
+  'bad-address': 'url',
+  'login-refused': 'password',
+};
+
+interface Props {
+  /** Its address and name fill the form. */
+  last: SyncTarget | null;
+  action: string;
+  onConnected?: () => void;
+}
+
+export function CouchForm({ last, action, onConnected }: Props): ReactNode {
+  const { url = '', username = '' } = last?.kind === 'couchdb' ? last : {};
+  const [login, setLogin] = useState<CouchLogin>({ url, username, password: '' });
+  const [shown, setShown] = useState(false);
+  const [nameField, passwordField] = [useRef<TextInput>(null), useRef<TextInput>(null)];
+  const { running, outcome, attempt, forget } = useAttempt<'test' | 'connect'>();
+  const typed = login.url !== url || login.username !== username || login.password !== '';
+  useLeaveGuard(typed ? 'The address and login are kept only once you connect.' : undefined);
+
+  const problem = outcome?.problem;
+  const errorAt = (field?: keyof CouchLogin): string | undefined =>
+    problem && FIELD_AT_FAULT[problem.code] === field ? problem.message : undefined;
+  const bind = (field: keyof CouchLogin): object => ({
+    value: login[field],
+    error: errorAt(field),
+    readOnly: running !== undefined,
+    onChangeText(text: string) {
+      setLogin((now) => ({ ...now, [field]: text }));
+      forget();
+    },
+  });
+
+  const entered = { ...login, url: login.url.trim(), username: login.username.trim() };
+  function test(): void {
+    Keyboard.dismiss();
+    attempt('test', ({ sync }) => sync.testConnection(entered));
+  }
+  function connect(): void {
+    Keyboard.dismiss();
+    attempt('connect', async ({ sync }) => {
+      // Only the test can tell a server that is down from one that lacks CORS.
+      const found = await sync.testConnection(entered);
+      if (found) return found;
+      await sync.turnOn({ kind: 'couchdb', ...entered });
+      onConnected?.();
+      return null;
+    });
+  }
+
+  return (
+    <View style={styles.form}>
+      <Group title="Your CouchDB server" footer={PASSWORD_NOTE}>
+        <LoginField
+          {...bind('url')}
+          label="Address"
+          placeholder="https://couch.example.com/notes"
+          inputMode="url"
+          enterKeyHint="next"
+          onSubmitEditing={() => nameField.current?.focus()}
+        />
+        <LoginField
+          {...bind('username')}
+          ref={nameField}
+          label="User name"
+          autoComplete="username"
+          enterKeyHint="next"
+          onSubmitEditing={() => passwordField.current?.focus()}
+        />
+        <LoginField
+          {...bind('password')}
+          ref={passwordField}
+          label="Password"
+          autoComplete="current-password"
+          secureTextEntry={!shown}
+          enterKeyHint="go"
+          onSubmitEditing={connect}
+        >
+          <IconButton
+            label={shown ? 'Hide password' : 'Show password'}
+            glyph={shown ? EyeOff : Eye}
+            onPress={() => setShown(!shown)}
+            style={styles.eye}
+          />
+        </LoginField>
+      </Group>
+      <FieldError message={errorAt(undefined)} />
+      {outcome?.name === 'test' && !problem && <ConnectionWorks />}
+      <View style={styles.buttons}>
+        <Button
+          label={running === 'test' ? 'Testing…' : 'Test connection'}
+          onPress={test}
+          style={styles.button}
+        />
+        <Button
+          kind="primary"
+          label={running === 'connect' ? 'Connecting…' : action}
+          onPress={connect}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+function ConnectionWorks(): ReactNode {
+  const title = 'The connection works';
+  useAnnouncement(title);
+  return (
+    <View role="alert">
+      <Notice
+        glyph={CircleCheck}
+        color="green"
+        title={title}
+        message="The test uploaded nothing."
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.md },
+  eye: { marginRight: -space.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, flexBasis: 150 },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { FieldError } from '../../ui/field-error';
+import { Input, type InputProps } from '../../ui/input';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/tokens';
+
+interface Props extends InputProps {
+  error?: string | undefined;
+  /** A control at the end of the line. */
+  children?: ReactNode;
+}
+
+/** A row of a `Group` for text that is taken letter for letter, with its label and its error. */
+export function LoginField({ error, children, ...input }: Props): ReactNode {
+  return (
+    <View style={styles.field}>
+      <Text aria-hidden variant="label" color="pencil">
+        {input.label}
+      </Text>
+      <View style={styles.line}>
+        <Input
+          autoCapitalize="none"
+          autoCorrect={false}
+          spellCheck={false}
+          blurOnSubmit={false}
+          {...input}
+          style={styles.input}
+        />
+        {children}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  field: {
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.rule,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs },
+  input: { flex: 1 },
+}));
