@@ -27,6 +27,7 @@ function toRecord(note: Note): object {
       freq: note.repeat.freq,
       weekdays: note.repeat.weekdays,
       interval: note.repeat.interval,
+      until: note.repeat.until,
     },
     url: note.url,
     linkTitle: note.linkTitle,

@@ -53,10 +53,11 @@ export function toInstant(written: string): Instant {
 function toDue({ dueDate, dueTime, repeat }: DueRecord): Due {
   if (!repeat) return { dueDate, dueTime: dueTime?.slice(0, 5) ?? null, repeat: null };
   const weekdays = repeat.freq === 'weekly' ? [...new Set(repeat.weekdays ?? [])].sort() : [];
-  const { freq, interval, anchor } = repeat;
+  const { freq, interval, anchor, until } = repeat;
+  const end = until ? { until } : {};
   return {
     ...toDue({ dueDate, dueTime }),
-    repeat: { freq, weekdays, interval: interval ?? 1, anchor: anchor ?? dueDate },
+    repeat: { freq, weekdays, interval: interval ?? 1, anchor: anchor ?? dueDate, ...end },
   };
 }
 

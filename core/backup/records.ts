@@ -32,6 +32,7 @@ const repeat = z.object({
   weekdays: z.nullish(z.readonly(z.array(wholeNumber(0, 6)))),
   interval: z.nullish(wholeNumber(1, MAX_INTERVAL)),
   anchor: z.nullish(day),
+  until: z.nullish(day),
 });
 
 export const dueRecord = z.object({

@@ -9,6 +9,8 @@ export interface RepeatRule {
   readonly interval: number;
   /** The day that occurrences are counted from, so that the 31st survives February. */
   readonly anchor: LocalDate;
+  /** No occurrence falls after this day. Absent for a repeat with no end. */
+  readonly until?: LocalDate | undefined;
 }
 
 export interface Due {
