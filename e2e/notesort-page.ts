@@ -1,4 +1,10 @@
-import { expect, test as base, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  test as base,
+  type BrowserContext,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 /** The app, in the words of someone who uses it. */
 export class NotesortPage {
@@ -73,8 +79,19 @@ export class NotesortPage {
   }
 }
 
+/** Tests share one server, which would offer each fresh profile the notes of an earlier test. */
+export async function keepBackupsApart(context: BrowserContext) {
+  await context.route('**/backup-copies', (route) =>
+    route.request().method() === 'POST' ? route.fulfill({ json: null }) : route.fallback(),
+  );
+}
+
 /** Each test has a fresh browser profile, and fails if the page throws. */
 export const test = base.extend<{ unlaunched: NotesortPage; app: NotesortPage }>({
+  context: async ({ context }, use) => {
+    await keepBackupsApart(context);
+    await use(context);
+  },
   unlaunched: async ({ page }, use) => {
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));

@@ -1,3 +1,4 @@
+import { listenForDrags } from '../browser-drags';
 import type * as OnPhone from './image-drops';
 import { imageFromBlob } from './image-from-blob';
 
@@ -9,42 +10,22 @@ function isFormattedText({ types }: DataTransfer): boolean {
 export const listenForImages: typeof OnPhone.listenForImages = ({ onImages, onHover }) => {
   const listening = new AbortController();
   const { signal } = listening;
-  // Entering a child comes before leaving its parent, so the two are counted.
-  let depth = 0;
 
-  function hover(next: number): void {
-    depth = Math.max(0, next);
-    onHover(depth > 0);
-  }
-
-  function take(event: Event, data: DataTransfer | null): void {
-    if (!data?.files.length) return;
+  function take(event: Event, files: readonly File[]): void {
+    if (files.length === 0) return;
     event.preventDefault();
-    onImages([...data.files].map(imageFromBlob));
+    onImages(files.map(imageFromBlob));
   }
 
-  function onFiles(
-    type: `drag${'enter' | 'over' | 'leave'}` | 'drop',
-    act: (event: DragEvent) => void,
-  ): void {
-    const listener = (event: DragEvent): void => {
-      if (event.dataTransfer?.types.includes('Files')) act(event);
-    };
-    document.addEventListener(type, listener, { signal });
-  }
-
-  onFiles('dragenter', () => hover(depth + 1));
-  onFiles('dragleave', () => hover(depth - 1));
-  onFiles('dragover', (event) => event.preventDefault());
-  onFiles('drop', (event) => {
-    hover(0);
-    take(event, event.dataTransfer);
-  });
+  listenForDrags(
+    { accepts: ({ types }) => types.includes('Files'), onHover, onEvent: take },
+    { signal },
+  );
   document.addEventListener(
     'paste',
     (event) => {
       const data = event.clipboardData;
-      if (data && !isFormattedText(data)) take(event, data);
+      if (data && !isFormattedText(data)) take(event, [...data.files]);
     },
     { signal },
   );
