@@ -5,8 +5,8 @@ import { expect, NotesortPage, test } from './notesort-page';
 /** The browser's file pool keeps a header of its own before each file's content. */
 const POOL_HEADER = 4096;
 
-/** Leaves the app and reads the database file, first writing over its start and its log's. */
-async function databaseFile(page: Page, overwrite?: string) {
+/** Leaves the app and reads the database and its log, first writing over the start of each. */
+async function databaseFiles(page: Page, overwrite?: string) {
   await page.goto('/favicon.ico');
   return page.evaluate(
     ({ position, data }) =>
@@ -15,7 +15,7 @@ async function databaseFile(page: Page, overwrite?: string) {
         const pool = await (
           await root.getDirectoryHandle('notesort')
         ).getDirectoryHandle('.opaque');
-        let database = '';
+        const files: Record<string, string> = {};
         for await (const handle of pool.values()) {
           if (handle.kind !== 'file' || (await handle.getFile()).size <= position) continue;
           if (data) {
@@ -24,9 +24,9 @@ async function databaseFile(page: Page, overwrite?: string) {
             await stream.close();
           }
           const file = await (await handle.getFile()).text();
-          if (file.startsWith('/notes.db\0')) database = file;
+          files[file.slice(0, file.indexOf('\0'))] = file;
         }
-        return database;
+        return files;
       }),
     { position: POOL_HEADER, data: overwrite },
   );
@@ -78,15 +78,20 @@ test('a second tab says so, and takes over once the first is closed', async ({
   await expect(second.cards).toHaveCount(2);
 });
 
-test('an unreadable database is reported and left as it is', async ({ app, page }) => {
+test('an unreadable database is reported, and left as it is with its log', async ({
+  app,
+  page,
+}) => {
   await app.capture('buy milk');
-  const damaged = await databaseFile(page, 'this is no longer a database');
-  expect(damaged).toContain('no longer a database');
+  const damaged = await databaseFiles(page, 'this is no longer a database');
+  expect(damaged['/notes.db']).toContain('no longer a database');
+  expect(damaged['/notes.db-wal']?.includes('buy milk'), 'the log holds the note').toBe(true);
 
   await page.goto('/');
   await expect(page.getByRole('alert')).toContainText('damaged and cannot be read');
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByRole('alert')).toContainText('damaged and cannot be read');
 
-  expect((await databaseFile(page)) === damaged, 'the file is unchanged').toBe(true);
+  const after = await databaseFiles(page);
+  expect(Object.keys(damaged).filter((name) => after[name] !== damaged[name])).toEqual([]);
 });

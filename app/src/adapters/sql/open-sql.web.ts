@@ -38,6 +38,8 @@ export async function openSql(): Promise<Sql> {
     runEach: async (statement, paramLists) =>
       paramLists.length > 0 ? remote.runEach(statement, paramLists) : undefined,
     exec: (script) => remote.exec(script),
-    close: () => remote.close().finally(() => worker.terminate()),
+    // As when the tab closes. SQLite's own closing would empty the log into the database and delete
+    // it, even if either is damaged.
+    close: async () => worker.terminate(),
   };
 }
