@@ -1,19 +1,20 @@
-import AxeBuilder from '@axe-core/playwright';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 import { png } from '../core/links/testing/png';
 import { article, file, html, startSite, type Site } from '../core/links/testing/site';
+import { expectNoViolations } from './expect-no-violations';
 import { expect, test as base, type NotesortPage } from './notesort-page';
 
 /** The shared server is `--offline`. These tests have one that fetches, and a site on loopback. */
 const test = base.extend<{ site: Site }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
-  baseURL: async ({}, use) => {
+  baseURL: async ({}, use, info) => {
     const root = process.env.E2E_WEB_ROOT;
     const command = process.env.E2E_NOTESORT ?? 'dist/notesort.js';
-    const server = spawn(process.execPath, [command, '--port', '0', '--no-open', '--json'], {
+    const options = ['--data', info.outputPath('data'), '--port', '0', '--no-open', '--json'];
+    const server = spawn(process.execPath, [command, ...options], {
       env: { ...process.env, ...(root && { NOTESORT_WEB_ROOT: root }) },
     });
     await use(JSON.parse((await once(createInterface(server.stdout), 'line'))[0]).url);
@@ -94,7 +95,7 @@ test('a failed page offers Retry, which leaves the user’s title alone', async 
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.locator('img:visible')).toHaveCount(1);
   await expect(page.getByRole('textbox', { name: 'Link title' })).toHaveValue('My own name');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectNoViolations(page, 'a link’s note');
 
   const opening = context.waitForEvent('page');
   await page.getByRole('button', { name: 'Open' }).click();
