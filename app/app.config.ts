@@ -67,7 +67,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/with-only-local-reminders.ts',
-    ['expo-notifications', { icon: './assets/monochrome-icon.png', color: '#C23F2C' }],
+    ['expo-notifications', { icon: './assets/monochrome-icon.png', color: '#BB3A28' }],
     [
       'expo-calendar',
       {

@@ -30,6 +30,8 @@ export interface WidgetPorts {
 export interface Widgets {
   /** The next seven days as of now. It works whether or not jobs have started. */
   snapshot(): Promise<WidgetSnapshot>;
+  /** Publishes it, after a change that was made with the jobs not started. */
+  refresh(): Promise<void>;
 }
 
 async function readAgenda(db: Db, today: LocalDate): Promise<Agenda> {
@@ -68,5 +70,6 @@ export function createWidgets(
     published = version;
   };
 
-  return { widgets: { snapshot }, job };
+  const refresh = async (): Promise<void> => host?.publish(await snapshot());
+  return { widgets: { snapshot, refresh }, job };
 }

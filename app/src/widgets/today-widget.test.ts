@@ -14,7 +14,7 @@ interface Drawn {
 // The library's own code turns the components into what it hands to Android.
 const mockDrawn = jest.fn<undefined, [{ light: Drawn; dark: Drawn }, string, number]>();
 const mockInfo = { widgetName: 'Today', widgetId: 7, width: 320, height: 200 };
-jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
+jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
     drawWidgetById: (...args: Parameters<typeof mockDrawn>) => mockDrawn(...args),
     getWidgetInfo: async () => [mockInfo],

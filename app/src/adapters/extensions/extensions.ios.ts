@@ -1,5 +1,5 @@
 import type { IntakeQueue } from '@notesort/core';
-import { requireOptionalNativeModule, type EventSubscription } from 'expo';
+import { requireOptionalNativeModule } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { imageFromFile } from '../photos/image-from-file';
@@ -9,7 +9,7 @@ import type { ExtensionLink } from './extension-link';
 interface ExtensionLinkModule {
   writeAtomically(uri: string, text: string): Promise<void>;
   reloadWidgets(): Promise<void>;
-  addListener(event: 'onSignal', listener: () => void): EventSubscription;
+  addListener(event: 'onSignal', listener: () => void): { remove(): void };
 }
 
 function createQueue(native: ExtensionLinkModule, folder: Directory): IntakeQueue {

@@ -1,4 +1,4 @@
-import { createTestCore } from '@notesort/core/testing/test-core';
+import { createTestCore, realWeights } from '@notesort/core/testing/test-core';
 import * as QuickActions from 'expo-quick-actions';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getSharedPayloads } from 'expo-sharing';
@@ -31,18 +31,18 @@ test('a link adds to the draft in the field, and stores nothing until Save', asy
 
 test('the shortcut on the app’s icon leads to the field from another screen', async () => {
   const app = await renderApp(undefined, '/settings');
-  const [[capture]] = jest.mocked(QuickActions.setItems).mock.lastCall!;
+  const capture = jest.mocked(QuickActions.setItems).mock.lastCall![0]?.[0];
   expect(capture?.title).toBe('Capture');
   act(() => jest.mocked(QuickActions.addListener).mock.lastCall![0](capture!));
   await settle(app);
-  expect(screen).toHavePathname('/');
+  expect(screen.getByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
   expect(field()).toBeOnTheScreen();
 });
 
 test('the share address alone saves nothing', async () => {
   jest.mocked(getSharedPayloads).mockReturnValue([]);
   const app = await renderApp(undefined, '/shared?text=buy%20milk');
-  expect(screen).toHavePathname('/');
+  expect(screen.getByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
   expect(await saved(app)).toEqual([]);
 });
 
@@ -58,7 +58,7 @@ if (Platform.OS === 'android') {
 
   test('a share is saved, and only once if Android launches the app with it again', async () => {
     share('Notes on sleep https://example.org/post');
-    const app = await renderApp(undefined, launch);
+    const app = await renderApp(await createTestCore({ loadWeights: realWeights }), launch);
     expect(screen.getByText('Saved')).toBeOnTheScreen();
     screen.unmount();
     await renderApp(app, launch);
