@@ -103,7 +103,7 @@ command(
 command<SyncOptions>('sync <url>', 'sync once with a CouchDB database', ([url = ''], options) =>
   sync(url, options),
 )
-  .option('--user <name>', 'log in, with the password in NOTESORT_SYNC_PASSWORD or on input')
+  .addHelpText('after', '\nThe login comes from NOTESORT_SYNC_USER and NOTESORT_SYNC_PASSWORD.')
   .option('--upload', 'upload again after the database was removed or replaced');
 
 // `notesort list | head` is no failure, and `add` must go on saving when nobody reads its output.
