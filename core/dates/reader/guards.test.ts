@@ -156,3 +156,20 @@ describe('opening hours and timetables', () =>
     clinic Mon-Fri 8am-6pm
     ferry 08:15 12:30 17:45
   `));
+
+describe('proportions, verses and works that are searched for', () =>
+  cases(`
+    resize the banner to 16:10
+    how many days in a year
+    dilute bleach 1:10
+    skip the video to 12:30
+    read Luke 2:10
+    Search for Tuesdays with Morrie
+    Play Friday I'm in Love
+    Can you get me Edge of Tomorrow
+    read Around the World in Eighty Days
+    find the tv show the tonight show
+    trim the hedge at 4:30 => 01-06 16:30
+    call Luke 2:10 => 01-06 14:10
+    Play Friday at 6pm => 01-08 18:00
+  `));

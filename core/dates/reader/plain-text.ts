@@ -1,4 +1,11 @@
-import { HOUR_WORDS, MINUTE_WORDS, NUMBER_WORDS, numberOf, standardSpelling } from './spellings';
+import {
+  ANY_MINUTE_WORDS,
+  HOUR_WORDS,
+  MINUTE_WORDS,
+  NUMBER_WORDS,
+  numberOf,
+  standardSpelling,
+} from './spellings';
 
 /** Only the start of a long note is read: a date further down is rarely what it is due on. */
 export const READ_LIMIT = 300;
@@ -16,12 +23,22 @@ export interface PlainText {
 const NOT_PROSE =
   /^[#$~]|^\.*\/|^--?[a-z]|[_\\=`{}]|:\/\/|^www\.|\w\|\w|\d\.\d+\.\d+[./]\w|\w@[a-z]|\w\.(?:com|org|net|io|co|pdf|docx?|xlsx?|txt|csv|jpe?g|png|zip|log|sh|js)\b/i;
 
+const SOME_MINUTES = '(?:(?:a )?quarter|five|ten|twenty(?:[ -]five)?|5|10|2[05])';
+const HALF_OF_DAY = '[ap]\\.? ?m\\b';
+
+/** `at ten to four`. With digits, or with no `at`, such words are more often a range. */
+const MINUTES_TO = '(?:five|ten|twenty(?:[ -]five)?) to(?<=\\b(?:at|by) [a-z -]{3,11} to)';
+
+/** `at nineteen thirty`, which is a year anywhere else. */
+const LATE_HOUR = '(?:thir|four|fif|six|seven|eigh|nine)teen(?<=\\bat \\w{7,9})';
+
 const TOKEN = new RegExp(
   [
-    `\\b(half past|half|(?:a )?quarter (?:past|after|to)) (${HOUR_WORDS}|1[0-2]|[1-9])\\b`,
-    `\\b(${HOUR_WORDS})(?: hundred and)?[ -](?:oh? (five)|(${MINUTE_WORDS})|hundred(?= [ap]m))\\b`,
+    `\\b(?:twenty|two thousand(?: and)?) ((?:twenty|thirty)[ -](?:${HOUR_WORDS}))\\b`,
+    `\\b(half past|half|${SOME_MINUTES} (?:minutes )?past|(?:a )?quarter (?:after|to)|${MINUTES_TO}) (${HOUR_WORDS}|1[0-2]|[1-9])\\b`,
+    `\\b(${HOUR_WORDS}|${LATE_HOUR})(?: hundred and)?[ -](?:oh? (five)|((?:${ANY_MINUTE_WORDS})(?= ${HALF_OF_DAY})|${MINUTE_WORDS})|hundred(?= [ap]m|(?<=teen hundred)))\\b`,
     `\\b(${NUMBER_WORDS})\\b`,
-    '[ap]\\.m\\b\\.?|\\bm-f\\b|\\bb4\\b|\\b2(?:day|ni[a-z]+|m[a-z]+)\\b|[a-z]+',
+    '[ap]\\. ?m\\b\\.?|\\b[ap] m\\b(?![&/-])|\\bm-f\\b|\\bb4\\b|\\b2(?:day|ni[a-z]+|m[a-z]+)\\b|[a-z]+',
     '\\s{2,}|[^ -~\\n]|§',
   ].join('|'),
   'gi',
@@ -33,11 +50,16 @@ const MARKS = new Map(
 
 function spokenTime(fraction: string, hour: number): string {
   if (/half/i.test(fraction)) return `${hour}:30`;
-  return /to$/i.test(fraction) ? `${hour - 1 || 12}:45` : `${hour}:15`;
+  const count = fraction.replace(/ (?:minutes )?\w+$/i, '');
+  const minutes = /quarter/i.test(count) ? 15 : Number(numberOf(count));
+  return /to$/i.test(fraction)
+    ? `${hour - 1 || 12}:${60 - minutes}`
+    : `${hour}:${`${minutes}`.padStart(2, '0')}`;
 }
 
 function respell(match: RegExpExecArray): string {
-  const [token, fraction, ofHour, hour, ohFive, minute, number] = match;
+  const [token, ofCentury, fraction, ofHour, hour, ohFive, minute, number] = match;
+  if (ofCentury) return `20${numberOf(ofCentury)}`;
   if (fraction && ofHour) return spokenTime(fraction, parseInt(numberOf(ofHour)));
   if (hour) return `${numberOf(hour)}:${numberOf(ohFive ?? minute ?? '0').padStart(2, '0')}`;
   if (number) return numberOf(number);

@@ -27,8 +27,6 @@ const VARIANTS: Readonly<Record<string, string>> = {
   afternoon: 'arvo aft',
   night: 'nite',
   noon: 'midday',
-  am: 'a.m a.m.',
-  pm: 'p.m p.m.',
   every: 'evry',
   next: 'nxt',
   before: 'b4',
@@ -56,6 +54,7 @@ const NEAR_MISSES: readonly (readonly [RegExp, string])[] = [
 
 /** The standard spelling of a terse or mistyped word in lower case. */
 export function standardSpelling(word: string): string | undefined {
+  if (/^[ap][. ]/.test(word)) return `${word.charAt(0)}m`;
   const listed = SPELLINGS.get(word);
   if (listed || !/(?:d[ay]{1,2}|w)$/.test(word)) return listed;
   return NEAR_MISSES.find(([pattern, standard]) => word !== standard && pattern.test(word))?.[1];
@@ -76,6 +75,7 @@ const ones = [...CARDINALS.slice(0, 9), ...ORDINALS.slice(0, 9)].join('|');
 
 export const HOUR_WORDS = CARDINALS.slice(0, 12).join('|');
 export const MINUTE_WORDS = `ten|fifteen|(?:${TENS.slice(0, 4).join('|')})(?:[ -]five)?`;
+export const ANY_MINUTE_WORDS = `(?:${TENS.slice(0, 4).join('|')})[ -](?:${CARDINALS.slice(0, 9).join('|')})|${CARDINALS.slice(12).join('|')}`;
 export const NUMBER_WORDS = [
   `(?:${TENS.join('|')})(?:[ -](?:${ones}))?`,
   ...CARDINALS,

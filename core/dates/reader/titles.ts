@@ -8,13 +8,13 @@ const WORK =
 
 /** Up to six capitalised words, with the little words that titles leave in lower case. */
 const TITLE_SO_FAR =
-  "(?:[A-Z\\d][\\w'&.:!-]* (?:(?:of|the|a|an|and|in|on|at|to|for|is|from|until|after|before|with|by) ){0,2}){0,6}$";
+  "(?:[A-Z\\d][\\w'&.:!,-]* (?:(?:of|the|a|an|and|in|on|at|to|for|is|from|until|after|before|with|by) ){0,2}){0,6}$";
 
 const AFTER_KIND_OF_WORK = new RegExp(
   `(?:\\b(?:(?:[Tt]he|[Aa]n?|TV)(?: \\w+)? (?:${WORK})(?: of| for)?|song|album|soundtrack|called|titled),? |")(${TITLE_SO_FAR})`,
 );
 const AFTER_SEEKING = new RegExp(
-  `\\b(?:[Pp]lay|[Ff]ind|[Ss]earch(?: for)?|[Ll]ook(?:ing)? (?:for|up)|[Ll]isten to) (?:me )?(?:the )?(${TITLE_SO_FAR})`,
+  `\\b(?:[Pp]lay|[Ff]ind|[Ss]earch(?: for)?|[Ll]ook(?:ing)? (?:for|up)|[Ll]isten to|[Ss]how me|[Gg]et me) (?:me )?(?:the )?(${TITLE_SO_FAR})`,
 );
 const AFTER_GETTING = new RegExp(
   `\\b(?:[Ww]atch|[Rr]ead|[Ss]ee|[Ss]how(?: me)?|[Bb]uy|[Gg]et|purchase|stream) (?:the )?(${TITLE_SO_FAR})`,
@@ -27,6 +27,7 @@ const DATE_WORD = `(?:[AP]M\\b|(?:At|To|On|With|For|About)\\b|${PART_OF_DAY}|Jan
 const GOES_ON = new RegExp(
   `^(?:'s)? (?:(?:${PART_OF_DAY}|of|the|and) ){0,2}(?!${DATE_WORD})[A-Z][a-z]`,
 );
+const STARTS_WITH_DATE_WORD = new RegExp(`^ ${DATE_WORD}(?!\\w* [A-Z])`);
 const NIGHT_OF_SOMETHING = new RegExp(`^ ${PART_OF_DAY} [A-Z][a-z]`);
 
 /** Part of a name, going by its capitals: `Saturday Night Live`, `the album Biology Today`. */
@@ -51,6 +52,8 @@ export function isInTitle(part: Part, { cased }: PlainText): boolean {
   if (meaning.kind === 'weekdays' || meaning.kind === 'date') {
     if (sinceKind && meaning.kind === 'date' && /^[A-Z]/.test(part.written) && / of /.test(words))
       return true;
+    if (sinceSeeking === '' && (words.endsWith('days') || /^ [A-Z][a-z']/.test(after)))
+      return !STARTS_WITH_DATE_WORD.test(after);
     if (hasDateCue(before) || words.startsWith('on ') || before.endsWith(' for ')) return false;
     if (sinceSeeking !== undefined && /^(?:Next|This) /.test(own)) return true;
     if (sinceKind === undefined)
@@ -65,6 +68,8 @@ export function isInTitle(part: Part, { cased }: PlainText): boolean {
   }
 
   if (sinceKind !== undefined) return true;
+  // `Around the World in Eighty Days`: nobody else gives a unit of time a capital.
+  if (/^in \S+ [A-Z][a-z]/.test(own) && sinceVerb) return true;
   // Some people capitalise every word, and then capitals alone say nothing.
   if (!/(?:^|\s)[a-z]/.test(cased))
     return sinceVerb !== undefined && (goesOn || sinceSeeking !== undefined);

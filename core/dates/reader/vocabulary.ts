@@ -22,7 +22,7 @@ export const weekdayNumber = (name = ''): number => WEEKDAY_STARTS.indexOf(name.
 export const monthNumber = (name = ''): number => MONTH_STARTS.indexOf(name.slice(0, 3)) + 1;
 
 const LITTLE_WORDS =
-  'at|on|to|for|with|w|and|or|then|so|but|if|in|from|about|re|before|after|until|is|that|please|pls|' +
+  'at|on|to|for|with|w|and|or|then|so|but|if|in|from|about|re|before|after|until|through|is|that|please|pls|' +
   'regarding|because|when|as|sharp|latest|i|we|my|the|called|named|labell?ed|remind|can|could|will|would|thanks';
 
 const PHRASE_END = new RegExp(
@@ -45,7 +45,7 @@ export const hasDateCue = (before: string): boolean =>
 
 /** The word before labels a number, as in `ch. 3/4` or `seat 9a`. */
 export const isLabelled = (before: string): boolean =>
-  /(?:#|\b(?:ch|chap|chapters?|pp|p(?=\.)|pg|pages?|parts?|exp|expiry|sections?|sec|steps?|units?|lessons?|modules?|ex|exercises?|questions?|q|ep|episodes?|season|vol|verses?|v|ver|version|no|number|room|rm|flat|apt|suite|seat|row|gate|platform|bus|route|size|grade|level|score|scored|rated|rating|ratio|odds|bp|psalm|genesis|romans|proverbs|corinthians|pace|pb|timestamp)[.:]?) ?$/.test(
+  /(?:#|\b(?:ch|chap|chapters?|pp|p(?=\.)|pg|pages?|parts?|exp|expiry|sections?|sec|steps?|units?|lessons?|modules?|ex|exercises?|questions?|q|ep|episodes?|season|vol|verses?|v|ver|version|no|number|room|rm|flat|apt|suite|seat|row|gate|platform|bus|route|size|grade|level|score|scored|rated|rating|ratio|odds|bp|psalm|genesis|romans|isaiah|exodus|ephesians|philippians|hebrews|revelation|(?:read|memori[sz]e|study) (?:matthew|mark|luke|john|james|acts)|proverbs|corinthians|pace|pb|timestamp)[.:]?) ?$/.test(
     before,
   );
 

@@ -3,6 +3,7 @@ import { addDays, addMonths, startOfMonth } from '../../../time/calendar-days';
 import { dateIn, nextDate, nextWeekday } from '../next-day';
 import type { Form, Meaning, Surroundings, Trust } from '../part';
 import {
+  asksForReminder,
   endsClause,
   endsPhrase,
   hasDateCue,
@@ -91,6 +92,8 @@ function trustOrdinal({ words, written, before, after }: Surroundings): Trust {
   ) {
     return 'no';
   }
+  const isAsked = /(?:(?:§|morning|afternoon|evening|night) of|\bremind me) the $/.test(before);
+  if (isAsked && endsPhrase(after)) return 'sure';
   // Low and spelled-out ordinals mostly put things in order: `do this first`, `get a 2nd`.
   const isDayLike = parseInt(words) > (/\d/.test(written) ? 3 : 10);
   if (hasDateCue(before) && (isDayLike || /the $/.test(before))) {
@@ -101,6 +104,7 @@ function trustOrdinal({ words, written, before, after }: Surroundings): Trust {
   if (!endsPhrase(after)) return isDayLike && /§,? (?:the )?$/.test(before) ? 'beside' : 'no';
   if (!/\d/.test(written)) return /\bthe $/.test(before) ? 'beside' : 'no';
   if (/\b(?:for the|due) $/.test(before)) return 'sure';
+  if (asksForReminder(before) && /(?<!\b(?:is|in|to|of|at)) the $/.test(before)) return 'sure';
   return isDayLike && endsClause(after) && !/\b(?:is|in|to|of|at|\w+ed) (?:the )?$/.test(before)
     ? 'sure'
     : 'beside';

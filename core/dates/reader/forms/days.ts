@@ -12,6 +12,7 @@ const HOLIDAYS: Readonly<Record<string, readonly [month: number, day: number]>> 
   "new year'?s eve|nye": [12, 31],
   "new year'?s day": [1, 1],
   "valentine'?s(?: day)?": [2, 14],
+  "(?:st\\.?|saint) patrick'?s day": [3, 17],
   halloween: [10, 31],
 };
 
@@ -37,7 +38,11 @@ export const NAMED_DAY_FORMS: readonly Form[] = [
     trust: trustTomorrow,
   },
   { pattern: 'today', read: (_, today) => day(today), trust: trustToday },
-  { pattern: 'tonight|this eve', read: (_, today) => day(today, 'night') },
+  {
+    pattern: 'tonight|this eve',
+    read: (_, today) => day(today, 'night'),
+    trust: ({ before }) => (/\bthe $/.test(before) ? 'no' : 'sure'),
+  },
   {
     pattern: 'this (morning|afternoon|evening)',
     read: ([, part], today) => day(today, part as DayPart),
@@ -77,7 +82,9 @@ export const NAMED_DAY_FORMS: readonly Form[] = [
     pattern,
     read: () => ({ kind: 'date', month, day: dayOfMonth }),
     trust: ({ before, after }) =>
-      hasDateCue(before) && !/\b(?:this|next|the) $/.test(before) && endsPhrase(after)
+      (hasDateCue(before) || before.endsWith('remind me ')) &&
+      !/\b(?:this|next|the) $/.test(before) &&
+      endsPhrase(after)
         ? 'sure'
         : 'no',
   })),
@@ -89,7 +96,7 @@ export const UNKNOWN_DAY_FORMS: readonly Form[] = [
     pattern:
       `next (?:month|year|term|semester)|(?:week )?after next|(?:in|early|mid|late)[ -]${MONTH}|` +
       'in (?:a few|several|\\d+ ?(?:-|to|or) ?\\d+) (?:days|weeks|months)|' +
-      'on (?:easter|thanksgiving|payday|\\d{1,2}(?:[.-]\\d{1,2})?(?=$|[ ,] ?(?:at )?§))',
+      'on (?:easter|thanksgiving|payday|(?:mother|father|labou?r|memorial).?s? day|\\d{1,2}(?:[.-]\\d{1,2})?(?=$|[ ,] ?(?:at )?§))',
     read: () => ({ kind: 'nothing' }),
   },
   {

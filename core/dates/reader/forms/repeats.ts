@@ -74,6 +74,7 @@ export const REPEAT_FORMS: readonly Form[] = [
         ? 'no'
         : 'sure',
   },
+  { pattern: 'on an? (dai|week|month|quarter|year)ly basis', read: ([, unit]) => every(1, unit) },
   { pattern: `once (?:a|per) ${UNIT}`, read: ([, unit]) => every(1, unit) },
   { pattern: `alt(?:ernate)? ${UNIT}s`, read: ([, unit]) => every(2, unit) },
   {

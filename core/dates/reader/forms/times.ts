@@ -32,6 +32,10 @@ const hasTimeCue = (before: string): boolean =>
 const AS_AN_AMOUNT =
   /\b(?:look(?:ing)?|aim|start(?:ing|s)? them|keep(?: \w+){0,2}|set(?: (?:it|oven|thermostat|heating|volume))?|cap(?:ped)?|priced?|valued?|sell|buy|stop(?:ped)?|sits?|currently|(?:multiply|divide|increase|decrease|reduce|cut|raise|lower|up|down|off|out|win|won|lose|lost)(?: \w+){0,2}(?= by)|\d) (?:at|by|around) $/;
 
+/** Then `16:10` is a ratio, a scale or a place in a recording. */
+const ABOUT_PROPORTIONS =
+  /\b(?:ratio|aspect|scale|resize|crop|dilute|rewind|skip|trim)\b[^.,;\n§]*$/;
+
 /** After these, `3.15` is a time and not a price. */
 const APPOINTMENT =
   /\b(?:pick ?up(?: kids)?|meeting|mtg|appt|appointment|dentist|doctor|gp|physio|barber|interview|leave) $/;
@@ -39,6 +43,8 @@ const APPOINTMENT =
 /** A time with nothing in its own spelling to show that it is one: `10`, `3.15`, `9a`. */
 export function trustLooseTime({ words, written, before, after }: Surroundings): Trust {
   if (isLabelled(before) || isQuantity(after) || AS_AN_AMOUNT.test(before)) return 'no';
+  if (words.includes(':') && ABOUT_PROPORTIONS.test(before) && !/\b(?:at|by) $/.test(before))
+    return 'beside';
   const isBareNumber = /^\d+(?: ?- ?\d+)?$/.test(words);
   if (hasTimeCue(before)) {
     if (!isBareNumber) return 'sure';

@@ -54,7 +54,7 @@ function trustPlural({ before, after }: Surroundings): Trust {
 
 /** `Black Friday`, `any Monday`, `a Sunday roast`. */
 const SOME_OTHER_DAY =
-  /\b(?:black|cyber|good|easter|palm|ash|shrove|super|taco|ruby|tgi|casual|since|that|any|an?) $/;
+  /\b(?:black|cyber|good|easter|palm|ash|shrove|super|taco|ruby|tgi|casual|since|that|any(?: given)?|an?) $/;
 const NAMED_AFTER_A_DAY = /^ (?:roast|best|paper|times|driver|blues|scaries|league)\b/;
 
 function trustWeekdays(around: Surroundings): Trust {
