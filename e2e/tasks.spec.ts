@@ -124,6 +124,21 @@ test('a date, a time and a repeat are set by hand, and a missed week is skipped'
   await expect(page.getByText('Skipped. Next: 12 Jan')).toBeVisible();
 });
 
+test('a repeat ends where its text says, and the end can be removed', async ({
+  unlaunched: app,
+  page,
+}) => {
+  await launch(app);
+  await app.capture('take the antibiotics every day until friday');
+  await app.open('take the antibiotics');
+  await button(page, 'Repeat: Daily until Fri 8 Jan').click();
+  await page.getByLabel('Until', { exact: true }).fill('2027-01-11');
+  await expect(page.getByText('Daily until Mon 11 Jan, from Wed 6 Jan')).toBeVisible();
+  await button(page, 'Remove end').click();
+  await button(page, 'OK').click();
+  await expect(button(page, /^Repeat: Daily$/)).toBeVisible();
+});
+
 test('a waiting note is followed up, and a task is ticked on its card', async ({
   unlaunched: app,
   page,

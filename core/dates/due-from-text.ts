@@ -3,7 +3,7 @@ import type { Due } from '../model/due';
 import { fileAs } from '../model/filing';
 import type { NoteFields, NotePatch } from '../model/note';
 import type { LocalDate } from '../model/time';
-import { firstOccurrenceFrom } from '../tasks/repeat';
+import { firstOccurrenceFrom, isPastEnd } from '../tasks/repeat';
 
 /** The date in a note's text, while the note has none of its own and the date is not past. */
 export function suggestedDue(note: NoteFields, today: LocalDate): Due | null {
@@ -11,7 +11,9 @@ export function suggestedDue(note: NoteFields, today: LocalDate): Due | null {
   if (!reading || dueSource !== 'none' || dueDate !== null || done) return null;
   const { dueTime, repeat } = reading;
   if (reading.dueDate >= today) return { dueDate: reading.dueDate, dueTime, repeat };
-  return repeat && { dueDate: firstOccurrenceFrom(repeat, today), dueTime, repeat };
+  if (!repeat) return null;
+  const next = firstOccurrenceFrom(repeat, today);
+  return isPastEnd(repeat, next) ? null : { dueDate: next, dueTime, repeat };
 }
 
 /** The date that a note takes as a task without a tap. Text from elsewhere only suggests one. */

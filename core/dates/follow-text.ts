@@ -21,7 +21,9 @@ function reread(
 ): Rereading {
   if (!last) return { reading: readDue(text, at, dayFirst)?.reading ?? null, sameDays: false };
 
-  const asBefore = readDue(text, last.writtenAt, dayFirst);
+  const then = readDue(text, last.writtenAt, dayFirst);
+  // `until friday` and `from friday` differ only in a word that is not part of the phrase.
+  const asBefore = then?.reading.repeat?.until === last.repeat?.until ? then : null;
   if (asBefore && sameWords(asBefore.reading.phrase, last.phrase)) {
     return { reading: { ...last, phrase: asBefore.reading.phrase }, sameDays: true };
   }

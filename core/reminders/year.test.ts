@@ -45,6 +45,7 @@ function timesOf({ category, shelf, dueDate, dueTime, repeat }: Note, today: str
       (day) =>
         day === dueDate || (repeat && day > dueDate && firstOccurrenceFrom(repeat, day) === day),
     )
+    .filter((day) => day === dueDate || day <= (repeat?.until ?? day))
     .map((day) => `${day}T${dueTime}`);
 }
 
@@ -82,7 +83,10 @@ test.each([1, 2, 3])(
       const id = ids[task]!;
       const { tasks, notes, reminders } = app.core;
       const wait = () => clock.advance(hours * HOUR_MS + 61_000);
-      const set = () => tasks.setDue(id, dueAt(`${addDays(tasks.today(), days)}T${time}`, pattern));
+      const first = addDays(tasks.today(), days);
+      const until = hours % 6 === 0 ? addDays(first, hours / 2) : undefined;
+      const set = () =>
+        tasks.setDue(id, dueAt(`${first}T${time}`, pattern && { ...pattern, until }));
       const banner = device.rung.at(-1);
 
       if (kind === 'set') undo = await set();

@@ -3,7 +3,7 @@ import { FREQUENCIES, type Due, type RepeatRule } from '../model/due';
 import type { LocalDate } from '../model/time';
 import { UserError } from '../model/user-error';
 import { weekdayOf } from '../time/calendar-days';
-import { firstOccurrenceFrom } from './repeat';
+import { firstOccurrenceFrom, isPastEnd } from './repeat';
 
 export const MAX_INTERVAL = 365;
 export const FIRST_DAY = '1900-01-01';
@@ -27,6 +27,7 @@ const dueSchema = z.object({
         .int(BAD_INTERVAL)
         .check(z.gte(1, BAD_INTERVAL), z.lte(MAX_INTERVAL, BAD_INTERVAL)),
       anchor: daySchema,
+      until: z.optional(daySchema),
     }),
   ),
 });
@@ -47,9 +48,15 @@ export function checkDue(given: Due): Due {
   return { ...due, repeat: due.repeat && tidy(due.repeat) };
 }
 
-function tidy({ freq, weekdays, interval, anchor }: RepeatRule): RepeatRule {
+function tidy({ freq, weekdays, interval, anchor, until }: RepeatRule): RepeatRule {
   const chosen = weekdays.length > 0 ? [...new Set(weekdays)].sort() : [weekdayOf(anchor)];
-  return { freq, weekdays: freq === 'weekly' ? chosen : [], interval, anchor };
+  return {
+    freq,
+    weekdays: freq === 'weekly' ? chosen : [],
+    interval,
+    anchor,
+    ...(until && { until }),
+  };
 }
 
 /** A repeat before it has a day to count from. */
@@ -65,7 +72,9 @@ export function withRepeat(due: Due, pattern: RepeatPattern | null): Due {
   }
   const fresh = tidy({ ...pattern, anchor: due.dueDate });
   const anchor = firstOccurrenceFrom({ ...fresh, interval: 1 }, due.dueDate);
-  return { ...due, dueDate: anchor, repeat: { ...fresh, anchor } };
+  // A task that is moved past the end of its repeat happens once more, on that day.
+  const end = isPastEnd(fresh, anchor) && { until: anchor };
+  return { ...due, dueDate: anchor, repeat: { ...fresh, anchor, ...end } };
 }
 
 /** Moves a task, and its whole repeat with it. A repeat on one weekday takes the new one. */

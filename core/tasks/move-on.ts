@@ -2,7 +2,7 @@ import type { RepeatRule } from '../model/due';
 import type { NotePatch } from '../model/note';
 import type { LocalDate } from '../model/time';
 import { earliestOpen, occurrenceToTick, type Schedule } from './occurrences';
-import { firstOccurrenceFrom, occurrenceAfter } from './repeat';
+import { firstOccurrenceFrom, isPastEnd, occurrenceAfter } from './repeat';
 
 // How a tick, a skip and a postponement move a task. `ticked` holds the later occurrences that
 // were ticked from their own reminders while an earlier one stayed open.
@@ -13,17 +13,22 @@ export function isHabit<Task extends Schedule>(task: Task): task is Task & Habit
   return task.repeat !== null && task.dueDate !== null;
 }
 
-function dueFrom({ repeat }: Habit, first: LocalDate, ticked: ReadonlySet<LocalDate>): NotePatch {
+/** Null when the repeat has no occurrence left. */
+function dueFrom(
+  { repeat }: Habit,
+  first: LocalDate,
+  ticked: ReadonlySet<LocalDate>,
+): NotePatch | null {
   let dueDate = first;
   while (ticked.has(dueDate)) dueDate = occurrenceAfter(repeat, dueDate);
-  return { dueDate, postponedFrom: null, snoozedUntil: null };
+  return isPastEnd(repeat, dueDate) ? null : { dueDate, postponedFrom: null, snoozedUntil: null };
 }
 
 export function afterTick(
   habit: Habit,
   occurrence: LocalDate,
   ticked: ReadonlySet<LocalDate>,
-): NotePatch {
+): NotePatch | null {
   // Paying February's rent does not pay January's.
   if (habit.repeat.freq !== 'daily' && occurrence !== earliestOpen(habit)) {
     return { snoozedUntil: null };
@@ -36,7 +41,7 @@ export function afterSkip(
   habit: Habit,
   today: LocalDate,
   ticked: ReadonlySet<LocalDate> = new Set(),
-): NotePatch {
+): NotePatch | null {
   const following = occurrenceAfter(habit.repeat, earliestOpen(habit));
   const next = following >= today ? following : firstOccurrenceFrom(habit.repeat, today);
   return dueFrom(habit, next, ticked);
@@ -47,7 +52,7 @@ export function afterPostponing(task: Schedule, to: LocalDate, today: LocalDate)
   if (!isHabit(task)) return { dueDate: to, snoozedUntil: null };
   const name = occurrenceToTick(task, today);
   const coming = occurrenceAfter(task.repeat, task.dueDate > today ? task.dueDate : today);
-  const dueDate = to < coming ? to : coming;
-  const joins = dueDate === occurrenceAfter(task.repeat, name);
+  const dueDate = to < coming || isPastEnd(task.repeat, coming) ? to : coming;
+  const joins = dueDate === occurrenceAfter(task.repeat, name) && !isPastEnd(task.repeat, dueDate);
   return { dueDate, postponedFrom: joins ? null : name, snoozedUntil: null };
 }

@@ -1,7 +1,7 @@
 import type { NoteFields } from '../model/note';
 import type { LocalDate } from '../model/time';
 import { addDays } from '../time/calendar-days';
-import { firstOccurrenceFrom, occurrenceAfter } from './repeat';
+import { firstOccurrenceFrom, isPastEnd, occurrenceAfter } from './repeat';
 
 // An occurrence is named by the day on which it first fell, so postponing does not rename it.
 // `dueDate` is the day of the earliest one that is still open.
@@ -18,14 +18,14 @@ export function earliestOpen(task: Schedule): LocalDate {
   return (task.repeat && task.postponedFrom) ?? task.dueDate ?? task.createdOn;
 }
 
-/** The open occurrences that fall on or after `from`, in order. A repeat's never end. */
+/** The open occurrences that fall on or after `from`, in order. They may never end. */
 export function* occurrencesFrom(task: Schedule, from: LocalDate): Generator<Occurrence, void> {
   const { dueDate, repeat } = task;
   if (dueDate === null) return;
   if (dueDate >= from) yield { name: earliestOpen(task), day: dueDate };
   if (repeat === null) return;
   let day = dueDate >= from ? occurrenceAfter(repeat, dueDate) : firstOccurrenceFrom(repeat, from);
-  for (; ; day = occurrenceAfter(repeat, day)) yield { name: day, day };
+  for (; !isPastEnd(repeat, day); day = occurrenceAfter(repeat, day)) yield { name: day, day };
 }
 
 /** The longest that a step of each frequency can be, in days. */
@@ -36,7 +36,8 @@ export function latestOpen(task: Schedule, day: LocalDate): LocalDate {
   let latest = earliestOpen(task);
   if (task.repeat === null) return latest;
   const step = LONGEST_STEP[task.repeat.freq] * task.repeat.interval;
-  for (const occurrence of occurrencesFrom(task, addDays(day, -step))) {
+  const { until = day } = task.repeat;
+  for (const occurrence of occurrencesFrom(task, addDays(until < day ? until : day, -step))) {
     if (occurrence.day > day) break;
     latest = occurrence.name;
   }
@@ -55,7 +56,7 @@ export function occurrenceToTick(task: Schedule, today: LocalDate): LocalDate {
 export function hasOccurrence(task: Schedule, name: LocalDate): boolean {
   const earliest = earliestOpen(task);
   if (task.repeat === null || name <= earliest) return name === earliest;
-  return firstOccurrenceFrom(task.repeat, name) === name;
+  return firstOccurrenceFrom(task.repeat, name) === name && !isPastEnd(task.repeat, name);
 }
 
 export function isOverdue(task: Pick<NoteFields, 'dueDate' | 'done'>, today: LocalDate): boolean {

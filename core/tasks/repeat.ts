@@ -4,16 +4,15 @@ import {
   addDays,
   addMonths,
   daysBetween,
+  MONDAY,
   monthsBetween,
   startOfWeek,
   weekdayOf,
 } from '../time/calendar-days';
 
-/** Weeks are counted from Monday on every device, so "every other weekend" stays one weekend. */
-const MONDAY = 1;
-
 const roundUp = (count: number, step: number): number => Math.ceil(count / step) * step;
 
+/** Weeks are counted from Monday on every device, so "every other weekend" stays one weekend. */
 function firstWeekly({ anchor, interval, weekdays }: RepeatRule, from: LocalDate): LocalDate {
   const firstMonday = startOfWeek(anchor, MONDAY);
   const offsets = (weekdays.length > 0 ? weekdays : [weekdayOf(anchor)]).map(
@@ -48,4 +47,9 @@ export function firstOccurrenceFrom(rule: RepeatRule, day: LocalDate): LocalDate
 
 export function occurrenceAfter(rule: RepeatRule, day: LocalDate): LocalDate {
   return firstOccurrenceFrom(rule, addDays(day, 1));
+}
+
+/** The two above go on for ever. A day that they give is an occurrence only if this is false. */
+export function isPastEnd({ until }: RepeatRule, day: LocalDate): boolean {
+  return until !== undefined && day > until;
 }

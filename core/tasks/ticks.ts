@@ -19,7 +19,7 @@ export interface Ticks {
   setDone(id: string, done: boolean): Promise<Undo>;
   /** Takes a logged tick back, however long ago it was made. */
   untick(id: string, occurrence: LocalDate): Promise<Undo>;
-  /** Moves a habit on without logging a tick. */
+  /** Moves a habit on without logging a tick. Past its last occurrence, it is done. */
   skip(id: string): Promise<Undo>;
 }
 
@@ -53,20 +53,32 @@ async function tickedAhead(note: Note, { tx, today }: Moment): Promise<Set<Local
   return new Set(rows.map(({ occurrence }) => occurrence));
 }
 
+function finished({ now }: Moment): NotePatch {
+  return { done: true, doneAt: now.toISOString(), snoozedUntil: null };
+}
+
+async function skipStep(note: Note, at: Moment): Promise<Step | null> {
+  if (!isHabit(note)) return null;
+  return { patch: afterSkip(note, at.today, await tickedAhead(note, at)) ?? finished(at) };
+}
+
 async function tickStep(note: Note, named: LocalDate | null, at: Moment): Promise<Step | null> {
   if (note.done || note.deletedAt !== null) return null;
   const filed = fileAs(note, 'task');
   const task = { ...note, ...filed };
-  const doneAt = at.now.toISOString();
   // A task that does not repeat is finished by any of its reminders, even from before it was moved.
   const occurrence = (isHabit(task) && named) || occurrenceToTick(task, at.today);
   if (!hasOccurrence(task, occurrence)) return null;
   const [earlier] = await logged(at.tx, note.id, occurrence);
   if (earlier && occurrence !== occurrenceToTick(task, at.today)) return null;
   const moved = isHabit(task)
-    ? afterTick(task, occurrence, await tickedAhead(task, at))
-    : { done: true, doneAt, snoozedUntil: null };
-  const log = { noteId: note.id, occurrence, doneAt };
+    ? (afterTick(task, occurrence, await tickedAhead(task, at)) ?? {
+        ...finished(at),
+        dueDate: occurrence,
+        postponedFrom: null,
+      })
+    : finished(at);
+  const log = { noteId: note.id, occurrence, doneAt: at.now.toISOString() };
   return { patch: { ...filed, ...moved }, log, unlog: earlier };
 }
 
@@ -114,11 +126,6 @@ export function createTicks({ store, clock }: Context): Ticks {
         ),
       ),
     untick: (id, occurrence) => always(take(id, (note, at) => untickStep(note, occurrence, at))),
-    skip: (id) =>
-      always(
-        take(id, async (note, at) =>
-          isHabit(note) ? { patch: afterSkip(note, at.today, await tickedAhead(note, at)) } : null,
-        ),
-      ),
+    skip: (id) => always(take(id, skipStep)),
   };
 }

@@ -4,6 +4,8 @@ import type { LocalDate } from '../model/time';
 
 const DAY_MS = 86_400_000;
 
+export const MONDAY = 1;
+
 const startOf = (day: LocalDate): number => Date.parse(`${day}T00:00:00Z`);
 const dayAt = (ms: number): LocalDate => new Date(ms).toISOString().slice(0, 10);
 const monthNumber = (day: LocalDate): number =>

@@ -1,10 +1,15 @@
 import type { LocalDate } from '../../model/time';
-import { addDays, addMonths, daysBetween, startOfWeek, weekdayOf } from '../../time/calendar-days';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  MONDAY,
+  startOfWeek,
+  weekdayOf,
+} from '../../time/calendar-days';
 import { chooseOne } from './choose-one';
 import { dateOn, nextDate, nextDayOfMonth, nextWeekday } from './next-day';
 import { ofKind, touch, type Part } from './part';
-
-const MONDAY = 1;
 
 /** A date without a year that passed this recently means that day, and not next year's. */
 const JUST_PASSED_DAYS = { thisYear: 45, lastYear: 5 };

@@ -1,10 +1,10 @@
 import type { RepeatRule } from '../../model/due';
 import type { LocalDate } from '../../model/time';
 import { firstOccurrenceFrom } from '../../tasks/repeat';
-import { addMonths, weekdayOf } from '../../time/calendar-days';
+import { addDays, addMonths, MONDAY, startOfWeek, weekdayOf } from '../../time/calendar-days';
 import { chooseDay, dayNames, type DaySetting } from './choose-day';
 import { dateIn, nextDate, nextDayOfMonth, nextWeekday } from './next-day';
-import { ofKind, type Part } from './part';
+import { follows, ofKind, type Part } from './part';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -13,6 +13,15 @@ const isStart = ({ before, meaning }: Part): boolean =>
   /\b(?:start(?:ing|s)?|beginning|from|as of)(?: on| from)?(?: the)? $/.test(before);
 const isEnd = ({ before }: Part): boolean =>
   /\b(?:until|through|ending|ends)(?: on)?(?: the)? $/.test(before);
+
+/** `until Friday`, with the `15 Jan` that may follow it. */
+function endNames(parts: readonly Part[]): ReturnType<typeof dayNames> {
+  const names = dayNames(parts);
+  const ends = names.filter(isEnd);
+  const continuesEnd = (part: Part): boolean =>
+    part.meaning.kind !== 'weekdays' && ends.some((end) => follows(end, part));
+  return names.filter((part) => ends.includes(part) || continuesEnd(part));
+}
 
 /** Weekdays that make a repeat without an `every`: `Fridays`, `mon wed fri`, `Mon-Fri 9am`. */
 function isRoutine({ meaning }: Part<'weekdays'>, isTimed: boolean): boolean {
@@ -114,14 +123,36 @@ function ruleFrom(
   return anchor ? { ...rule, weekdays, anchor } : null;
 }
 
+/** The last day that `until Friday`, `for 10 days` or `this week` gives a repeat that starts on `first`. */
+function endOf(
+  parts: readonly Part[],
+  first: LocalDate,
+  setting: DaySetting,
+): { parts: Part[]; date: LocalDate } | null {
+  const [length] = ofKind(parts, 'length');
+  if (length) {
+    const { months, days } = length.meaning;
+    return { parts: [length], date: addDays(addMonths(first, months), days - 1) };
+  }
+  const week = ofKind(parts, 'week').find((part) => !isStart(part) && !isEnd(part));
+  if (week)
+    return {
+      parts: [week],
+      date: addDays(startOfWeek(setting.today, MONDAY), week.meaning.week === 'this' ? 6 : 13),
+    };
+  // In `starting Monday, until Friday` it is the Friday after that Monday.
+  return chooseDay(endNames(parts), { ...setting, from: first, isTimed: true });
+}
+
 /** The repeat that the note names, with its first day. `doubtful` voids the note's other dates. */
 export function chooseRepeat(
   parts: readonly Part[],
   setting: DaySetting,
 ): Repeating | 'doubtful' | null {
-  const names = dayNames(parts).filter((part) => !isEnd(part));
+  const ends = endNames(parts);
+  const names = dayNames(parts).filter((part) => !ends.includes(part));
   const starts = names.filter(isStart);
-  const others = names.filter((part) => !starts.includes(part));
+  const others = names.filter((part) => !starts.includes(part) && part.words !== 'this week');
   const pattern: Pattern = {
     repeats: ofKind(parts, 'repeat'),
     excepted: ofKind(parts, 'except'),
@@ -149,5 +180,9 @@ export function chooseRepeat(
   const repeat = ruleFrom(from, start?.date ?? setting.today, freq, pattern);
   if (!repeat) return 'doubtful';
   const used = [...pattern.repeats, ...pattern.excepted, ...defining, ...(start?.parts ?? [])];
-  return { parts: used, date: firstOccurrenceFrom(repeat, from), repeat };
+  const date = firstOccurrenceFrom(repeat, from);
+  const end = endOf(parts, date, setting);
+  if (!end) return ends.length > 0 ? 'doubtful' : { parts: used, date, repeat };
+  if (end.date < date) return 'doubtful';
+  return { parts: [...used, ...end.parts], date, repeat: { ...repeat, until: end.date } };
 }

@@ -220,3 +220,15 @@ describe('a past or impossible date sets nothing', () =>
     party feb 30
     due 13/13
   `));
+
+describe('days as they are spoken', () =>
+  cases(`
+    bloods the morning of the 19th => 01-19
+    remind me the 25th to pay the card => 01-25
+    remind me to pay rent the 1st => 02-01
+    party on march fifth twenty twenty eight => 2028-03-05
+    call in two weeks and three days => 01-23
+    remind me Christmas morning to call Nan => 12-25
+    wear green on St. Patrick's Day => 03-17
+    call mom on Mother's Day at 3pm
+  `));

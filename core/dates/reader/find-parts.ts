@@ -112,7 +112,10 @@ function judge(candidates: readonly Found[], text: PlainText): Judged[] {
 /** Whether a neighbour shows that a loose part is meant. `night` does for `sat`, but not for `8`. */
 function bearsOut(neighbour: Judged, part: Part, all: readonly Part[]): boolean {
   const { kind } = neighbour.part.meaning;
-  if ([part.meaning.kind, 'nothing', 'shift'].includes(kind) || !touch(part, neighbour.part))
+  if (
+    [part.meaning.kind, 'nothing', 'shift', 'length'].includes(kind) ||
+    !touch(part, neighbour.part)
+  )
     return false;
   if (kind !== 'day-part' || part.meaning.kind === 'weekdays') return true;
   const hasDay = ofKind(all, 'weekdays', 'day', 'repeat').some((day) => touch(day, neighbour.part));

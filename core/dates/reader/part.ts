@@ -35,6 +35,8 @@ export type Meaning =
       readonly freq: RepeatRule['freq'] | null;
       readonly interval: number;
     }
+  /** `for 10 days`: how long a repeat goes on. */
+  | { readonly kind: 'length'; readonly months: number; readonly days: number }
   | { readonly kind: 'except'; readonly weekdays: readonly number[] }
   /** Words about time that give no date to be due on, like `last Friday`. */
   | { readonly kind: 'nothing' }

@@ -10,7 +10,7 @@ import { holdsWords } from './same-words';
 
 const WORDS = `
   call pay dentist the on at by in of to from until before after and or every other next this last
-  except starting day days week wks month months year hours min a half today tmrw tonight noon
+  except starting for day days week wks month months year hours min a half today tmrw tonight noon
   midnight morning night mon tue wed sat sun fridays weekdays weekend daily weekly monthly yearly
   jan feb may March 0 1 2 7 12 15 29 31 365 999 1st 29th 31st 3pm 12am 9a 2:30 24:00 11-1pm 3/4 2/29
   31/12 2028 9999 2027-02-30 twenty second five end eom , . - @ é 🎂 İ § constructor`

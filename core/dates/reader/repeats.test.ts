@@ -22,7 +22,7 @@ describe('daily', () =>
     drops once a day => 01-06 daily
     pills 8am and 8pm daily => 01-06 daily
     meditate every day starting monday => 01-11 daily
-    antibiotics 8pm daily until friday => 01-06 20:00 daily
+    floss on a daily basis at 8 pm => 01-06 20:00 daily
   `));
 
 describe('weekly', () =>
@@ -123,3 +123,21 @@ test('monthly on the 31st keeps that day, though it is first due on 28 February'
     repeat: { freq: 'monthly', anchor: '2027-01-31' },
   });
 });
+
+describe('a repeat with an end', () =>
+  cases(`
+    antibiotics 8pm daily until friday => 01-06 20:00 daily until 01-08
+    antibiotics 8am daily for 10 days => 01-07 08:00 daily until 01-16
+    physio every tue for the next 6 weeks => 01-12 weekly 2 until 02-22
+    feed the cat every day starting monday, until friday => 01-11 daily until 01-15
+    swim fridays through march 26 => 01-08 weekly 5 until 03-26
+    stretch daily until Fri 22 Jan => 01-06 daily until 01-22
+    loan on the 5th of every month until end of june => 02-05 monthly until 06-30
+    drops at 3 pm every day this week => 01-06 15:00 daily until 01-10
+    feed the cat every day next week => 01-11 daily until 01-17
+    run every day starting next week => 01-11 daily
+    stretch daily for 10 minutes => 01-06 daily
+    away monday for 3 days => 01-11
+    soak the beans for 2 days
+    bins every monday until tomorrow
+  `));

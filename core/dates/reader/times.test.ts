@@ -136,3 +136,18 @@ describe('late in the evening', () =>
     `,
     '2027-12-31T23:30',
   ));
+
+describe('times as they are spoken', () =>
+  cases(`
+    call Jo at ten to four this afternoon => 01-06 15:50
+    leave at twenty past five pm => 01-06 17:20
+    bus at five past nine tomorrow morning => 01-07 09:05
+    leave at 10 past 6 pm => 01-06 18:10
+    train at six forty two pm => 01-06 18:42
+    alarm for eight a. m. tomorrow => 01-07 08:00
+    leave at nineteen thirty => 01-06 19:30
+    leave at seventeen hundred => 01-06 17:00
+    call at 5 p m => 01-06 17:00
+    shift tomorrow from ten to four pm => 01-07 10:00
+    tea in a quarter of an hour => 01-06 10:15
+  `));

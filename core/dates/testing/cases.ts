@@ -9,7 +9,8 @@ export function read(text: string, writtenAt = WEDNESDAY_AT_TEN, dayFirst = fals
   if (!due) return 'none';
   const { dueDate, dueTime, repeat } = due;
   const every = repeat && repeat.freq + (repeat.interval > 1 ? `/${repeat.interval}` : '');
-  return [dueDate.replace('2027-', ''), dueTime, every, repeat?.weekdays.join()]
+  const until = repeat?.until && `until ${repeat.until.replace('2027-', '')}`;
+  return [dueDate.replace('2027-', ''), dueTime, every, repeat?.weekdays.join(), until]
     .filter(Boolean)
     .join(' ');
 }

@@ -1,6 +1,6 @@
 import type { RepeatPattern } from '@notesort/core';
 
-import { WEEKDAYS, weekFrom } from '../../ui/calendar-format';
+import { formatShortDay, WEEKDAYS, weekFrom } from '../../ui/calendar-format';
 
 const UNITS = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' } as const;
 const NAMED_SETS: Record<string, string> = {
@@ -15,8 +15,13 @@ export function intervalWords({ freq, interval }: RepeatPattern): string {
   return interval === 1 ? UNITS[freq] : `${interval} ${UNITS[freq]}s`;
 }
 
-/** "Daily", "Weekdays", "Every Mon, Thu", "Every 2 weeks on Fri" */
+/** "Daily", "Weekdays", "Every Mon, Thu", "Every 2 weeks on Fri", "Daily until Fri 8 Jan" */
 export function repeatWords(pattern: RepeatPattern): string {
+  const days = dayWords(pattern);
+  return pattern.until ? `${days} until ${formatShortDay(pattern.until)}` : days;
+}
+
+function dayWords(pattern: RepeatPattern): string {
   const { freq, interval, weekdays } = pattern;
   const capital = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
   if (weekdays.length === 0)

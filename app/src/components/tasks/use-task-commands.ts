@@ -52,7 +52,7 @@ export function useTaskCommands(): TaskCommands {
         move(
           note,
           ({ tasks }) => tasks.skip(note.id),
-          (next) => `Skipped. Next: ${next}`,
+          (next) => (next ? `Skipped. Next: ${next}` : 'Skipped. The repeat has ended.'),
         ),
     };
   }, [run, showToast]);

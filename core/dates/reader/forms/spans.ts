@@ -3,9 +3,10 @@ import { addDays, addMonths } from '../../../time/calendar-days';
 import type { Form, Meaning, Surroundings, Trust } from '../part';
 import { WEEKDAY } from '../vocabulary';
 
-const COUNT = '(\\d{1,3}(?:\\.\\d{1,2})?|an?(?= )|(?:a )?half(?: an?)?|(?:a )?couple(?: of)?)';
+const COUNT =
+  '(\\d{1,3}(?:\\.\\d{1,2})?|an?(?= )|(?:a )?half(?: an?)?|a quarter of an?|(?:a )?couple(?: of)?)';
 const UNIT = '(minutes?|hours?|days?|weeks?|fortnights?|months?|years?|mo|[mhdwy])';
-const AND_MORE = '(?: ?(?:and )?(?:(a half)|(\\d{1,2}) ?(?:minutes?|m)))?';
+const AND_MORE = '(?: ?(?:and )?(?:(a half)|(\\d{1,2}) ?(minutes?|m|days?)))?';
 const SPAN = `${COUNT}( and a half)?[ -]?${UNIT}${AND_MORE}`;
 
 interface Span {
@@ -24,22 +25,24 @@ const SPAN_OF_ONE: readonly (readonly [RegExp, Partial<Span>])[] = [
   [/^y/, { months: 12 }],
 ];
 
+const COUNTS_IN_WORDS: readonly (readonly [RegExp, number])[] = [
+  [/half/, 0.5],
+  [/quarter/, 0.25],
+  [/couple/, 2],
+  [/^a/, 1],
+];
+
 /** Null for a span that is no whole number of its kind, like half a week. */
 function spanOf(groups: readonly (string | undefined)[]): Span | null {
-  const [, count = '', half, unit = '', lateHalf, extraMinutes] = groups;
-  const whole = /half/.test(count)
-    ? 0.5
-    : /couple/.test(count)
-      ? 2
-      : /^a/.test(count)
-        ? 1
-        : Number(count);
+  const [, count = '', half, unit = '', lateHalf, extra = '0', extraUnit = ''] = groups;
+  const whole = COUNTS_IN_WORDS.find(([words]) => words.test(count))?.[1] ?? Number(count);
+  const [extraDays, extraMinutes] = extraUnit.startsWith('d') ? [extra, 0] : [0, extra];
   const times = whole + (half || lateHalf ? 0.5 : 0);
   const one = SPAN_OF_ONE.find(([start]) => start.test(unit))?.[1];
   const span = {
     months: times * (one?.months ?? 0),
-    days: times * (one?.days ?? 0),
-    minutes: times * (one?.minutes ?? 0) + Number(extraMinutes ?? 0),
+    days: times * (one?.days ?? 0) + Number(extraDays),
+    minutes: times * (one?.minutes ?? 0) + Number(extraMinutes),
   };
   return times > 0 && Object.values(span).every(Number.isInteger) ? span : null;
 }
@@ -63,7 +66,9 @@ function trustSpan({ words, before, after }: Surroundings): Trust {
     /\b(?:(?:\d+ ?(?:k|km|miles?|times|pages|words|kg|lbs)|once|twice|times|marathon|learn \w+|cooks|bakes|dries|sets|charges) |(?:\w+est|haven't|hasn't|havent|1th time|can(?! you)|could(?! you))\b[^.,;\n]*)$/.test(
       before,
     );
-  const isRate = /\d \w+ $/.test(before) && /^in an? (?:day|week|month|year)$/.test(words);
+  const isRate =
+    /(?:\d \w+ |\bhow m(?:any|uch) [^.,;?\n]*)$/.test(before) &&
+    /^in an? (?:day|week|month|year)$/.test(words);
   const countsFromElsewhere =
     /^(?:'s|-| (?:of|old|or less|flat|increments|intervals|blocks|chunks|ago)\b)/.test(after);
   const isShape = /\d ?m$/.test(words)
@@ -88,6 +93,16 @@ export const SPAN_FORMS: readonly Form[] = [
     pattern: `(?:in|within) (?:(?:about|around|roughly|like|exactly|another|the next) |~)?${SPAN}(?:'?s?'? time)?`,
     read: ahead,
     trust: trustSpan,
+  },
+  {
+    // `daily for 10 days`. With no repeat, it is only how long something takes.
+    pattern: `for(?<!(?:reminder|alarm) for) (?:the next )?${SPAN}`,
+    read: (groups) => {
+      const span = spanOf(groups);
+      return span && span.minutes === 0
+        ? { kind: 'length', months: span.months, days: span.days }
+        : null;
+    },
   },
   {
     // A recipe's `stir after 10 minutes` is no reminder.

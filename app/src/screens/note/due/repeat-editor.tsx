@@ -1,12 +1,15 @@
 import {
+  addMonths,
   FREQUENCIES,
   MAX_INTERVAL,
   withRepeat,
   type Due,
+  type LocalDate,
   type RepeatPattern,
 } from '@notesort/core';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -16,6 +19,7 @@ import { intervalWords, repeatWords } from '../../../components/tasks/repeat-wor
 import { Button, IconButton } from '../../../ui/button';
 import { formatShortDay, WEEKDAYS, weekFrom } from '../../../ui/calendar-format';
 import type { Glyph } from '../../../ui/icon';
+import { MomentField } from '../../../ui/moment-field';
 import { useOverlays } from '../../../ui/overlays';
 import { ChoiceRow, Row } from '../../../ui/row';
 import { Text } from '../../../ui/text';
@@ -48,13 +52,14 @@ export function RepeatEditor({ due, onChange }: Props): ReactNode {
               key={freq}
               label={repeatWords(plain)}
               chosen={chosen}
-              onPress={() => change(chosen ? repeat : plain)}
+              onPress={() => change(chosen ? repeat : { ...plain, until: repeat?.until })}
             />
           );
         })}
       </View>
       {repeat && <IntervalRow pattern={repeat} onChange={change} />}
       {repeat?.freq === 'weekly' && <WeekdayChoice pattern={repeat} onChange={change} />}
+      {repeat && <EndRow pattern={repeat} first={dueDate} onChange={change} />}
       <View style={styles.end}>
         <Text variant="secondary" color="pencil" aria-live="polite" style={styles.summary}>
           {repeat ? `${repeatWords(repeat)}, from` : 'Once, on'} {formatShortDay(dueDate)}
@@ -87,6 +92,24 @@ function IntervalRow({ pattern, onChange }: PartProps): ReactNode {
     <Row label={`Every ${intervalWords(pattern)}`}>
       {step('More often', Minus, pattern.interval - 1)}
       {step('Less often', Plus, pattern.interval + 1)}
+    </Row>
+  );
+}
+
+function EndRow({ pattern, first, onChange }: PartProps & { first: LocalDate }): ReactNode {
+  const endOn = (until?: LocalDate): void =>
+    onChange({ ...pattern, until: until && until < first ? first : until });
+  if (!pattern.until) {
+    return (
+      <Row label="No end">
+        <Button kind="plain" label="Add an end" onPress={() => endOn(addMonths(first, 1))} />
+      </Row>
+    );
+  }
+  return (
+    <Row label="Until">
+      <MomentField label="Until" mode="date" value={pattern.until} onChange={endOn} />
+      <IconButton label="Remove end" glyph={X} color="ink" onPress={() => endOn()} />
     </Row>
   );
 }
