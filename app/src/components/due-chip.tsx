@@ -12,7 +12,7 @@ import { useReminderAccess } from './tasks/use-reminder-access';
 
 interface Props {
   note: Note;
-  /** In a list of one day's tasks, that day. The chip is then bare, and does not repeat it. */
+  /** In a list of one day's tasks, that day. The chip then does not repeat it. */
   under?: LocalDate;
 }
 
@@ -31,24 +31,23 @@ export function DueChip({ note, under }: Props): ReactNode {
     .filter(Boolean)
     .join(' ');
   const glyph = repeat && !under ? Repeat : showsDay ? Calendar : Clock;
-  const look = under ? 'bare' : 'outline';
   const willRing = dueTime && note.shelf === 'inbox' && (repeat || dueDate >= today);
   return (
     <>
       {label !== '' && (
-        <Chip look={look} glyph={glyph} color={overdue ? 'danger' : 'ink'} label={label} />
+        <Chip look="bare" glyph={glyph} color={overdue ? 'danger' : 'ink'} label={label} />
       )}
-      {willRing && <ReminderWarning look={under ? 'bare' : 'wash'} />}
+      {willRing && <ReminderWarning />}
     </>
   );
 }
 
-function ReminderWarning({ look }: { look: 'bare' | 'wash' }): ReactNode {
+function ReminderWarning(): ReactNode {
   const { trouble, fix } = useReminderAccess();
   if (!trouble) return null;
   return (
     <ChipTarget onPress={fix}>
-      <Chip look={look} glyph={BellOff} color="amber" label={trouble.label} />
+      <Chip look="bare" glyph={BellOff} color="amber" label={trouble.label} />
     </ChipTarget>
   );
 }
