@@ -5,7 +5,6 @@ import type { SharedOptions } from '../options';
 import { withSettledCore } from '../with-core';
 
 export interface SyncOptions extends SharedOptions {
-  readonly user?: string;
   readonly upload?: boolean;
 }
 
@@ -22,7 +21,8 @@ async function askPassword(user: string): Promise<string> {
   throw new UserError('bad-input', 'Give the password in NOTESORT_SYNC_PASSWORD or on input.');
 }
 
-async function loginFor(url: string, username = ''): Promise<CouchLogin> {
+async function loginFor(url: string): Promise<CouchLogin> {
+  const username = process.env.NOTESORT_SYNC_USER ?? '';
   if (username === '') return { url, username, password: '' };
   const password = process.env.NOTESORT_SYNC_PASSWORD ?? (await askPassword(username));
   return { url, username, password };
@@ -35,7 +35,7 @@ function failureOf({ question, problem }: SyncStatus): string | undefined {
 /** The password is kept nowhere, so no other command ever reaches the server. */
 export async function sync(url: string, options: SyncOptions): Promise<void> {
   if (options.offline) throw new UserError('bad-input', 'Sync needs the network: drop --offline.');
-  const login = await loginFor(url, options.user);
+  const login = await loginFor(url);
   await withSettledCore(options, async (core) => {
     const wrong = await core.sync.testConnection(login);
     if (wrong) throw new UserError('bad-input', wrong.message);

@@ -58,9 +58,7 @@ export async function receiveNotes(
       held.push(item);
       session.leftOut.add('typing');
     } else {
-      const merged = local
-        ? mergeNote(follows ? last : null, local, remote)
-        : { ...remote, copy: null };
+      const merged = local ? mergeNote(last, local, remote) : { ...remote, copy: null };
       const merge = { id, local, merged };
       const photos = remote.note?.photos ?? [];
       // An erased note's words do not come back into the database by way of its base.

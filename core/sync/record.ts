@@ -23,6 +23,7 @@ const repeat = z.nullable(
     weekdays: z.readonly(z.array(z.int().check(z.gte(0), z.lte(6)))),
     interval: z.int().check(z.gte(1), z.lte(10_000)),
     anchor: day,
+    until: z.optional(day),
   }),
 );
 

@@ -16,16 +16,19 @@ export async function stageNotes(tx: Db, session: Session, ids: string[]): Promi
 
   for (const [id, local] of await readLocalNotes(tx, ids)) {
     const { version, behind, record: base, sentStamp } = bases.get(id) ?? NO_BASE;
+    const last = base?.seen[device] ?? 0;
     // An unanswered push may still arrive, and only a later one can take it back.
-    if (base && !behind && sentStamp === null && sameState(local, base)) continue;
+    const unchanged = !!base && (sentStamp ?? last) === last && sameState(local, base);
+    if (unchanged && !behind) continue;
     const photos = local.note?.photos ?? [];
     for (const photo of photos.filter(({ file }) => file === '')) {
       photo.file = newId();
       files.push({ noteId: id, state: 'upload', photo });
     }
     // The time keeps stamps apart where a restored phone shares its name with the original.
-    const earlier = Math.max(base?.seen[device] ?? 0, sentStamp ?? 0);
-    const stamp = Math.max(earlier + 1, clock.now().getTime());
+    const next = Math.max(last + 1, (sentStamp ?? 0) + 1, clock.now().getTime());
+    // A version that only refills the cloud stays the ancestor of those that came from it.
+    const stamp = unchanged ? last : next;
     const seen = { ...base?.seen, [device]: stamp };
     const record: NoteRecord = { format: FORMAT, seen, ...stampState(local, base, stamp) };
     const body = JSON.stringify(record);

@@ -1,7 +1,7 @@
 import { isBlank } from '../../model/note-text';
 import type { Instant } from '../../model/time';
 import type { NoteBase, NoteRecord, SyncedNote } from '../record';
-import { sameNote } from './compare';
+import { descendsFrom, sameNote } from './compare';
 import { mergeFields } from './merge-fields';
 import { sameState, stampState, type NoteState, type StampedState } from './stamp';
 
@@ -14,15 +14,17 @@ export interface MergedNote extends NoteState {
 const UNSENT = -1;
 
 /** Only a restore, or an edit that the deleter had not seen and that came later, revives a note. */
-function outlives(live: StampedState, deletedAt: Instant, base: NoteBase | null): boolean {
+function outlives(live: StampedState, deleted: StampedState, base: NoteBase | null): boolean {
+  const deletedAt = deleted.deletedAt as Instant;
   if (base?.deletedAt === deletedAt) return true;
-  return live.editedAt !== base?.editedAt && live.editedAt > deletedAt;
+  const unseen = base ? live.editedAt !== base.editedAt : live.editedAt > deleted.editedAt;
+  return unseen && live.editedAt > deletedAt;
 }
 
 function mergeDeletion(a: StampedState, b: StampedState, base: NoteBase | null): Instant | null {
   if (a.deletedAt && b.deletedAt) return a.deletedAt > b.deletedAt ? a.deletedAt : b.deletedAt;
-  const [live, deletedAt] = a.deletedAt ? [b, a.deletedAt] : [a, b.deletedAt];
-  return deletedAt && !outlives(live, deletedAt, base) ? deletedAt : null;
+  const [live, other] = a.deletedAt ? [b, a] : [a, b];
+  return other.deletedAt && !outlives(live, other, base) ? other.deletedAt : null;
 }
 
 /** Words that the deleter never saw get 30 days of their own in Recently Deleted. */
@@ -36,9 +38,10 @@ function unseenText(
 }
 
 /** What a note becomes when another device's version arrives. */
-export function mergeNote(base: NoteBase | null, here: NoteState, remote: NoteRecord): MergedNote {
+export function mergeNote(last: NoteBase | null, here: NoteState, remote: NoteRecord): MergedNote {
+  const base = last && descendsFrom(remote.seen, last.seen) ? last : null;
   if (base && sameState(here, base)) return { ...remote, copy: null };
-  const local = stampState(here, base, UNSENT);
+  const local = stampState(here, last, UNSENT);
   const deletedAt = mergeDeletion(local, remote, base);
 
   if (!local.note || !remote.note) {

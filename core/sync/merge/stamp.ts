@@ -42,7 +42,10 @@ function wasEdited(before: SyncedNote, after: SyncedNote): boolean {
 /** Works out when this device's note was last edited, and whether its text is new. */
 export function stampState(state: NoteState, base: NoteBase | null, stamp: number): StampedState {
   const { note, deletedAt } = state;
-  if (!note) return { note, deletedAt, editedAt: deletedAt as Instant, textStamp: 0 };
+  if (!note) {
+    const times = [deletedAt as Instant, base?.editedAt ?? ''];
+    return { note, deletedAt, editedAt: times.sort()[1] as Instant, textStamp: 0 };
+  }
   if (!base?.note) return { note, deletedAt, editedAt: note.updatedAt, textStamp: stamp };
   const edited = deletedAt !== base.deletedAt || wasEdited(base.note, note);
   return {

@@ -1,0 +1,78 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { json } from 'node:stream/consumers';
+import { expect, onTestFinished, test } from 'vitest';
+import { parseCouchAddress } from './address';
+import { createCouchRemote } from './couch-remote';
+import { testCouchConnection } from './test-connection';
+
+// Addresses, and what a proxy in front of CouchDB may answer. The real server has its own tests.
+
+async function serve(answer: RequestListener) {
+  const server = createServer(answer).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => void server.close());
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/notes`;
+  return { url, username: 'me', password: 'secret' };
+}
+
+test.each([
+  ['couch.example.com', 'https://couch.example.com/notesort'],
+  [' https://example.com:6984/couch/notes/ ', 'https://example.com:6984/couch/notes'],
+  ['http://localhost:5984/notes', 'http://localhost:5984/notes'],
+  ['http://192.168.1.20:5984', 'http://192.168.1.20:5984/notesort'],
+  ['http://nas.local/notes', 'http://nas.local/notes'],
+])('"%s" is %s', (typed, address) => expect(parseCouchAddress(typed)).toBe(address));
+
+test.each([
+  ['http://example.com/notes', 'Use https'],
+  ['https://me:secret@example.com/notes', 'not inside the address'],
+  ['https://example.com/_users', 'small letter'],
+  ['https://example.com/notes?x=1', 'Enter the address'],
+  ['ftp://example.com/notes', 'Enter the address'],
+  ['', 'Enter the address'],
+])('"%s" is refused', (typed, why) => expect(() => parseCouchAddress(typed)).toThrow(why));
+
+test.each([
+  [401, {}, { code: 'login-refused' }],
+  [429, { 'Retry-After': '12' }, { code: 'retry-after', retryAfterMs: 12_000 }],
+  [507, {}, { code: 'quota' }],
+  [500, {}, { code: 'failed' }],
+  [307, { Location: '/elsewhere' }, { code: 'bad-address' }],
+  [200, {}, { message: expect.stringContaining('not CouchDB') }],
+])('status %i with a web page is named, after one request', async (status, headers, failure) => {
+  let requests = 0;
+  const login = await serve((_, response) => {
+    requests++;
+    response.writeHead(status, headers).end('<html>');
+  });
+  await expect(createCouchRemote(login).pull(null)).rejects.toMatchObject(failure);
+  expect(requests).toBe(1);
+});
+
+test('a push that is too large is halved, down to the one record that is refused', async () => {
+  const login = await serve(async (request, response) => {
+    const { docs } = (await json(request)) as { docs: { _id: string; body: string }[] };
+    if (docs.some(({ body }) => body === 'huge')) return response.writeHead(413).end();
+    response.end(JSON.stringify(docs.map(({ _id }) => ({ id: _id, rev: '1-a' }))));
+  });
+  const records = ['a', 'huge', 'c'].map((id) => ({
+    kind: 'note' as const,
+    id,
+    body: id,
+    version: null,
+  }));
+  const outcomes = await createCouchRemote(login).push(records);
+  expect(outcomes.map(({ outcome }) => outcome)).toEqual(['saved', 'refused', 'saved']);
+});
+
+test('the connection test tells a dead server from one that lacks CORS', async () => {
+  const login = await serve((request) => request.destroy());
+  expect((await testCouchConnection(login))?.message).toMatch('No server answers');
+  const browser = async (_: unknown, init?: RequestInit) => {
+    if (init?.mode !== 'no-cors') throw new TypeError('Failed to fetch');
+    return { type: 'opaque' } as Response;
+  };
+  expect((await testCouchConnection(login, { fetch: browser }))?.code).toBe('cors');
+});
