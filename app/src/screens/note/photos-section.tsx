@@ -56,7 +56,9 @@ export function PhotosSection({ note }: { note: Note }): ReactNode {
           )}
         </Row>
       </Group>
-      <FieldError message={intake.problem} />
+      <View style={styles.problem}>
+        <FieldError message={intake.problem} />
+      </View>
     </View>
   );
 }
@@ -64,5 +66,6 @@ export function PhotosSection({ note }: { note: Note }): ReactNode {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP, padding: GAP, marginTop: 1 },
   alone: { justifyContent: 'center' },
+  problem: { paddingHorizontal: space.lg },
   count: { paddingRight: space.xs },
 });
