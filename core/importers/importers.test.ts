@@ -104,3 +104,12 @@ test('one damaged export in a zip refuses them all', async () => {
     );
   }
 });
+
+test('picking all of Keep’s folder makes no tasks of its list of labels', async () => {
+  const { name, content } = sample('Google Keep');
+  const { summary } = await importFiles(
+    memoryFile('Labels.txt', 'Home\nWork'),
+    memoryFile(name, content),
+  );
+  expect(summary).toMatchObject({ formats: ['Google Keep'], new: 1, skipped: 1 });
+});

@@ -15,10 +15,15 @@ import type { Work } from '../work';
 import { looksLikeZip, readZip } from '../zip/read-zip';
 import { asSourceFile, finderAmong, isHidden, watched } from './open-sources';
 import type { SourceStage, Stage } from './stage';
-import { stageForeign, type ForeignPorts } from './stage-foreign';
+import { stageForeign, type ForeignPorts, type ForeignTarget } from './stage-foreign';
 
 const OWN_FORMAT = 'Notesort backup';
-const ATTACHMENT = /\.(?:jpe?g|png|gif|webp|heic|avif|3gp|m4a|mp3|aac|amr|pdf)$/i;
+const NOT_NOTES = 'Files that are not notes or their photos';
+const ATTACHMENT =
+  /\.(?:jpe?g|png|gif|webp|hei[cf]|avif|bmp|tiff?|svg|3gp|m4a|mp[34]|mov|aac|amr|wav|ogg|webm|pdf)$/i;
+const NOTE_NAME = /\.(?:md|txt)$/i;
+/** Keep lists its labels beside its notes, in a file that would pass for a list of tasks. */
+const KEEP_LABELS = 'Labels.txt';
 
 export interface CheckPorts extends ForeignPorts {
   readonly importers: readonly Importer[];
@@ -30,7 +35,7 @@ const stemOf = (name: string): string => name.replace(/\.[^.]*$/, '');
 async function readSource(
   from: ImportSource,
   tagsFile: SourceFile | undefined,
-  to: { readonly source: SourceStage; readonly stage: Stage },
+  to: ForeignTarget,
   ports: CheckPorts,
 ): Promise<string | null> {
   const { clock, importers } = ports;
@@ -53,7 +58,7 @@ async function readSource(
     const others = await readNoteFiles(from, to.source);
     if (others.length > 0) await readForeign({ ...from, files: others });
     for (const { path } of from.files.filter((file) => !/\.(?:md|jpg|png)$/i.test(file.path))) {
-      to.stage.skipped.add({ reason: 'Files that are not notes or their photos', what: path });
+      to.stage.skipped.add({ reason: NOT_NOTES, what: path });
     }
     return OWN_FORMAT;
   }
@@ -100,15 +105,21 @@ export async function checkFiles(
   const formats = new Set<string>();
   const readStems = new Set<string>();
   const unread: PickedFile[] = [];
+  const undatedTexts = new Map<string, number>();
 
   for (const { file, whole } of files) {
     const { name } = file;
+    if (name === KEEP_LABELS && picked.some((other) => other.name.endsWith('.json'))) {
+      stage.skipped.add({ reason: NOT_NOTES, what: name });
+      continue;
+    }
     const read = async (source: SourceStage): Promise<void> => {
       const isZip = looksLikeZip(await readHead(whole));
-      const entries = isZip ? await readZip(file) : [];
+      const entries = isZip ? await readZip(file, ports.clock) : [];
       const shown = isZip ? entries.filter((entry) => !isHidden(entry)) : [whole];
       const from = { name, isZip, files: shown, find: isZip ? finderAmong(shown) : findBeside };
-      const format = await readSource(from, entries.find(isTagsFile), { source, stage }, ports);
+      const to = { source, stage, undatedTexts };
+      const format = await readSource(from, entries.find(isTagsFile), to, ports);
       if (format === null) return void unread.push(file);
       formats.add(format);
       readStems.add(stemOf(name));
@@ -121,7 +132,10 @@ export async function checkFiles(
   // Whoever picks a whole folder also picks its pictures, and Keep's HTML copy of each note.
   const belongs = ({ name }: PickedFile): boolean =>
     ATTACHMENT.test(name) || (name.endsWith('.html') && readStems.has(stemOf(name)));
-  const stranger = unread.find((file) => formats.size === 0 || !belongs(file));
-  if (stranger) throw blame(stranger, unknown(stranger));
+  for (const file of unread) {
+    const isEmptyNote = file.size === 0 && NOTE_NAME.test(file.name);
+    if (formats.size === 0 || !(isEmptyNote || belongs(file))) throw blame(file, unknown(file));
+    if (isEmptyNote) stage.skipped.add({ reason: 'Empty', what: file.name });
+  }
   return [...formats];
 }

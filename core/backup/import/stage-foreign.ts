@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import { toLinkTitle } from '../../links/link-title';
 import { isBareAddress, linkOf } from '../../model/address';
 import { hashtagsOf } from '../../model/hashtags';
@@ -17,6 +18,13 @@ export interface ForeignPorts {
   readonly clock: Clock;
   /** Makes an image from another app ready to be drawn anew, as every stored photo is. */
   readonly imageFromBytes: (name: string, bytes: Uint8Array) => ImageSource;
+}
+
+export interface ForeignTarget {
+  readonly source: SourceStage;
+  readonly stage: Stage;
+  /** By id, a checksum of the text of each source's first note, if that is undated. */
+  readonly undatedTexts: Map<string, number>;
 }
 
 /** Nothing, for a date that a backup could not hold. */
@@ -59,10 +67,19 @@ function toRecord(id: string, note: ForeignNote, clock: Clock): NoteRecord {
 export async function stageForeign(
   format: string,
   items: AsyncIterable<ForeignItem>,
-  { source, stage }: { readonly source: SourceStage; readonly stage: Stage },
+  { source, stage, undatedTexts }: ForeignTarget,
   { clock, imageFromBytes }: ForeignPorts,
 ): Promise<void> {
   const timesSeen = new Map<string, number>();
+
+  /** An undated note replaces none, so one that differs from another of its key needs its own id. */
+  function idFor({ key, text, updatedAt }: ForeignNote): string {
+    const id = derivedId(format, key);
+    if (updatedAt || timesSeen.size > 0) return id;
+    const checksum = CRC32.str(text);
+    if (!undatedTexts.has(id)) undatedTexts.set(id, checksum);
+    return undatedTexts.get(id) === checksum ? id : derivedId(id, text);
+  }
 
   async function redraw(image: ForeignImage, createdAt: Instant): Promise<PhotoContent | null> {
     const original = imageFromBytes(image.name, await image.bytes());
@@ -83,7 +100,7 @@ export async function stageForeign(
       stage.skipped.add(item);
       continue;
     }
-    const first = derivedId(format, item.key);
+    const first = idFor(item);
     const repeats = timesSeen.get(first) ?? 0;
     timesSeen.set(first, repeats + 1);
     const record = toRecord(repeats === 0 ? first : derivedId(first, repeats), item, clock);

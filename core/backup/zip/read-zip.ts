@@ -1,8 +1,11 @@
 import CRC32 from 'crc-32';
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
+import type { Instant } from '../../model/time';
+import type { Clock } from '../../time/clock';
 import type { PickedFile, SourceFile } from '../import-source';
 import { LIMITS } from '../limits';
 import { notABackup } from '../not-a-backup';
+import { entryName, entryTime, numberAt, unixTimeIn, widen } from './entry-fields';
 import * as zip from './zip-format';
 
 /** Entries are small and lie in order, so one read of the file serves many. */
@@ -15,12 +18,6 @@ const LOCATOR_BYTES = 20;
 type ReadExactly = (start: number, length: number) => Promise<Uint8Array>;
 
 const damaged = (cause?: unknown): Error => notABackup('the zip is damaged or cut short', cause);
-
-function numberAt(bytes: Uint8Array, at: number, size: 2 | 4 | 8): number {
-  let value = 0;
-  for (let byte = size - 1; byte >= 0; byte--) value = value * 256 + (bytes[at + byte] ?? 0);
-  return value;
-}
 
 function windowOn(file: PickedFile): ReadExactly {
   let window: Uint8Array = new Uint8Array(0);
@@ -35,11 +32,18 @@ function windowOn(file: PickedFile): ReadExactly {
   };
 }
 
-interface Placement {
+interface Listing {
   readonly offset: number;
   readonly packedSize: number;
   readonly method: number;
   readonly crc: number;
+  readonly unixTime: number;
+  readonly dosTime: number;
+}
+
+interface Archive {
+  readonly read: ReadExactly;
+  readonly clock: Clock;
 }
 
 /** A class, so that a hundred thousand entries share their methods. */
@@ -47,9 +51,13 @@ class ZipEntry implements SourceFile {
   constructor(
     readonly path: string,
     readonly size: number,
-    private readonly placement: Placement,
-    private readonly read: ReadExactly,
+    private readonly listing: Listing,
+    private readonly archive: Archive,
   ) {}
+
+  get modifiedAt(): Instant | undefined {
+    return entryTime(this.listing.unixTime, this.listing.dosTime, this.archive.clock);
+  }
 
   /** Never yields more than the size that the directory states. */
   async *chunks(): AsyncGenerator<Uint8Array> {
@@ -60,32 +68,43 @@ class ZipEntry implements SourceFile {
       crc = CRC32.buf(chunk, crc);
       yield chunk;
     }
-    if (length !== this.size || crc !== this.placement.crc) {
+    if (length !== this.size || crc !== this.listing.crc) {
       throw notABackup(`${this.path} is damaged`);
     }
   }
 
   private async *unpacked(): AsyncGenerator<Uint8Array> {
-    const { offset, packedSize, method } = this.placement;
+    const { offset, packedSize, method } = this.listing;
+    const { read } = this.archive;
     if (method !== zip.STORED && method !== zip.DEFLATED) {
       throw notABackup(`${this.path} is compressed in a way that Notesort cannot read`);
     }
-    const header = await this.read(offset, 30);
+    const header = await read(offset, 30);
     if (numberAt(header, 0, 4) !== zip.LOCAL_HEADER) throw damaged();
     const start = offset + 30 + numberAt(header, 26, 2) + numberAt(header, 28, 2);
-    const inflated: Uint8Array[] = [];
-    const inflater = method === zip.DEFLATED && new Inflate((chunk) => inflated.push(chunk));
-    const slice = inflater ? INFLATE_SLICE : WINDOW_BYTES;
+    const slice = method === zip.DEFLATED ? INFLATE_SLICE : WINDOW_BYTES;
+    const unpacked: Uint8Array[] = [];
+    const unpack = this.unpacker((chunk) => unpacked.push(chunk));
     for (let at = 0; at < packedSize; at += slice) {
-      const packed = await this.read(start + at, Math.min(slice, packedSize - at));
+      const packed = await read(start + at, Math.min(slice, packedSize - at));
       try {
-        if (inflater) inflater.push(packed, at + slice >= packedSize);
-        else inflated.push(packed);
+        unpack(packed, at + slice >= packedSize);
       } catch (cause) {
         throw notABackup(`${this.path} is damaged`, cause);
       }
-      yield* inflated.splice(0);
+      yield* unpacked.splice(0);
     }
+  }
+
+  private unpacker(give: (chunk: Uint8Array) => void): Inflate['push'] {
+    const { packedSize, method } = this.listing;
+    if (method === zip.STORED) return give;
+    // A stream's buffers cost more than a note does. The spare byte shows a size that is untrue.
+    if (packedSize <= INFLATE_SLICE && this.size <= WINDOW_BYTES) {
+      return (packed) => give(inflateSync(packed, { out: new Uint8Array(this.size + 1) }));
+    }
+    const inflater = new Inflate(give);
+    return (packed, isLast) => inflater.push(packed, isLast);
   }
 }
 
@@ -103,24 +122,14 @@ async function findDirectory(size: number, read: ReadExactly): Promise<[number, 
   return [numberAt(end, 48, 8), numberAt(end, 40, 8)];
 }
 
-/** Replaces each value that did not fit in 32 bits by its long form. */
-function widen(values: readonly number[], extra: Uint8Array): number[] {
-  let at = 0;
-  while (at < extra.length && numberAt(extra, at, 2) !== zip.ZIP64_FIELD) {
-    at += 4 + numberAt(extra, at + 2, 2);
-  }
-  at -= 4;
-  return values.map((value) => (value === zip.MAX_32 ? numberAt(extra, (at += 8), 8) : value));
-}
-
 export function looksLikeZip(head: string): boolean {
   return head.startsWith('PK\x03\x04') || head.startsWith('PK\x05\x06');
 }
 
 /** The files of a zip, in its own order. One past a limit is refused before any is unpacked. */
-export async function readZip(file: PickedFile): Promise<SourceFile[]> {
+export async function readZip(file: PickedFile, clock: Clock): Promise<SourceFile[]> {
   const read = windowOn(file);
-  const decoder = new TextDecoder();
+  const archive = { read, clock };
   const [start, length] = await findDirectory(file.size, read);
   const entries: SourceFile[] = [];
   let room = Math.max(LIMITS.zipAllowanceBytes, file.size * LIMITS.zipExpansion);
@@ -135,9 +144,10 @@ export async function readZip(file: PickedFile): Promise<SourceFile[]> {
     at += 46 + rest.length + numberAt(header, 32, 2);
 
     if (numberAt(header, 8, 2) & zip.ENCRYPTED) throw notABackup('the zip has a password');
+    const extra = rest.subarray(nameLength);
     const [size = 0, packedSize = 0, offset = 0] = widen(
       [24, 20, 42].map((field) => numberAt(header, field, 4)),
-      rest.subarray(nameLength),
+      extra,
     );
     room -= size;
     if (room < 0) {
@@ -147,10 +157,12 @@ export async function readZip(file: PickedFile): Promise<SourceFile[]> {
     packedRoom -= packedSize;
     if (packedRoom < 0) throw damaged();
 
-    const path = decoder.decode(rest.subarray(0, nameLength)).replaceAll('\\', '/');
+    const path = entryName(rest.subarray(0, nameLength)).replaceAll('\\', '/');
     const [method, crc] = [numberAt(header, 10, 2), numberAt(header, 16, 4) | 0];
     if (path.endsWith('/')) continue;
-    entries.push(new ZipEntry(path, size, { offset, packedSize, method, crc }, read));
+    const [unixTime, dosTime] = [unixTimeIn(extra), numberAt(header, 12, 4)];
+    const listing = { offset, packedSize, method, crc, unixTime, dosTime };
+    entries.push(new ZipEntry(path, size, listing, archive));
   }
   return entries;
 }

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { png } from '../../links/testing/png';
-import { importFiles, importText, zipFile } from '../testing/import-into-app';
+import { memoryFile } from '../../testing/memory-backups';
+import { emptyApp, importFiles, importText, zipFile } from '../testing/import-into-app';
 
 const bring = (yaml: string, body = 'Body') => importText('Name.md', `---\n${yaml}\n---\n${body}`);
 
@@ -83,4 +84,30 @@ test('a vault gives titles from names, tags from folders, and photos from embeds
   ]);
   expect(summary.notKept).toMatchObject([{ examples: ['gone.png'] }]);
   expect(summary.whySkipped).toMatchObject([{ examples: ['Vault/img/code.png'] }]);
+});
+
+test('a note in a zip that names no date has its file’s', async () => {
+  const { notes } = await importFiles(
+    zipFile({ 'a.md': 'A', 'b.md': '---\ncreated: 2019-02-03\n---\nB' }, '2021-05-01T12:00'),
+  );
+  expect(notes.map(({ createdOn }) => createdOn)).toEqual(['2021-05-01', '2019-02-03']);
+});
+
+test('files picked together that differ only in their names are each a note, once', async () => {
+  const app = await emptyApp();
+  const files = ['Ada.md', 'Bo.md', 'Ada.md'].map((name) => memoryFile(name, 'Met at the fair'));
+  expect((await app.bring(...files)).texts).toEqual([
+    'Ada\n\nMet at the fair',
+    'Bo\n\nMet at the fair',
+  ]);
+  expect((await app.bring(...files)).summary).toMatchObject({ new: 0, unchanged: 3 });
+});
+
+test('an empty note or a drawing among picked files refuses none of them', async () => {
+  const { summary } = await importFiles(
+    memoryFile('Untitled.md', ''),
+    memoryFile('a.md', 'A'),
+    memoryFile('plan.svg', '<?xml version="1.0"?><svg/>'),
+  );
+  expect(summary).toMatchObject({ new: 1, whySkipped: [{ examples: ['Untitled.md'] }] });
 });

@@ -4,12 +4,15 @@ import { createFakeClock } from '../../testing/fake-clock';
 import { memoryFile } from '../../testing/memory-backups';
 import { createTestCore } from '../../testing/test-core';
 
-export function zipFile(entries: Record<string, string | Uint8Array>): PickedFile {
+export function zipFile(
+  entries: Record<string, string | Uint8Array>,
+  mtime = '1980-06-01T12:00',
+): PickedFile {
   const pairs = Object.entries(entries).map(([path, content]) => [
     path,
     typeof content === 'string' ? strToU8(content) : content,
   ]);
-  return memoryFile('export.zip', zipSync(Object.fromEntries(pairs)));
+  return memoryFile('export.zip', zipSync(Object.fromEntries(pairs), { mtime }));
 }
 
 /** An empty app on Wednesday 6 January 2027 at 10:00, in New York unless a zone is given. */

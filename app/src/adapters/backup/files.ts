@@ -8,9 +8,13 @@ export const files: Transfer = {
   async pick() {
     // Any type: systems know none for .enex. A copy, since a provider's stream may not seek.
     const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true });
-    const copies = (assets ?? []).map(({ uri, name }) => ({ file: new File(uri), name }));
+    const copies = (assets ?? []).map((asset) => ({ ...asset, file: new File(asset.uri) }));
     return {
-      files: copies.map(({ file, name }) => pickedFile(file, name)),
+      files: copies.map(({ file, name, lastModified }) => ({
+        ...pickedFile(file, name),
+        // A provider that knows no date says zero.
+        modifiedAt: lastModified > 0 ? new Date(lastModified).toISOString() : undefined,
+      })),
       discard: () => copies.forEach(({ file }) => file.exists && file.delete()),
     };
   },

@@ -18,10 +18,10 @@ async function press(app: App, name: string | RegExp) {
 }
 
 /** The next pick gives a copy in the cache, as the system's picker does. */
-function offer(name: string, content: string | Uint8Array) {
+function offer(name: string, content: string | Uint8Array, lastModified = 0) {
   const copy = new File(Paths.cache, name);
   copy.write(content);
-  const assets = [{ uri: copy.uri, name, lastModified: 0 }];
+  const assets = [{ uri: copy.uri, name, lastModified }];
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets });
   return copy;
 }
@@ -75,4 +75,13 @@ test('an automatic backup is listed, and restores after a question', async () =>
   fireEvent.press(screen.getAllByRole('button', { name: 'Restore' }).at(-1)!);
   await settle(app);
   expect(screen.getByText('2 restored, 3 unchanged')).toBeTruthy();
+});
+
+test('a picked Markdown file keeps its date', async () => {
+  const app = await createTestCore(backupPorts);
+  await renderApp(app, '/settings');
+  offer('Plums.md', 'Ripe in August', Date.parse('2021-05-01T12:00:00Z'));
+  await press(app, /^Import/);
+  const notes = await app.core.notes.getMany(await app.core.notes.ids({}));
+  expect(notes).toMatchObject([{ createdAt: '2021-05-01T12:00:00.000Z' }]);
 });
