@@ -22,6 +22,18 @@ function decoderFor(start: Uint8Array, fatal: boolean): InstanceType<typeof Text
   return new TextDecoder(getBOMEncoding(start) ?? 'utf-8', { fatal });
 }
 
+const notText = ({ path }: SourceFile, cause: unknown): Error =>
+  notABackup(`${path} is not UTF-8 text, or is cut short`, cause);
+
+/** All of a file's bytes as text, without its byte order mark. */
+export function decodeText(bytes: Uint8Array, file: SourceFile): string {
+  try {
+    return decoderFor(bytes, true).decode(bytes);
+  } catch (cause) {
+    throw notText(file, cause);
+  }
+}
+
 /** A text file of any size in pieces, without its byte order mark. Other bytes are refused. */
 export async function* textChunks(file: SourceFile): AsyncGenerator<string> {
   let decoder: InstanceType<typeof TextDecoder> | undefined;
@@ -29,7 +41,7 @@ export async function* textChunks(file: SourceFile): AsyncGenerator<string> {
     try {
       return (decoder ??= decoderFor(chunk, true)).decode(chunk, { stream });
     } catch (cause) {
-      throw notABackup(`${file.path} is not UTF-8 text, or is cut short`, cause);
+      throw notText(file, cause);
     }
   };
   for await (const chunk of file.chunks()) yield decode(chunk, true);
@@ -38,10 +50,7 @@ export async function* textChunks(file: SourceFile): AsyncGenerator<string> {
 
 /** A file of up to `LIMITS.wholeFileBytes` as text, without its byte order mark. */
 export async function readText(file: SourceFile): Promise<string> {
-  refuseIfHuge(file);
-  let text = '';
-  for await (const piece of textChunks(file)) text += piece;
-  return text;
+  return decodeText(await readBytes(file), file);
 }
 
 /** The first 4,096 bytes as text, for recognising a format. Any bytes will do. */

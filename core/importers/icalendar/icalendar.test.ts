@@ -145,3 +145,43 @@ test.each([
 ])('damage is refused (%#)', async (parts, cause) => {
   await expect(bring(parts)).rejects.toThrow(cause);
 });
+
+test.each([
+  [
+    'blank properties',
+    'DUE:\nCOMPLETED:\nDTSTART:20270301\nDURATION:',
+    { done: false, dueDate: null },
+  ],
+  ['a time without seconds', 'DUE:20270301T1030', { dueDate: '2027-03-01', dueTime: '10:30' }],
+  ['a time with separators', 'DUE:2027-03-01T15:30:00Z', { dueTime: '10:30' }],
+  ['a colon in its zone’s name', 'DUE;TZID=(UTC-05:00) Lima:20270301T103000', { dueTime: '10:30' }],
+  [
+    'a loose rule',
+    'DUE:20270301\nRRULE:freq=weekly;byday=mo, th',
+    { repeat: { weekdays: [1, 4] } },
+  ],
+  [
+    'a broken rule',
+    'RRULE:FREQ=WEEKLY;BYDAY=',
+    { text: 'Task\n\nRepeats: FREQ=WEEKLY;BYDAY=', repeat: null },
+  ],
+  [
+    'only a formatted description',
+    'X-ALT-DESC;FMTTYPE=text/html:<p>a\\, b &amp\\; c</p>',
+    { text: 'Task\n\na, b & c' },
+  ],
+])('a task with %s is read', async (_, lines, expected) => {
+  expect((await bring(todo(lines))).note).toMatchObject(expected);
+});
+
+test('a broken rule in an event costs no task', async () => {
+  const { texts } = await bring(part('VEVENT', 'RRULE:FREQ=SOMETIMES') + todo('UID:2'));
+  expect(texts).toEqual(['Task']);
+});
+
+test.each([
+  ['inside a character', Buffer.from(part('VTODO', 'SUMMARY:Caf\xc3\r\n \xa9'), 'latin1')],
+  ['in UTF-16', Buffer.from(`\ufeff${part('VTODO', 'SUMMARY:Ca\r\n fé')}`, 'utf16le')],
+])('a line folded %s is joined', async (_, bytes) => {
+  expect((await importText('a.ics', bytes)).texts).toEqual(['Café']);
+});

@@ -2,26 +2,19 @@ import ICAL from 'ical.js';
 import type { ForeignImage, ForeignItem } from '../../backup/foreign-note';
 import type { ImportMoment, SourceFile } from '../../backup/import-source';
 import { notABackup } from '../../backup/not-a-backup';
-import { readText } from '../../backup/read-file';
+import { decodeText, readBytes } from '../../backup/read-file';
 import type { Priority } from '../../model/note';
 import { paragraphs, withLineFeeds } from '../reading/compose-text';
 import { fileImporter } from '../reading/file-importer';
+import { htmlToText } from '../reading/html-to-text';
 import { base64Image, isImageType } from '../reading/images';
 import { REASONS, remarks, skipped } from '../reading/remarks';
+import { mendLines, unfolded } from './mend-lines';
 import { TaskProperties } from './properties';
 import { OCCURRENCES_NOT_KEPT, scheduleOf } from './schedule';
 import { zonesOf } from './zones';
 
 const NOT_TASKS = new Set(['vevent', 'vjournal']);
-
-/** Drops what careless writers add: blank lines, empty rules, and padding at the end of a line. */
-function withoutPadding(text: string): string {
-  const lines = text.split('\n').filter((line) => !/^(?:RRULE:)?$/i.test(line.trim()));
-  const trim = (line: string): string =>
-    /^(?:RRULE|EXDATE)[:;]/i.test(line) ? line.trimEnd().replace(/[;,]$/, '') : line.trimEnd();
-  const isContinued = (at: number): boolean => /^[ \t]/.test(lines[at + 1] ?? '');
-  return lines.map((line, at) => (isContinued(at) ? line : trim(line))).join('\n');
-}
 
 /** The parser ends a component at any `END`, so a line that is lost would join two tasks. */
 function refuseIfUnbalanced(text: string, { path }: SourceFile): void {
@@ -85,7 +78,8 @@ function toItem(
   const settled = [...task.times('exdate'), ...closed.flatMap((one) => one.times('recurrence-id'))];
   const { due, unset } = scheduleOf(task, !done && !isCancelled, settled, moment);
   const { images, links } = attachmentsOf(task);
-  const [summary, description] = [task.text('summary'), task.text('description')];
+  const summary = task.text('summary');
+  const description = task.text('description') || htmlToText(task.html(), summary);
   const location = task.text('location');
   const text = paragraphs([
     summary,
@@ -152,7 +146,7 @@ export const icalendar = fileImporter({
   ownsName: true,
   begins: (head) => /^\s*BEGIN:V(?:CALENDAR|TODO)\b/i.test(head),
   async *read(file, moment) {
-    const text = withoutPadding(withLineFeeds(await readText(file)));
+    const text = mendLines(withLineFeeds(decodeText(unfolded(await readBytes(file)), file)));
     refuseIfUnbalanced(text, file);
     try {
       yield* itemsIn(text, moment);

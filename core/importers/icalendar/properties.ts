@@ -38,6 +38,11 @@ export class TaskProperties {
     return `${this.values(name)[0] ?? ''}`.trim();
   }
 
+  /** Outlook's formatted description. The parser leaves a property that it does not know escaped. */
+  html(): string {
+    return this.text('x-alt-desc').replace(/\\(.)/g, (_, char) => (char === 'n' ? '\n' : char));
+  }
+
   times(name: string): CalendarTime[] {
     return this.component
       .getAllProperties(name)

@@ -8,6 +8,7 @@ import { addDays, daysBetween, weekdayOf } from '../../time/calendar-days';
 import { dueAt } from '../reading/moments';
 import { REASONS } from '../reading/remarks';
 import { lastDayRule, repeatRule } from '../reading/repeat-rule';
+import { UNREAD_RULE } from './mend-lines';
 import type { CalendarTime, TaskProperties } from './properties';
 
 export const OCCURRENCES_NOT_KEPT = 'Changes to single occurrences are not kept';
@@ -98,7 +99,7 @@ export function scheduleOf(
 ): Schedule {
   const start = task.time('dtstart');
   const end = task.time('due');
-  const rules = task.values('rrule');
+  const rules = [...task.values('rrule'), ...task.values(UNREAD_RULE)];
   const once =
     end?.here ?? (start && task.has('duration') ? afterDuration(task, start, moment) : undefined);
   if (task.has('rdate')) task.problems.push('Extra dates of a repeat are not kept');
@@ -114,7 +115,9 @@ export function scheduleOf(
   const repeat = rule && toRepeat(rule, dates.length > 0 ? dates : [today], first.dueDate);
   if (!rule || !repeat) {
     task.problems.push(REASONS.repeat);
-    const written = task.component.getAllProperties('rrule').map((one) => one.getFirstValue());
+    const written = ['rrule', UNREAD_RULE]
+      .flatMap((name) => task.component.getAllProperties(name))
+      .map((one) => one.getFirstValue());
     return { due: once ?? start?.here, unset: `Repeats: ${written.join(' ')}` };
   }
 
