@@ -60,3 +60,12 @@ test('a date that reads two ways is reported, not guessed', async () => {
   expect(note.createdOn).toBe('2027-01-06');
   expect(reasons).toEqual([expect.stringContaining('either way round')]);
 });
+
+test.each([
+  ['https://a.example/wiki/Acme_Inc.', 'https://a.example/wiki/Acme_Inc%2E'],
+  ['https://a.example/smile:)/2?x=1', 'https://a.example/smile:%29/2?x=1'],
+  ['https://a.example/wiki/Go_(game)', 'https://a.example/wiki/Go_(game)'],
+])('the link to %s loses nothing at its end', async (written, url) => {
+  const { note } = await importText('a.csv', `${HEADER}\nA,${written},1700000000,,unread`);
+  expect(note).toMatchObject({ text: url, url, category: 'reference' });
+});

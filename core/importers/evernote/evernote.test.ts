@@ -127,3 +127,11 @@ test.each([
 ])('damage is refused with its place (%#)', async (notes, cause) => {
   await expect(bring(notes)).rejects.toThrow(cause);
 });
+
+test('a picture is known by its name where its type says nothing', async () => {
+  const named = resource(png(12).toString('base64'), 'application/octet-stream').replace(
+    '</mime>',
+    '$&<resource-attributes><file-name>scan.PNG</file-name></resource-attributes>',
+  );
+  expect((await bring(noteOf('a', named))).note.photos).toMatchObject([{ width: 12 }]);
+});

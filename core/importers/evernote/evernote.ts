@@ -4,11 +4,19 @@ import { dateOf } from '../../model/time';
 import { checkbox, oneLine, paragraphs } from '../reading/compose-text';
 import { fileImporter, MARKDOWN_NAME } from '../reading/file-importer';
 import { htmlToText } from '../reading/html-to-text';
-import { base64Image, isImageType } from '../reading/images';
+import { base64Image } from '../reading/images';
 import { dueAt } from '../reading/moments';
 import { REASONS, remarks, skipped } from '../reading/remarks';
 import { readTimestamp, type Timestamp } from '../reading/written-date';
-import { childOf, childrenOf, fieldOf, readEnex, type Element } from './read-enex';
+import {
+  childOf,
+  childrenOf,
+  fieldOf,
+  fileNameOf,
+  isImage,
+  readEnex,
+  type Element,
+} from './read-enex';
 
 function timeIn(element: Element | undefined, name: string, moment: ImportMoment): Timestamp {
   const written = fieldOf(element, name);
@@ -46,11 +54,11 @@ interface Content {
 function attachmentsOf(note: Element, title: string): Content {
   const content: Content = { images: [], lost: [] };
   for (const resource of childrenOf(note, 'resource')) {
-    const what = fieldOf(childOf(resource, 'resource-attributes'), 'file-name') || title;
+    const what = fileNameOf(resource) || title;
     const data = childOf(resource, 'data');
     const image = base64Image(what, data?.text ?? '');
     if (image) content.images.push(image);
-    else if (!isImageType(fieldOf(resource, 'mime'))) {
+    else if (!isImage(resource)) {
       content.lost.push({ reason: REASONS.attachment, what });
     } else {
       const tooLarge = 'An image too large to hold is not kept';

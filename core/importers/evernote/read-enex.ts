@@ -3,7 +3,7 @@ import type { SourceFile } from '../../backup/import-source';
 import { LIMITS, sizeInWords } from '../../backup/limits';
 import { notABackup } from '../../backup/not-a-backup';
 import { textChunks } from '../../backup/read-file';
-import { isImageType } from '../reading/images';
+import { isImageName, isImageType } from '../reading/images';
 
 /** An element of a note, with its name in lower case. */
 export interface Element {
@@ -22,6 +22,13 @@ export const childOf = (element: Element | undefined, name: string): Element | u
 
 export const fieldOf = (element: Element | undefined, name: string): string =>
   childOf(element, name)?.text.trim() ?? '';
+
+export const fileNameOf = (resource: Element): string =>
+  fieldOf(childOf(resource, 'resource-attributes'), 'file-name');
+
+/** A picture that came by mail or from the clipper may be typed `application/octet-stream`. */
+export const isImage = (resource: Element): boolean =>
+  isImageType(fieldOf(resource, 'mime')) || isImageName(fileNameOf(resource));
 
 /** The export, a note and its fields must be closed properly. Evernote is careless further in. */
 const STRICT_DEPTH = 3;
@@ -109,7 +116,7 @@ class NoteCollector {
     if (!element) return;
     if (isImplied && !isSelfClosed && isStrict) throw this.refuse(`has no </${element.name}>`);
     // An attachment's type comes after its data, which until now had to be held.
-    if (element.name === 'resource' && !isImageType(fieldOf(element, 'mime'))) {
+    if (element.name === 'resource' && !isImage(element)) {
       childrenOf(element, 'data').forEach((data) => this.drop(data));
     }
     if (element.name === 'note') this.notes.push(element);

@@ -1,5 +1,5 @@
 import type { ForeignItem, ForeignNote } from '../../backup/foreign-note';
-import { partsOf } from '../../model/address';
+import { linkOf, partsOf } from '../../model/address';
 import { oneLine, paragraphs } from './compose-text';
 import { REASONS, remarks, skipped } from './remarks';
 import type { Timestamp } from './written-date';
@@ -14,9 +14,19 @@ interface SavedLink extends Pick<ForeignNote, 'tags' | 'archived' | 'pinned' | '
 /** In a note these characters would end the address, or be taken for the sentence's own. */
 const ENDS_ADDRESS = /[\s<>"“”«»，。、！？；（）「」]/g;
 
+/** A note's link stops before a closing full stop or an unmatched bracket, unless it is escaped. */
+function asWholeLink(url: string): string {
+  const address = url.trim().replace(ENDS_ADDRESS, encodeURIComponent);
+  const { length } = linkOf(address) ?? address;
+  const escaped = (mark: string): string => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`;
+  const isPastHost = /\/\/.*\//.test(address.slice(0, length));
+  if (!isPastHost) return address;
+  return address.slice(0, length) + address.slice(length).replace(/[)\]}]|[.,;:!'*]$/g, escaped);
+}
+
 /** The note is the address, as one saved here is, and the title is its link's title. */
 export function savedLink({ url, title, description, added, ...rest }: SavedLink): ForeignItem {
-  const address = url.trim().replace(ENDS_ADDRESS, encodeURIComponent);
+  const address = asWholeLink(url);
   const name = oneLine(title);
   if (!partsOf(address)) return skipped(REASONS.notWeb, name || url);
   return {

@@ -124,3 +124,10 @@ test('a date with no year is in the year of the export, and that is reported', a
   expect(note.dueDate).toBe('2026-12-20');
   expect(reasons).toEqual(['A date with no year is given the year of the export']);
 });
+
+test('like-named tasks of two projects keep their own comments', async () => {
+  const project = (comment: string) =>
+    memoryFile(`${comment}.csv`, `TYPE,CONTENT\ntask,Pack\ntask,Book hotel\nnote,${comment}\n`);
+  const { texts } = await importFiles(project('Oslo'), project('Rome'));
+  expect(texts).toEqual(['Book hotel\n\nOslo', 'Book hotel\n\nRome', 'Pack']);
+});

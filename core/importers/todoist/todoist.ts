@@ -68,7 +68,7 @@ function toItem({ cell, project, section, comments }: Task, readDate: ReadDate):
   const labels = content.match(/(?:^|\s)@[^\s@,]+/g) ?? [];
   return {
     kind: 'note',
-    key: [section, content, cell('description'), cell('date')].join('\n'),
+    key: [section, content, cell('description'), cell('date'), ...comments].join('\n'),
     text: paragraphs([written, details.filter(Boolean).join('\n')]),
     isTask: true,
     // In a CSV file 1 is the highest and 4 is none. Todoist's API counts the other way.
