@@ -1,11 +1,13 @@
 export const MAX_LINK_TITLE_LENGTH = 1000;
 
-/** One line of plain text, or null if nothing is left of it. */
+/** Control characters, and the overrides that would turn the words beside a title back to front. */
+const CONTROLS = /[^\s -\uffff]|[\x7f-\x9f\u202d\u202e]/g;
+const VISIBLE = /[^\s\u200b-\u200f\u2060]/;
+
+/** One line of plain text, or null if there is nothing to see in it. */
 export function toLinkTitle(written: string): string | null {
-  const line = written
-    .replace(/[^\s -\uffff]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-  if (line.length <= MAX_LINK_TITLE_LENGTH) return line || null;
+  const line = written.replace(CONTROLS, '').replace(/\s+/g, ' ').trim();
+  if (!VISIBLE.test(line)) return null;
+  if (line.length <= MAX_LINK_TITLE_LENGTH) return line;
   return `${line.slice(0, MAX_LINK_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }

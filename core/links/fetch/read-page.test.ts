@@ -26,6 +26,9 @@ describe('the title', () => {
     ['falls back to <title>', `${og('title', ' ')}<title>One</title><title>Two</title>`, 'One'],
     ['may be given by name', `<META CONTENT=Post NAME='OG:Title'>`, 'Post'],
     ['may have its colon escaped', `<meta property="og&#x3A;title" content="Post">`, 'Post'],
+    ['may share its tag', `<meta property="twitter:title og:title" content="Post">`, 'Post'],
+    ['is one that can be seen', `${og('title', '&#8203;')}<title>Page</title>`, 'Page'],
+    ['cannot reverse the words beside it', '<title>A\u202e b\u009b</title>', 'A b'],
     ['may come late', `<title>Site</title><body>${FILLER}${og('title', 'Post')}`, 'Post'],
     ['is never a drawing’s', '<body><svg><title>Icon</title></svg><title>Page</title>', 'Page'],
     ['is not in a script', `<script>'${og('title', 'No')}'</script><title>Page</title>`, 'Page'],
@@ -99,6 +102,8 @@ describe('the encoding', () => {
       '',
       '滋',
     ],
+    ['an XML declaration', titled('<?xml version="1.0" encoding="GBK"?>', GBK), '', '中文'],
+    ['nothing, in a script that cannot be guessed', titled('', GBK), '', null],
     ['the header, over a meta tag', titled('<meta charset=utf-8>', GBK), '; charset="GBK"', '中文'],
     [
       'the byte-order mark, over the header',

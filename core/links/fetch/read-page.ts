@@ -45,9 +45,11 @@ const countUndecoded = (text = ''): number => text.match(UNDECODED)?.length ?? 0
 const titleOf = (tags: PageTags): string => tags.ogTitle ?? tags.title ?? '';
 const isMisread = (tags: PageTags): boolean =>
   countUndecoded(titleOf(tags) + (tags.ogImage ?? '')) > 0 || titleOf(tags).includes('\x1b');
+/** The languages that windows-1252 is meant for hardly ever use its upper half four times running. */
+const isOtherScript = (tags: PageTags): boolean => /[^\s -~]{4}/.test(titleOf(tags));
 
 function toHeadline(tags: PageTags, url: URL): Headline {
-  const title = toLinkTitle(titleOf(tags));
+  const title = toLinkTitle(tags.ogTitle ?? '') ?? toLinkTitle(tags.title ?? '');
   // A stray byte is a blemish. More, and the page is not in the encoding that it names.
   const garbled = title !== null && countUndecoded(title) > title.length / 5;
   const base = (tags.base !== undefined && toWebUrl(tags.base, url)) || url;
@@ -63,7 +65,7 @@ function toHeadline(tags: PageTags, url: URL): Headline {
  *
  * The encoding is that of the byte-order mark, else of the header, else of a meta tag. Until one
  * is known the page is read as UTF-8, and it is read again if that proves wrong. A page that names
- * none and is not UTF-8 is taken for windows-1252, as browsers do.
+ * none and is not UTF-8 goes by its XML declaration, or else is taken for windows-1252.
  */
 export function createPageReader(url: URL, contentType: string): PageReader {
   const headerLabel = charsetIn(contentType);
@@ -108,8 +110,12 @@ export function createPageReader(url: URL, contentType: string): PageReader {
       if (!known && isMisread(pass.tags)) {
         // The page names an encoding that nobody knows, so any guess could show garbage.
         if (headerLabel ?? pass.tags.charset) return { ...toHeadline(pass.tags, url), title: null };
-        settleOn('windows-1252');
+        const declared = encodingOfMeta(pass.tags.xmlEncoding ?? '');
+        const guessed = declared === null || declared === 'utf-8';
+        settleOn(guessed ? 'windows-1252' : declared);
         pass.end();
+        if (guessed && isOtherScript(pass.tags))
+          return { ...toHeadline(pass.tags, url), title: null };
       }
       return toHeadline(pass.tags, url);
     },

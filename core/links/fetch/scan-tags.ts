@@ -8,6 +8,7 @@ export interface PageTags {
   title?: string;
   base?: string;
   charset?: string;
+  xmlEncoding?: string;
   bodyBegun?: boolean;
 }
 
@@ -28,13 +29,13 @@ export function charsetIn(contentType: string): string | undefined {
 }
 
 function readMeta(tags: PageTags, attributes: Record<string, string>): void {
-  const { property, name, content = '', charset } = attributes;
+  const { property = '', name = '', content = '', charset } = attributes;
   if (charset) tags.charset ??= charset;
   if (attributes['http-equiv']?.toLowerCase() === 'content-type') {
     tags.charset ??= charsetIn(content);
   }
-  for (const written of [property, name]) {
-    const key = written && decodeHTMLAttribute(written).trim().toLowerCase();
+  // One tag may list several properties, as in "og:title twitter:title".
+  for (const key of decodeHTMLAttribute(`${property} ${name}`).toLowerCase().split(/\s+/)) {
     if (key !== 'og:title' && key !== 'og:image') continue;
     const value = decodeHTMLAttribute(content).trim();
     if (value) tags[key === 'og:title' ? 'ogTitle' : 'ogImage'] ??= value;
@@ -64,6 +65,10 @@ export function createTagScanner(): TagScanner {
         else if (name === 'base' && attributes.href !== undefined) {
           tags.base ??= decodeHTMLAttribute(attributes.href);
         }
+      },
+      // To an HTML parser, an XML declaration is a comment.
+      oncomment(comment) {
+        tags.xmlEncoding ??= /^\?xml\s.*encoding\s*=\s*["']([^"']+)/s.exec(comment)?.[1];
       },
       ontext(text) {
         if (titleText !== undefined) titleText += text;
