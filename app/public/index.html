@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#F0F3EC" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#111613" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/icon.png" />
     <title>%WEB_TITLE%</title>
     <style>
       /* The paper and ink tokens, for the moment before the app has loaded. */
