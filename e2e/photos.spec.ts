@@ -1,7 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
 import { pngHeader } from '../core/testing/fake-image';
+import { expectNoViolations } from './expect-no-violations';
 import { expect, test, type NotesortPage } from './notesort-page';
 import {
   dragData,
@@ -175,6 +175,18 @@ test('corrupt and enormous images are refused by name, and the text is kept', as
   expect(await storedPhotos(page)).toHaveLength(2);
 });
 
+test('a browser that cannot write files says so, and does not blame the disk', async ({
+  app,
+  page,
+}) => {
+  await page.evaluate(() =>
+    Reflect.deleteProperty(FileSystemFileHandle.prototype, 'createWritable'),
+  );
+  await choose(page, [await quarters(page)]);
+  await expect(page.getByRole('alert')).toContainText('too old to store pictures');
+  await app.capture('the receipts');
+});
+
 test('a removed photo comes back with Undo, and otherwise its files are cleaned up', async ({
   unlaunched: app,
   page,
@@ -227,10 +239,7 @@ test('the viewer is worked by keys, scrolling and zoom, and gives the focus back
   const shown = viewer.getByRole('img');
   const width = async () => Math.round((await shown.boundingBox())!.width);
   await expect(viewer.getByAltText('Photo 2')).toBeInViewport({ ratio: 1 });
-  expect(
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']).analyze())
-      .violations,
-  ).toEqual([]);
+  await expectNoViolations(page, 'the viewer');
 
   await page.keyboard.press('ArrowRight');
   await expect(viewer).toContainText('3 of 3');

@@ -1,4 +1,4 @@
-import { checkedMediaName, mediaWriteError, type MediaFiles } from '@notesort/core';
+import { checkedMediaName, mediaWriteError, UserError, type MediaFiles } from '@notesort/core';
 
 /** Beside the database's folder, which belongs to SQLite's file pool alone. */
 async function folder(): Promise<FileSystemDirectoryHandle> {
@@ -31,6 +31,12 @@ function forgetAddress(name: string): void {
 export const media: MediaFiles = {
   async write(name, bytes) {
     checkedMediaName(name);
+    if (!('createWritable' in FileSystemFileHandle.prototype)) {
+      throw new UserError(
+        'storage-failed',
+        'This browser is too old to store pictures. Safari needs to be version 26 or later.',
+      );
+    }
     try {
       const handle = await (await folder()).getFileHandle(name, { create: true });
       const stream = await handle.createWritable();
