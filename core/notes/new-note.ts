@@ -1,3 +1,4 @@
+import { NO_PREVIEW } from '../model/address';
 import type { NoteFields } from '../model/note';
 import { dateOf, type Instant, type LocalTime } from '../model/time';
 import { fromText } from './from-text';
@@ -33,12 +34,7 @@ export function newNote(id: string, text: string, at: Instant, local: LocalTime)
     postponedFrom: null,
     snoozedUntil: null,
     url: null,
-    linkTitle: null,
-    linkTitleEdited: false,
-    linkThumbUrl: null,
-    linkThumbPath: null,
-    linkState: 'none',
-    linkTries: 0,
+    ...NO_PREVIEW,
   };
   return Object.assign(blank, fromText(blank, local));
 }
