@@ -2,7 +2,6 @@
 
 import argparse
 import hashlib
-import json
 import logging
 import pickle
 from collections.abc import Callable
@@ -14,28 +13,18 @@ from typing import TypeVar
 
 import torch
 
-from sorter.distil import distil, predict
-from sorter.lessons import Lessons, prepare
-from sorter.notes import NOTES_FOLDER, read_evaluation
-from sorter.scoring import fit_sharpness, summarise
-from sorter.student import Shape, Student
-from sorter.weights_file import pack, round_as_shipped
+from sorter.distil import distil
+from sorter.export import export
+from sorter.lessons import prepare
+from sorter.notes import NOTES_FOLDER
+from sorter.student import Shape
 
 SEED = 7
-QUICK = Shape(word=96, memory=64, hidden=192)
-CAREFUL = Shape(word=112, memory=112, hidden=256)
-EPOCHS = 5
-# The careful network is asked only when the quick one is less sure than this.
-SURE = 0.9
+QUICK = Shape(word=80, memory=48, hidden=192)
+CAREFUL = Shape(word=128, memory=112, hidden=256)
+EPOCHS = 26
 TRAINING = Path(__file__).parent.parent
 BUILT_IN = TRAINING.parent / "core" / "sorting" / "built-in"
-ODD_TEXTS = [
-    "CAFÉ at 10:30, £4.50 \u2014 don\u2019t forget!!! 🎉",
-    "milk\n\n\neggs\r\n- bread...",
-    "купить молоко 牛乳を買う",
-    "pneumonoultramicroscopicsilicovolcanoconiosis 12345678901234567890",
-    "and then it went on " * 200,
-]
 
 log = logging.getLogger("sorter")
 Result = TypeVar("Result")
@@ -68,34 +57,6 @@ def train(folder: Path, name: str, shape: Shape, seed: int) -> None:
     kept(folder / name, partial(distil, lessons, shape, EPOCHS, seed))
 
 
-def export(lessons: Lessons, students: list[Student], data: Path, out: Path) -> None:
-    def logits(texts: list[str]) -> list[torch.Tensor]:
-        return [predict(student, texts, lessons.pieces) for student in students]
-
-    for student in students:
-        round_as_shipped(student)
-    labels = torch.tensor([note.label for note in lessons.held_out])
-    quick, careful = logits([note.text for note in lessons.held_out])
-    alone, together = fit_sharpness(quick, labels), fit_sharpness(quick + careful, labels)
-
-    def scores(texts: list[str]) -> torch.Tensor:
-        quick, careful = logits(texts)
-        first = (quick * alone).softmax(1)
-        second = ((quick + careful) * together).softmax(1)
-        return torch.where(first.amax(1, keepdim=True) >= SURE, first, second)
-
-    evaluation = read_evaluation(data)
-    log.info("student, %s", summarise(scores([note.text for note in evaluation]), evaluation))
-    weights = pack(lessons.pieces, students[0], students[1], [SURE, alone, together])
-    (out / "weights.bin").write_bytes(weights)
-    texts = ODD_TEXTS + [note.text for note in lessons.held_out[:: len(lessons.held_out) // 60]]
-    rows = (
-        json.dumps({"text": text, "scores": [round(score, 4) for score in row]})
-        for text, row in zip(texts, scores(texts).tolist(), strict=True)
-    )
-    (out / "training-outputs.jsonl").write_text("\n".join(rows) + "\n")
-
-
 def main() -> None:
     parser = argparse.ArgumentParser(prog="training/build.sh", description=__doc__)
     parser.add_argument("data", type=Path, help="the folder that holds corpora/ and sorting/")
@@ -108,8 +69,8 @@ def main() -> None:
     names = ("quick", "careful")
     with ProcessPoolExecutor(2, get_context("spawn"), set_up, (1,)) as pool:
         list(pool.map(partial(train, folder), names, (QUICK, CAREFUL), (SEED, SEED + 1)))
-    students = [pickle.loads((folder / name).read_bytes()) for name in names]
-    export(lessons, students, options.data, options.out)
+    quick, careful = (pickle.loads((folder / name).read_bytes()) for name in names)
+    export(lessons, quick, careful, options.data, options.out)
 
 
 if __name__ == "__main__":

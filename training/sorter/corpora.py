@@ -24,7 +24,7 @@ CORPORA: dict[str, tuple[int, str | None]] = {
     "clinc150-other": (2500, None),
     "slurp": (3500, None),
     "banking77": (2500, None),
-    "til-programming": (2000, None),
+    "til-programming": (2000, "knowledge"),
     "goemotions-first-person": (4538, None),
     "goemotions-short": (2500, None),
     "goemotions-wishes": (2152, None),

@@ -1,6 +1,7 @@
-"""Turns the training text and the teacher's view of it into what the student learns from."""
+"""Turns the training text and the teachers' view of it into what the students learn from."""
 
 import logging
+from collections import Counter
 from dataclasses import dataclass
 from pathlib import Path
 from random import Random
@@ -9,18 +10,27 @@ import torch
 from torch.nn import functional
 
 from sorter.corpora import CORPORA, read_training
-from sorter.encoder import WIDTH, Encoder
+from sorter.encoder import ALL_LAYERS, LOWER_LAYERS, WIDTH, Encoder
 from sorter.noise import mash
 from sorter.notes import LABELS, UNCLASSIFIED, Note, is_held_out, read_evaluation
 from sorter.scoring import summarise
+from sorter.splices import splice
 from sorter.teacher import CHUNK, Teacher, moments
+from sorter.variants import joined, renamed
 from sorter.vocabulary import as_text, choose_pieces
 
 PIECE_FEATURES = 512
 TOPIC_SIZE = 96
 FORM_SIZE = 96
+# How much a text's own label counts against the teacher's scores.
 LABEL_SHARE = 0.5
-MASHES = 800
+MASHES = 2500
+SPLICES = 60_000
+# An epoch takes every written note, and this many texts from each other source.
+SOURCE_SAMPLE = 750
+SPLICE_SAMPLE = 20_000
+# And this share of the variants and keyboard mash.
+MADE_SHARE = 0.25
 
 log = logging.getLogger(__name__)
 
@@ -29,11 +39,12 @@ log = logging.getLogger(__name__)
 class Lessons:
     pieces: list[str]
     piece_features: torch.Tensor
+    # The notes, then the splices, then the variants and mash. Each tensor below has a row for each.
     texts: list[str]
     scores: torch.Tensor
-    # The encoder's last layer, reduced: what a text is about. Zero where it was not encoded.
+    # The encoder's last layer, reduced: what a text is about. Zero where it is not known.
     topics: torch.Tensor
-    # Its middle layers, reduced: how the text is put.
+    # Its lower layers, reduced: how the text is put.
     forms: torch.Tensor
     # The chance that an epoch includes the text.
     shares: torch.Tensor
@@ -56,32 +67,51 @@ def blend(taught: torch.Tensor, notes: list[Note]) -> torch.Tensor:
     return torch.where(labels[:, None] < 0, taught, taught.lerp(given, LABEL_SHARE))
 
 
+def note_shares(notes: list[Note]) -> list[float]:
+    sizes = Counter(note.source for note in notes if note.source in CORPORA)
+    return [SOURCE_SAMPLE / (sizes[note.source] or 1) for note in notes]
+
+
+def teach(encoder: Encoder, notes: list[Note], layers: int, data: Path) -> Teacher:
+    """A teacher that reads the first `layers` of the encoder's outputs."""
+    labelled = [note for note in notes if note.label is not None]
+    teacher = Teacher(encoder.encode([n.text for n in labelled])[:, : layers * WIDTH], labelled)
+    evaluation = read_evaluation(data)
+    features = encoder.encode([note.text for note in evaluation])[:, : layers * WIDTH]
+    log.info("teacher on %d layers, %s", layers, summarise(teacher.scores(features), evaluation))
+    return teacher
+
+
 def prepare(data: Path, cache: Path, seed: int) -> Lessons:
     torch.manual_seed(seed)
     random = Random(seed)
-    encoder = Encoder(cache)
     everything = read_training(data)
     held_out = [note for note in everything if note.source not in CORPORA and is_held_out(note)]
     notes = [note for note in everything if note.source in CORPORA or not is_held_out(note)]
-    features = encoder.encode([note.text for note in notes])
+    splices = splice([note.text for note in notes if note.source not in CORPORA], SPLICES)
+    mashes = [Note(mash(random), UNCLASSIFIED, "mash") for _ in range(MASHES)]
+    made = renamed(notes, random) + joined(notes, random) + mashes
 
-    labelled = [row for row, note in enumerate(notes) if note.label is not None]
-    teacher = Teacher(features[labelled], [notes[row] for row in labelled])
-    evaluation = read_evaluation(data)
-    logits = teacher.logits(encoder.encode([note.text for note in evaluation]))
-    log.info("teacher, %s", summarise(logits.softmax(1), evaluation))
-
+    encoder = Encoder(cache, ALL_LAYERS)
+    of_notes = encoder.encode([note.text for note in notes])
+    of_splices = Encoder(cache, LOWER_LAYERS).encode(splices)
+    scores = (
+        blend(teach(encoder, notes, len(ALL_LAYERS), data).scores(of_notes), notes),
+        teach(encoder, notes, len(LOWER_LAYERS), data).scores(of_splices),
+        functional.one_hot(torch.tensor([note.label for note in made]), len(LABELS)),
+    )
+    topics = principal(of_notes[:, -WIDTH:], TOPIC_SIZE, 0.3)
+    forms = principal(torch.cat([of_notes[:, : of_splices.shape[1]], of_splices]), FORM_SIZE, 0.5)
+    shares = note_shares(notes) + [SPLICE_SAMPLE / len(splices)] * len(splices)
+    shares += [MADE_SHARE] * len(made)
     pieces = choose_pieces(encoder, notes, data)
-    mashes = [mash(random) for _ in range(MASHES)]
-    unclassified = functional.one_hot(torch.full((len(mashes),), UNCLASSIFIED), len(LABELS))
-    unencoded = (0, 0, 0, len(mashes))
     return Lessons(
         pieces=pieces,
         piece_features=principal(encoder.encode(list(map(as_text, pieces))), PIECE_FEATURES, 0.5),
-        texts=[note.text for note in notes] + mashes,
-        scores=torch.cat([blend(teacher.logits(features).softmax(1), notes), unclassified]),
-        topics=functional.pad(principal(features[:, -WIDTH:], TOPIC_SIZE, 0.3), unencoded),
-        forms=functional.pad(principal(features[:, :-WIDTH], FORM_SIZE, 0.5), unencoded),
-        shares=torch.tensor([0.5 if n.source in CORPORA else 1 for n in notes] + [1] * len(mashes)),
+        texts=[note.text for note in notes] + splices + [note.text for note in made],
+        scores=torch.cat(scores),
+        topics=functional.pad(topics, (0, 0, 0, len(splices) + len(made))),
+        forms=functional.pad(forms, (0, 0, 0, len(made))),
+        shares=torch.tensor(shares),
         held_out=held_out,
     )

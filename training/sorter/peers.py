@@ -3,11 +3,11 @@
 import argparse
 import hashlib
 import json
+import pickle
 import time
 from collections.abc import Callable
 from pathlib import Path
 from random import Random
-from tempfile import TemporaryDirectory
 
 import fasttext
 import numpy as np
@@ -25,6 +25,7 @@ MINILM = "Xenova/all-MiniLM-L6-v2"
 MINILM_REVISION = "751bff37182d3f1213fa05d7196b954e230abad9"
 MINILM_MAX_PIECES = 256
 CACHE = Path(__file__).parent.parent / ".cache"
+EMBEDDINGS = CACHE / "minilm-embeddings"
 
 # A peer is a function from a text to (label, confidence), and its size in bytes.
 Peer = tuple[Callable[[str], tuple[str, float]], int]
@@ -38,21 +39,23 @@ def train_fasttext(notes: list[Note]) -> Peer:
 
     lines = [f"__label__{note.label} {line(note.text)}\n" for note in notes]
     Random(0).shuffle(lines)
-    with TemporaryDirectory() as folder:
-        source, saved = Path(folder, "notes.txt"), Path(folder, "model.ftz")
-        source.write_text("".join(lines), encoding="utf-8")
-        model = fasttext.train_supervised(
+    text = "".join(lines).encode()
+    saved = CACHE / f"fasttext-{hashlib.sha256(text).hexdigest()[:12]}.ftz"
+    if not saved.exists():
+        source = saved.with_suffix(".txt")
+        source.write_bytes(text)
+        trained = fasttext.train_supervised(
             str(source), epoch=15, lr=0.5, wordNgrams=2, minn=3, maxn=5, thread=1, verbose=0
         )
-        model.quantize(str(source), cutoff=100_000, retrain=True, thread=1, verbose=0)
-        model.save_model(str(saved))
-        size = saved.stat().st_size
+        trained.quantize(str(source), cutoff=100_000, retrain=True, thread=1, verbose=0)
+        trained.save_model(str(saved))
+    model = fasttext.load_model(str(saved))
 
     def answer(text: str) -> tuple[str, float]:
         (labels,), (confidences,) = model.predict([line(text)])
         return LABELS[int(labels[0].removeprefix("__label__"))], min(float(confidences[0]), 1)
 
-    return answer, size
+    return answer, saved.stat().st_size
 
 
 def train_minilm(notes: list[Note]) -> Peer:
@@ -70,12 +73,11 @@ def train_minilm(notes: list[Note]) -> Peer:
         mean: NDArray[np.float32] = session.run(None, inputs)[0][0].mean(0)
         return mean / np.linalg.norm(mean)
 
-    digest = hashlib.sha256(json.dumps([note.text for note in notes]).encode()).hexdigest()
-    kept = CACHE / f"minilm-{digest[:12]}.npy"
-    if not kept.exists():
-        CACHE.mkdir(exist_ok=True)
-        np.save(kept, np.stack([embed(note.text) for note in notes]))
-    model = LogisticRegression(C=10, max_iter=500).fit(np.load(kept), [n.label for n in notes])
+    known = pickle.loads(EMBEDDINGS.read_bytes()) if EMBEDDINGS.exists() else {}
+    known.update({note.text: embed(note.text) for note in notes if note.text not in known})
+    EMBEDDINGS.write_bytes(pickle.dumps(known))
+    model = LogisticRegression(C=10, max_iter=500)
+    model.fit(np.stack([known[note.text] for note in notes]), [note.label for note in notes])
 
     def answer(text: str) -> tuple[str, float]:
         odds = np.exp(model.coef_ @ embed(text) + model.intercept_)
@@ -98,6 +100,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data", type=Path, help="the folder that holds corpora/ and sorting/")
     data = parser.parse_args().data
+    CACHE.mkdir(exist_ok=True)
     notes = [note for note in read_training(data) if note.label is not None]
     texts = [note.text for note in read_evaluation(data)]
     peers = {"fastText": train_fasttext, "MiniLM + logistic regression": train_minilm}

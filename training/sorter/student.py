@@ -8,8 +8,10 @@ from torch.nn import functional
 
 from sorter.lessons import FORM_SIZE, TOPIC_SIZE
 from sorter.lexicon import Batch
+from sorter.lookup import SPELLING_ROWS
 from sorter.notes import LABELS
-from sorter.words import SPELLING_ROWS
+
+DROPOUT = 0.2
 
 
 @dataclass(frozen=True)
@@ -20,9 +22,8 @@ class Shape:
 
 
 def bag(table: torch.Tensor, rows: torch.Tensor, counts: torch.Tensor) -> torch.Tensor:
-    """For each word, the sum of its rows over the square root of their number."""
-    sums = functional.embedding_bag(rows, table, counts.cumsum(0) - counts, mode="sum")
-    return sums / counts.clamp(min=1).sqrt()[:, None]
+    """For each word, the mean of its rows."""
+    return functional.embedding_bag(rows, table, counts.cumsum(0) - counts, mode="mean")
 
 
 class Student(nn.Module):
@@ -40,9 +41,8 @@ class Student(nn.Module):
         summary = 2 * shape.memory + shape.word
         self.hidden = nn.Linear(summary, shape.hidden)
         self.verdict = nn.Linear(shape.hidden, len(LABELS))
-        self.topic = nn.Linear(summary, TOPIC_SIZE)
-        self.form = nn.Linear(shape.hidden, FORM_SIZE)
-        self.dropout = nn.Dropout(0.2)
+        self.vector = nn.Linear(summary, TOPIC_SIZE + FORM_SIZE)
+        self.dropout = nn.Dropout(DROPOUT)
 
     def piece_table(self, rows: torch.Tensor) -> torch.Tensor:
         return self.projection(self.piece_features[rows]) + self.corrections(rows)
@@ -54,12 +54,9 @@ class Student(nn.Module):
             vectors.append(bag(table(distinct), places, (rows >= 0).sum(1)))
         return functional.embedding(batch.words, self.dropout(vectors[0] + vectors[1]))
 
-    def forward(self, batch: Batch) -> tuple[torch.Tensor, torch.Tensor, torch.Tensor]:
-        """Logits, topic and form. The form only enriches training, and does not ship."""
-        words = self.word_vectors(batch)
-        if self.training:
-            words = words * (torch.rand(*words.shape[:2], 1) > 0.04)
+    def forward(self, words: torch.Tensor) -> tuple[torch.Tensor, torch.Tensor]:
+        """Logits, and a vector of the text's topic and form."""
         states, _ = self.lstm(words)
         summary = torch.cat([states.max(1).values, words.mean(1)], 1)
         hidden = self.hidden(self.dropout(summary)).relu()
-        return self.verdict(hidden), self.topic(summary), self.form(hidden)
+        return self.verdict(hidden), self.vector(summary)

@@ -35,8 +35,9 @@ class Teacher:
         self._fit(features, notes)
 
     @torch.no_grad()
-    def logits(self, features: torch.Tensor) -> torch.Tensor:
-        return torch.cat([self.head(self._standard(part)) for part in features.split(CHUNK)])
+    def scores(self, features: torch.Tensor) -> torch.Tensor:
+        logits = [self.head(self._standard(part)) for part in features.split(CHUNK)]
+        return torch.cat(logits).softmax(1)
 
     def _standard(self, features: torch.Tensor) -> torch.Tensor:
         return (features.float() - self.mean) / self.spread

@@ -6,8 +6,9 @@ from pathlib import Path
 
 from sorter.corpora import CORPORA, read_lines
 from sorter.encoder import Encoder
+from sorter.lookup import CONTINUES
 from sorter.notes import Note
-from sorter.words import CONTINUES, FOREIGN_WORD, fingerprint, split_words
+from sorter.words import FOREIGN_WORD, split_words
 
 MIN_PUBLIC_COUNT = 3
 MIN_WRITTEN_COUNT = 2
@@ -16,7 +17,7 @@ NOT_PROSE = ("tldr-commands", "nl2bash-commands", "awesome-links")
 
 
 def choose_pieces(encoder: Encoder, notes: list[Note], data: Path) -> list[str]:
-    """The encoder's own pieces and the training text's other words, in order of fingerprint."""
+    """The encoder's own pieces and the training text's other words, commonest first."""
     pieces = {
         piece.replace("##", CONTINUES)
         for piece in encoder.tokenizer.get_vocab()
@@ -30,8 +31,7 @@ def choose_pieces(encoder: Encoder, notes: list[Note], data: Path) -> list[str]:
     pieces.update(word for word, count in public.items() if count >= MIN_PUBLIC_COUNT)
     pieces.update(word for word, count in written.items() if count >= MIN_WRITTEN_COUNT)
     pieces.update((FOREIGN_WORD, "\n"))
-    by_fingerprint = {fingerprint(piece): piece for piece in sorted(pieces)}
-    return [by_fingerprint[key] for key in sorted(by_fingerprint)]
+    return sorted(pieces, key=lambda piece: (-written[piece] - public[piece] / 4, piece))
 
 
 def as_text(piece: str) -> str:

@@ -5,8 +5,8 @@ import struct
 import torch
 from torch import nn
 
+from sorter.lookup import build_index
 from sorter.student import Student
-from sorter.words import fingerprint
 
 MAGIC = b"NSRT"
 FORMAT = 1
@@ -72,13 +72,14 @@ def checksum(body: bytes) -> int:
 
 
 def pack(pieces: list[str], quick: Student, careful: Student, blend: list[float]) -> bytes:
+    keys, rows = zip(*sorted(build_index(pieces).items()), strict=True)
     body = b"".join(
         (
-            struct.pack(f"<I{len(pieces)}I", len(pieces), *map(fingerprint, pieces)),
+            struct.pack(f"<I{2 * len(keys)}I", len(keys), *keys, *rows),
             struct.pack("<3f", *blend),
             network(quick),
             network(careful),
-            layer(quick.topic.weight, quick.topic.bias),
+            layer(quick.vector.weight, quick.vector.bias),
         )
     )
     return MAGIC + struct.pack("<2I", FORMAT, checksum(body)) + body

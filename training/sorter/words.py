@@ -1,4 +1,4 @@
-"""Splits text into words and words into table rows. core/sorting/built-in/words.ts mirrors it."""
+"""Splits text into words. core/sorting/built-in/words.ts mirrors it."""
 
 import re
 import unicodedata
@@ -6,9 +6,7 @@ import unicodedata
 MAX_CHARACTERS = 600
 MAX_WORDS = 48
 MAX_WORD_LENGTH = 20
-SPELLING_ROWS = 8192
 FOREIGN_WORD = "\u00bf"
-CONTINUES = "#"
 
 MARKS = re.compile("[\u0300-\u036f]")
 APOSTROPHES = re.compile("['\u2018\u2019]")
@@ -39,32 +37,3 @@ def shape(word: str) -> str:
     if word[0] >= "\u0370" and word != "\u20ac":
         return FOREIGN_WORD
     return word[:MAX_WORD_LENGTH]
-
-
-def fingerprint(text: str) -> int:
-    """32-bit FNV-1a."""
-    value = 0x811C9DC5
-    for character in text:
-        value = ((value ^ ord(character)) * 0x01000193) & 0xFFFFFFFF
-    return value
-
-
-def piece_rows(word: str, rows: dict[int, int]) -> list[int]:
-    """The longest known pieces, from the left."""
-    found = []
-    start = 0
-    while start < len(word):
-        prefix = CONTINUES if start else ""
-        end = len(word)
-        while end > start and fingerprint(prefix + word[start:end]) not in rows:
-            end -= 1
-        if end > start:
-            found.append(rows[fingerprint(prefix + word[start:end])])
-        start = max(end, start + 1)
-    return found
-
-
-def spelling_rows(word: str) -> list[int]:
-    """Hashed runs of three characters, most of which survive a typo."""
-    padded = f"<{word}>"
-    return [fingerprint(padded[at : at + 3]) % SPELLING_ROWS for at in range(len(word))]
