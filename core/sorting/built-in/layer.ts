@@ -83,11 +83,11 @@ function multiply(rows: readonly Float64Array[], input: readonly number[]): numb
   return sums;
 }
 
-/** Adds the rows' sum, over the square root of their number, to `total`. */
-export function addRows(total: number[], table: Table, rows: readonly number[]): void {
+/** Adds the mean of the rows to `total`. */
+export function addMean(total: number[], table: Table, rows: readonly number[]): void {
   const { width, scales, values } = table;
   for (const row of rows) {
-    const scale = (scales[row] as number) / Math.sqrt(rows.length);
+    const scale = (scales[row] as number) / rows.length;
     for (let column = 0, at = row * width; column < width; column++, at++) {
       total[column] = (total[column] as number) + scale * (values[at] as number);
     }

@@ -48,6 +48,11 @@ describe('reading a note', () => {
     );
   });
 
+  it('reads through a typo in the word that decides', async () => {
+    expect(await filedAs('watiing on the surveyor')).toBe('waiting');
+    expect(await filedAs('cancle the gym membership')).toBe('task');
+  });
+
   it('gives the scores that the training code gives', async () => {
     const lines = readFileSync(new URL('training-outputs.jsonl', import.meta.url), 'utf8');
     for (const line of lines.trim().split('\n')) {

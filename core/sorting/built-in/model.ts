@@ -8,7 +8,7 @@ import { splitWords } from './words';
 export interface Reading {
   /** Calibrated probabilities, which add up to 1. */
   readonly scores: Readonly<Record<Category, number>>;
-  /** What the note is about. Vectors compare only within one `version`. */
+  /** What the note is about, and how it is put. Vectors compare only within one `version`. */
   readonly vector: Int8Array;
 }
 
@@ -40,10 +40,10 @@ const VECTOR_LEVELS = 127;
 async function read(weights: Weights, words: readonly string[], pace: Pace): Promise<Reading> {
   if (words.length === 0) {
     const scores = byCategory(CATEGORIES.map((category) => Number(category === 'unclassified')));
-    return { scores, vector: new Int8Array(weights.topic.bias.length) };
+    return { scores, vector: new Int8Array(weights.vector.bias.length) };
   }
   const { logits, summary } = await runNetwork(weights.quick, words, pace);
-  const vector = new Int8Array(quantise(applyLayer(weights.topic, summary), VECTOR_LEVELS).steps);
+  const vector = new Int8Array(quantise(applyLayer(weights.vector, summary), VECTOR_LEVELS).steps);
   const first = softmax(logits, weights.sharpness.alone);
   if (Math.max(...first) >= weights.sure) return { scores: byCategory(first), vector };
 

@@ -1,8 +1,8 @@
 // training/sorter/student.py is the same network; a change here needs new weights.
 
-import { addRows, applyLayer, layerWork, type Layer, type Table } from './layer';
+import { addMean, applyLayer, layerWork, type Layer, type Table } from './layer';
+import { pieceRows, spellingRows, type Vocabulary } from './lookup';
 import type { Pace } from './pace';
-import { pieceRows, spellingRows } from './words';
 
 /** One direction of an LSTM. Both layers give the input, forget, cell and output gates, in turn. */
 export interface Direction {
@@ -11,7 +11,7 @@ export interface Direction {
 }
 
 export interface Network {
-  readonly vocabulary: Uint32Array;
+  readonly vocabulary: Vocabulary;
   readonly pieces: Table;
   readonly spellings: Table;
   readonly forwards: Direction;
@@ -55,8 +55,8 @@ function filled(length: number, value: number): number[] {
 
 function wordVector({ vocabulary, pieces, spellings }: Network, word: string): number[] {
   const vector = filled(pieces.width, 0);
-  addRows(vector, pieces, pieceRows(word, vocabulary));
-  addRows(vector, spellings, spellingRows(word, spellings.scales.length));
+  addMean(vector, pieces, pieceRows(word, vocabulary));
+  addMean(vector, spellings, spellingRows(word, spellings.scales.length));
   return vector;
 }
 
@@ -90,11 +90,14 @@ function advance(
   peaks: number[],
 ): void {
   const size = state.length;
-  const gate = (at: number): number => (ofWord[at] as number) + (ofState[at] as number);
+  const { exp } = Math;
+  const gate = (at: number, slope: number): number =>
+    1 / (1 + exp(-slope * ((ofWord[at] as number) + (ofState[at] as number))));
   for (let at = 0; at < size; at++) {
-    const kept = (memory[at] as number) / (1 + Math.exp(-gate(size + at)));
-    const remembered = kept + Math.tanh(gate(2 * size + at)) / (1 + Math.exp(-gate(at)));
-    const shown = Math.tanh(remembered) / (1 + Math.exp(-gate(3 * size + at)));
+    // tanh(x) is written as 2 / (1 + exp(-2x)) - 1, which is quicker.
+    const added = gate(at, 1) * (2 * gate(2 * size + at, 2) - 1);
+    const remembered = gate(size + at, 1) * (memory[at] as number) + added;
+    const shown = gate(3 * size + at, 1) * (2 / (1 + exp(-2 * remembered)) - 1);
     memory[at] = remembered;
     state[at] = shown;
     if (shown > (peaks[at] as number)) peaks[at] = shown;

@@ -1,13 +1,14 @@
 // Reads what training/sorter/weights_file.py writes. Numbers are little-endian, 32 bits wide.
 //
-//   file     "NSRT", format, checksum of the rest, vocabulary, three floats, two networks, layer
-//   table    rows, width, a float scale for each row, rows × width signed bytes
-//   layer    table, a float bias for each row
+//   file         "NSRT", format, checksum of the rest, vocabulary, 3 floats, 2 networks, layer
+//   vocabulary   count, that many keys, that many rows
+//   table        rows, width, a float scale for each row, rows × width signed bytes
+//   layer        table, a float bias for each row
 
 import { pairRows, type Layer, type Table } from './layer';
+import { FNV_PRIME, FNV_START, type Vocabulary } from './lookup';
 import type { Direction, Network } from './network';
 import type { Pace } from './pace';
-import { FNV_PRIME, FNV_START } from './words';
 
 export interface Weights {
   readonly checksum: number;
@@ -17,8 +18,8 @@ export interface Weights {
   readonly sharpness: { readonly alone: number; readonly together: number };
   readonly quick: Network;
   readonly careful: Network;
-  /** From the quick network's summary to what the text is about. */
-  readonly topic: Layer;
+  /** From the quick network's summary to the text's topic and form. */
+  readonly vector: Layer;
 }
 
 export class DamagedWeightsError extends Error {
@@ -46,7 +47,8 @@ export async function readWeights(file: Uint8Array, pace: Pace): Promise<Weights
     throw new DamagedWeightsError();
   }
   const reader = new Reader(words, pace);
-  const vocabulary = reader.words(reader.count());
+  const keyCount = reader.count();
+  const vocabulary = { keys: reader.words(keyCount), rows: reader.words(keyCount) };
   const [sure, alone, together] = [reader.float(), reader.float(), reader.float()];
   return {
     checksum,
@@ -54,7 +56,7 @@ export async function readWeights(file: Uint8Array, pace: Pace): Promise<Weights
     sharpness: { alone, together },
     quick: await reader.network(vocabulary),
     careful: await reader.network(vocabulary),
-    topic: await reader.layer(),
+    vector: await reader.layer(),
   };
 }
 
@@ -99,7 +101,7 @@ class Reader {
     return this.floats(1)[0] as number;
   }
 
-  async network(vocabulary: Uint32Array): Promise<Network> {
+  async network(vocabulary: Vocabulary): Promise<Network> {
     return {
       vocabulary,
       pieces: this.table(),

@@ -6,7 +6,6 @@ const MAX_WORDS = 48;
 const MAX_WORD_LENGTH = 20;
 const MAX_DIGITS = 6;
 const FOREIGN_WORD = '\u00bf';
-const CONTINUES = '#';
 
 const UNSEEN = /[\u0300-\u036f]|['\u2018\u2019]/g;
 const WORD = /[a-z]+|[0-9]+|\n|[!-~\u00a3\u00b0\u20ac]|[\u0370-\u1fff\u3040-\ud7ff]{1,4}/g;
@@ -40,49 +39,4 @@ function shape(word: string): string {
   if (word >= '0' && word < ':') return '1'.repeat(Math.min(word.length, MAX_DIGITS));
   if (word >= '\u0370' && word !== '\u20ac') return FOREIGN_WORD;
   return word.slice(0, MAX_WORD_LENGTH);
-}
-
-export const FNV_START = 0x811c9dc5;
-export const FNV_PRIME = 0x01000193;
-
-function fingerprint(text: string): number {
-  let value = FNV_START;
-  for (let at = 0; at < text.length; at++) {
-    value = Math.imul(value ^ text.charCodeAt(at), FNV_PRIME);
-  }
-  return value >>> 0;
-}
-
-/** The vocabulary is its pieces' sorted fingerprints, so loading it builds nothing. */
-function findRow(piece: string, vocabulary: Uint32Array): number | undefined {
-  const wanted = fingerprint(piece);
-  let low = 0;
-  let high = vocabulary.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((vocabulary[middle] as number) < wanted) low = middle + 1;
-    else high = middle;
-  }
-  return vocabulary[low] === wanted ? low : undefined;
-}
-
-/** The rows of the longest known pieces, from the left. */
-export function pieceRows(word: string, vocabulary: Uint32Array): number[] {
-  const rows: number[] = [];
-  for (let start = 0; start < word.length; start++) {
-    for (let end = word.length; end > start; end--) {
-      const row = findRow((start ? CONTINUES : '') + word.slice(start, end), vocabulary);
-      if (row === undefined) continue;
-      rows.push(row);
-      start = end - 1;
-      break;
-    }
-  }
-  return rows;
-}
-
-/** The rows of its hashed runs of three characters, most of which survive a typo. */
-export function spellingRows(word: string, rowCount: number): number[] {
-  const padded = `<${word}>`;
-  return word.split('').map((_, at) => fingerprint(padded.slice(at, at + 3)) % rowCount);
 }
