@@ -15,6 +15,8 @@ cat >"$data/local.ini" <<INI
 single_node = true
 database_dir = $data
 view_index_dir = $data
+; This build's snappy, the default, garbles text that repeats a short pattern.
+file_compression = none
 uri_file = $data/uri
 [chttpd]
 bind_address = 127.0.0.1

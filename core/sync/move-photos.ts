@@ -43,7 +43,7 @@ export function uploadPhotos(session: Session): Promise<void> {
   });
 }
 
-async function attach(tx: Db, file: CloudFile, localPath: string): Promise<void> {
+async function attach(tx: Db, file: CloudFile, localPath: string): Promise<boolean> {
   const { noteId, photo } = file;
   const waiting = await tx.driver.query(
     `SELECT 1 FROM sync_outbox WHERE kind = 'note' AND id = ?`,
@@ -60,6 +60,7 @@ async function attach(tx: Db, file: CloudFile, localPath: string): Promise<void>
   ]);
   if (attached.length > 0) await markDone(tx, file);
   if (waiting.length === 0) await dequeue(tx, 'note', [noteId]);
+  return attached.length > 0;
 }
 
 /** The file first and its row last, so a note never points at a file that is not here. */
@@ -70,7 +71,8 @@ export function downloadPhotos(session: Session): Promise<void> {
     if (!bytes) throw new SyncError('failed');
     const localPath = `${session.newId()}.${imageExtension(bytes)}`;
     await media.write(localPath, bytes);
-    await store.write((tx) => attach(tx, file, localPath));
+    // Its note may have been erased meanwhile.
+    if (!(await store.write((tx) => attach(tx, file, localPath)))) await media.remove(localPath);
   });
 }
 

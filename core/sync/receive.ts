@@ -4,8 +4,8 @@ import type { Db } from '../store/store';
 import { enqueue, hold, IN_LIST, markBehind, queryList, readHeld } from './ledger';
 import { receiveNotes } from './receive-notes';
 import { parsePulled, type NoteRecord, type Pulled, type TagRecord } from './record';
-import type { RemoteRecord } from './remote';
-import { BATCH, QUIET, type Session } from './session';
+import type { PulledPage, RemoteRecord } from './remote';
+import { BATCH, type Session } from './session';
 import { receiveTags, tagKeysAmong, tagRecordId } from './tag-records';
 
 const TOKEN = 'sync-token';
@@ -74,19 +74,22 @@ export async function pullChanges(session: Session): Promise<void> {
   const { store, remote } = session;
   await receiveHeld(session);
   const stored = await store.read((db) => readDeviceValue(db, TOKEN));
-  for (let token = typeof stored === 'string' ? stored : null, more = true; more;) {
-    const page = await remote.pull(token);
-    const unseen = await store.read((db) => unseenAmong(db, page.records));
-    if (unseen.length > 0 || page.token !== token) {
-      await store.write(
-        async (tx) => {
-          if (unseen.length > 0) await receive(tx, session, unseen);
-          await writeDeviceValue(tx, TOKEN, page.token);
-        },
-        unseen.length > 0 ? undefined : QUIET,
-      );
-    }
-    ({ token, more } = page);
+  let token = typeof stored === 'string' ? stored : null;
+  for (let coming: Promise<PulledPage> | null = remote.pull(token); coming;) {
+    const page: PulledPage = await coming;
+    // The next page travels while this one is saved. Its failure is heard when it is awaited.
+    coming = page.more ? remote.pull(page.token) : null;
+    coming?.catch(() => undefined);
     await session.pause();
+    const unseen = await store.read((db) => unseenAmong(db, page.records));
+    if (unseen.length === 0 && page.token === token) continue;
+    await store.write(
+      async (tx) => {
+        if (unseen.length > 0) await receive(tx, session, unseen);
+        await writeDeviceValue(tx, TOKEN, page.token);
+      },
+      { quiet: unseen.length === 0 },
+    );
+    token = page.token;
   }
 }

@@ -35,16 +35,19 @@ export async function updateSyncState(tx: Db, changes: Partial<SyncState>): Prom
 export interface Agreement {
   readonly target: SyncTarget;
   readonly account: string;
+  /** The place was not there, and has just been made. */
+  readonly isNew: boolean;
   /** For a device that has no name yet. */
   readonly newId: () => string;
 }
 
 /** The user has agreed to merge with this cloud. */
-export async function startSyncing(tx: Db, { target, account, newId }: Agreement): Promise<void> {
+export async function startSyncing(tx: Db, agreement: Agreement): Promise<void> {
+  const { target, account, isNew, newId } = agreement;
   const before = await readSyncState(tx);
   const device = before?.device ?? newId().replace(/-/g, '').slice(-DEVICE_NAME_LENGTH);
   // An account can stay the same through a purge, so only an unbroken run trusts what it knew.
-  const unbroken = before?.account === account && before.question === null;
+  const unbroken = !isNew && before?.account === account && before.question === null;
   const lastSyncAt = unbroken ? before.lastSyncAt : null;
   await updateSyncState(tx, { target, account, device, lastSyncAt, question: null });
   await writeDeviceValue(tx, ON, true);

@@ -184,6 +184,16 @@ test('"Remove from cloud" erases no note here, and other devices pause and ask',
   expect(cloud.records.size).toBe(1);
 });
 
+test('a cloud that was purged while sync was off is filled again when it is turned on', async () => {
+  const { phone, cloud, remote, shared } = await twoDevices();
+  await shared('kept');
+  await phone.core.sync.turnOff();
+  await remote.removeAll();
+  await phone.core.sync.turnOn({ kind: 'icloud' });
+  await sync(phone);
+  expect(cloud.records.size).toBe(1);
+});
+
 test('a device that is behind can refill a purged cloud without undoing anything', async () => {
   const { phone, tablet, remote, shared, meet } = await twoDevices();
   await edit(phone, await shared('old'), 'new');

@@ -28,6 +28,18 @@ async function checkAccount(remote: SyncRemote, { account }: SyncState): Promise
   if ((await remote.account()) !== account) throw new SyncError('account-changed');
 }
 
+/** Whether a request found no place in the cloud. Any other failure is passed on. */
+function isGone(request: Promise<unknown>): Promise<boolean> {
+  return request.then(
+    () => false,
+    (failure: unknown) => {
+      const code = failure instanceof SyncError && failure.code;
+      if (code === 'purged' || code === 'zone-missing') return true;
+      throw failure;
+    },
+  );
+}
+
 export function createSync(
   context: Context,
   ports: Surroundings,
@@ -130,9 +142,10 @@ export function createSync(
   }
 
   async function mergeWith(remote: SyncRemote, target: SyncTarget): Promise<void> {
+    const isNew = !(await store.read(readSyncState)) || (await isGone(remote.pull(null)));
     await remote.create();
     const account = await remote.account();
-    await store.write((tx) => startSyncing(tx, { target, account, newId }));
+    await store.write((tx) => startSyncing(tx, { target, account, isNew, newId }));
   }
 
   async function turnOff(): Promise<void> {
@@ -167,9 +180,7 @@ export function createSync(
         const state = await store.read(readSyncState);
         if (state?.on && placeOf(state.target) === placeOf(target)) {
           // A new password is no answer to a purge, which the next sync asks about.
-          await remote.account().catch((failure: unknown) => {
-            if (!(failure instanceof SyncError && failure.code === 'purged')) throw failure;
-          });
+          await isGone(remote.account());
           await store.write((tx) => updateSyncState(tx, { target }));
         } else await mergeWith(remote, target);
         if (login.kind === 'couchdb') await remotes.passwords.write(login.password);

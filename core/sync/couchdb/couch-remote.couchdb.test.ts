@@ -88,6 +88,17 @@ test('other documents are ignored, and one deleted on the server is sent again',
   expect(await textsOf(await deviceOn(login))).toEqual(['second']);
 });
 
+test('text that changed on the server’s disk is mended, and replaces nothing', async () => {
+  const login = newDatabase();
+  const phone = await deviceOn(login);
+  const url = `${login.url}/note:${(await phone.add('door code 1234')).id}`;
+  await sync(phone);
+  const stored = await asAdmin(url, 'GET');
+  await asAdmin(url, 'PUT', { ...stored, body: stored.body.replace('code 1234', 'code 1134') });
+  await sync(phone);
+  expect(await textsOf(await deviceOn(login))).toEqual(['door code 1234']);
+});
+
 test('a token that the server cannot read has expired', async () => {
   const remote = createCouchRemote(newDatabase());
   await remote.create();

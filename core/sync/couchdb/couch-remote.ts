@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import * as z from 'zod/mini';
 import { RECORD_KINDS, type OutgoingRecord, type PushOutcome } from '../remote';
 import type { RemoteRecord, SyncRemote } from '../remote';
@@ -12,7 +13,12 @@ const TOO_LARGE = 413;
 /** It holds a random name, so a database that was made again is another account. */
 const MARKER = '_local/notesort';
 
-const doc = z.object({ _id: z.string(), _rev: z.string(), body: z.catch(z.string(), '') });
+const doc = z.object({
+  _id: z.string(),
+  _rev: z.string(),
+  body: z.catch(z.string(), ''),
+  crc: z.catch(z.number(), 0),
+});
 const row = z.object({ deleted: z.optional(z.boolean()), doc: z.nullish(doc) });
 const changes = z.object({ results: z.array(row), last_seq: z.string() });
 const found = z.object({ rows: z.array(row) });
@@ -28,7 +34,9 @@ function toRecords(rows: readonly z.infer<typeof row>[]): RemoteRecord[] {
   return rows.flatMap(({ deleted, doc }) => {
     const kind = RECORD_KINDS.find((one) => doc?._id.startsWith(`${one}:`));
     if (deleted || !doc || !kind) return [];
-    return { kind, id: doc._id.slice(kind.length + 1), version: doc._rev, body: doc.body };
+    // Text that a server has garbled can still be valid JSON, and must not replace a good copy.
+    const body = CRC32.str(doc.body) === doc.crc ? doc.body : '';
+    return { kind, id: doc._id.slice(kind.length + 1), version: doc._rev, body };
   });
 }
 
@@ -47,7 +55,8 @@ export function createCouchRemote(login: CouchLogin, options: CouchOptions = {})
 
   async function push(records: readonly OutgoingRecord[]): Promise<PushOutcome[]> {
     const docs = records.map((record) => {
-      return { _id: docId(record), _rev: record.version ?? undefined, body: record.body };
+      const { version, body } = record;
+      return { _id: docId(record), _rev: version ?? undefined, body, crc: CRC32.str(body) };
     });
     const request = { method: 'POST', json: { docs }, expect: [TOO_LARGE] } as const;
     const reply = await http(`${database}/_bulk_docs`, request);
@@ -92,7 +101,9 @@ export function createCouchRemote(login: CouchLogin, options: CouchOptions = {})
     },
     async pull(token) {
       const since = encodeURIComponent(token ?? '0');
-      const url = `${database}/_changes?include_docs=true&limit=${PAGE}&since=${since}`;
+      // `seq_interval` spares the server from making a token for every row.
+      const query = `include_docs=true&limit=${PAGE}&seq_interval=${PAGE}&since=${since}`;
+      const url = `${database}/_changes?${query}`;
       const reply = await http(url, { expect: token === null ? [] : [400] });
       if (reply.status === 400) throw new SyncError('token-expired');
       const { results, last_seq } = reply.json(changes);

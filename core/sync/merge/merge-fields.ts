@@ -88,7 +88,9 @@ function followTicks(merged: SyncedNote, { base, newer, older }: Fork): SyncedNo
     .filter((occurrence) => !known.has(occurrence));
   return overruled.sort().reduce((task, occurrence) => {
     if (!isHabit(task) || !hasOccurrence(task, occurrence)) return task;
-    return { ...task, ...(afterTick(task, occurrence, ticked) as Partial<SyncedNote>) };
+    const { doneAt = null } = task.ticks.find((tick) => tick.occurrence === occurrence) ?? {};
+    const moved = afterTick(task, occurrence, ticked) ?? { done: true, doneAt };
+    return { ...task, ...(moved as Partial<SyncedNote>) };
   }, merged);
 }
 

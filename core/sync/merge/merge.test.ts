@@ -84,6 +84,22 @@ test('a date and the words that gave it travel, and are not read again', async (
   });
 });
 
+test('the end of a repeat travels with it', async () => {
+  const { phone, tablet, shared, meet } = await twoDevices();
+  const id = await shared('pills');
+  const dueDate = '2027-01-06';
+  const repeat = {
+    freq: 'daily',
+    weekdays: [],
+    interval: 1,
+    anchor: dueDate,
+    until: '2027-01-16',
+  } as const;
+  await phone.core.tasks.setDue(id, { dueDate, dueTime: '08:00', repeat });
+  await meet();
+  expect(await tablet.settle(id)).toMatchObject({ dueTime: '08:00', repeat, dueSource: 'user' });
+});
+
 test('ticks from both devices survive, and the habit moves past them all', async () => {
   const { phone, tablet, shared, meet, later } = await twoDevices();
   const id = await shared('pay rent every month starting 6 January');
