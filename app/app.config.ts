@@ -115,6 +115,7 @@ const config: ExpoConfig = {
         ],
       },
     ],
+    './plugins/with-sync.ts',
     './plugins/with-backup-rules.ts',
     './plugins/with-siri-intents.ts',
     '@bacons/apple-targets',

@@ -11,15 +11,18 @@ const { default: plist } = createRequire(import.meta.url)('@expo/plist') as type
 
 const GROUPS = 'com.apple.security.application-groups';
 const IN_GROUP = { [GROUPS]: [`group.${APP_ID}`] };
-/** For sync, and only in the app itself. */
-const ICLOUD = /^com\.apple\.developer\.(icloud|ubiquity)-/;
+const WITH_ICLOUD = {
+  ...IN_GROUP,
+  'com.apple.developer.icloud-services': ['CloudKit'],
+  'com.apple.developer.icloud-container-identifiers': [`iCloud.${APP_ID}`],
+};
 
 const USAGE_STRINGS = {
   NSCalendarsUsageDescription: 'device events, before iOS 17',
   NSCalendarsFullAccessUsageDescription: 'device events',
   NSCameraUsageDescription: 'taking a photo',
   NSPhotoLibraryUsageDescription: 'choosing a photo',
-  NSLocalNetworkUsageDescription: 'development builds; a build phase strips it from a release',
+  NSLocalNetworkUsageDescription: 'a sync server or a link on the user’s own network',
 };
 
 const PRIVATE_APIS = {
@@ -59,9 +62,7 @@ function checkTarget(target: PBXNativeTarget, read: ReadPlist): string[] {
   const { name, buildConfigurationList, fileSystemSynchronizedGroups = [] } = target.props;
   return buildConfigurationList.props.buildConfigurations.flatMap(({ props }) => {
     const settings = props.buildSettings;
-    const entitlements = Object.entries(read(settings.CODE_SIGN_ENTITLEMENTS)).filter(
-      ([key]) => !(name === 'Notesort' && ICLOUD.test(key)),
-    );
+    const entitlements = name === 'Notesort' ? WITH_ICLOUD : IN_GROUP;
     const found = {
       id: settings.PRODUCT_BUNDLE_IDENTIFIER,
       folders: fileSystemSynchronizedGroups.map((group) => group.props.path).sort(),
@@ -71,7 +72,11 @@ function checkTarget(target: PBXNativeTarget, read: ReadPlist): string[] {
     return [
       ...differences(subject, found, TARGETS[name as keyof typeof TARGETS]),
       ...differences(`${subject} team`, settings.DEVELOPMENT_TEAM, TEAM_ID),
-      ...differences(`${subject} entitlements`, Object.fromEntries(entitlements), IN_GROUP),
+      ...differences(
+        `${subject} entitlements`,
+        read(settings.CODE_SIGN_ENTITLEMENTS),
+        entitlements,
+      ),
     ];
   });
 }
