@@ -13,7 +13,8 @@ const STALE_NOTES = `
   SELECT search_stale.seq, text, linkTitle, iif(instr(text, url), NULL, url),
     (SELECT group_concat('#' || name, ' ') FROM note_tags JOIN tags ON tags.id = tagId
      WHERE noteId = notes.id)
-  FROM search_stale LEFT JOIN notes USING (seq) ORDER BY search_stale.seq LIMIT ${BATCH}`;
+  FROM search_stale LEFT JOIN notes USING (seq)
+  WHERE search_stale.seq > ? ORDER BY search_stale.seq LIMIT ${BATCH}`;
 
 async function indexBatch({ driver }: Db, stale: readonly SqlValue[][]): Promise<void> {
   const indexed: SqlValue[][] = [];
@@ -29,21 +30,21 @@ async function indexBatch({ driver }: Db, stale: readonly SqlValue[][]): Promise
     // Most notes need no folded copy: a scan applies `lower()` to their text.
     if (words !== text || !isPlainAscii(text)) folds.push([seq, folded]);
   }
-  const last = [stale[stale.length - 1]?.[0] ?? null];
-  await driver.query(
-    'DELETE FROM search_folds WHERE seq IN (SELECT seq FROM search_stale WHERE seq <= ?)',
-    last,
-  );
-  await driver.query('DELETE FROM search_stale WHERE seq <= ?', last);
   await driver.runEach('INSERT INTO search_folds VALUES (?, ?)', folds);
   await driver.runEach('REPLACE INTO search_index (rowid, folded) VALUES (?, ?)', indexed);
 }
 
 /** Indexes the notes whose words this transaction changed. */
 export async function updateSearchIndex(tx: Db): Promise<void> {
-  for (;;) {
-    const stale = await tx.driver.query(STALE_NOTES, []);
-    if (stale.length > 0) await indexBatch(tx, stale);
-    if (stale.length < BATCH) return;
+  const { driver } = tx;
+  let stale = await driver.query(STALE_NOTES, [0]);
+  if (stale.length === 0) return;
+  // Not once a batch: each deletion makes FTS5 write out what it holds, as one more piece to merge.
+  await driver.query('DELETE FROM search_folds WHERE seq IN (SELECT seq FROM search_stale)', []);
+  while (stale.length > 0) {
+    await indexBatch(tx, stale);
+    const last = stale[BATCH - 1]?.[0];
+    stale = last ? await driver.query(STALE_NOTES, [last]) : [];
   }
+  await driver.query('DELETE FROM search_stale', []);
 }
