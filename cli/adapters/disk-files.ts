@@ -51,12 +51,12 @@ export async function pickedFile(path: string): Promise<PickedFile> {
 }
 
 /** A file that only its owner can read. One that is already there is replaced only on `close`. */
-export async function fileSink(path: string): Promise<FileSink> {
+export async function fileSink(path: string, { scratch } = { scratch: false }): Promise<FileSink> {
   const partial = `${path}.${process.pid}.part`;
   const fail = explained('write', path);
   const handle = await open(partial, 'w', 0o600).catch(fail);
   async function finish(): Promise<void> {
-    await handle.sync();
+    if (!scratch) await handle.sync();
     await handle.close();
     await rename(partial, path);
   }
@@ -72,9 +72,9 @@ export function backupFolder(folder: string): BackupFolder {
   return {
     list: async () => (existsSync(folder) ? readdir(folder) : []),
     open: (name) => pickedFile(join(folder, name)),
-    async create(name) {
+    async create(name, options) {
       await mkdir(folder, { recursive: true, mode: 0o700 }).catch(explained('write', folder));
-      return fileSink(join(folder, name));
+      return fileSink(join(folder, name), options);
     },
     remove: (name) => rm(join(folder, name), { force: true }),
   };

@@ -17,7 +17,8 @@ export interface BackupShelf {
 
 /** The app's own folder for automatic backups, and for an import between its check and its save. */
 export interface BackupFolder extends BackupShelf {
-  create(name: string): Promise<FileSink>;
+  /** A `scratch` file is of no use after a crash, so nothing need wait until it is on the disk. */
+  create(name: string, options?: { readonly scratch: boolean }): Promise<FileSink>;
   /** Does nothing if there is no such file. */
   remove(name: string): Promise<void>;
 }

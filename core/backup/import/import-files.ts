@@ -26,7 +26,7 @@ export async function importFiles(
 ): Promise<ImportSummary> {
   const { backupFolder, media } = ports;
   const scratch = scratchName(context.clock.now(), context.newId());
-  const sink = await backupFolder.create(scratch);
+  const sink = await backupFolder.create(scratch, { scratch: true });
   const stage = createStage(sink, createStagedPhotos(context, media));
   let kept: ReadonlySet<string> = new Set();
   try {

@@ -15,7 +15,7 @@ import type { Outcome } from './summary';
 import { addTags, writeMerges, type PlannedNote } from './write-merges';
 
 /** The commit would index all notes at once, with no progress and no way to cancel. */
-const BATCHES_PER_INDEXING = 4;
+const BATCHES_PER_INDEXING = 10;
 
 export interface Saved {
   readonly counts: Record<Outcome | 'setAside', number>;

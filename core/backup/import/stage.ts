@@ -1,3 +1,4 @@
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { FileSink } from '../backup-folder';
 import type { PickedFile } from '../import-source';
 import { LIMITS } from '../limits';
@@ -62,7 +63,7 @@ export function createStage(sink: FileSink, photos: StagedPhotos): Stage {
     let characters = 0;
 
     async function flush(): Promise<void> {
-      const bytes = new TextEncoder().encode(JSON.stringify([...batch.values()]));
+      const bytes = utf8fromStringLoose(JSON.stringify([...batch.values()]));
       await sink.write(bytes);
       written.push({ length: bytes.length, tags });
       batch.clear();
@@ -108,7 +109,7 @@ export function createStage(sink: FileSink, photos: StagedPhotos): Stage {
     async *batches(file) {
       let at = 0;
       for (const { length, tags } of written) {
-        const text = new TextDecoder().decode(await file.read(at, at + length));
+        const text = utf8toStringLoose(await file.read(at, at + length));
         at += length;
         yield { notes: JSON.parse(text) as StagedNote[], tags };
       }
