@@ -16,7 +16,7 @@ import { Text } from '../../ui/text';
 
 const HOW_IT_WORKS =
   'One is made each day that your notes change, and the last seven are kept. They leave out ' +
-  'photos, which only an export has.';
+  'photos, which only an export has. A note that you erase stays in the older ones.';
 
 export function BackupsScreen(): ReactNode {
   const backups = useLive(['automatic-backups'], (core) => core.backup.automatic(), {
