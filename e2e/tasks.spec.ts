@@ -131,9 +131,10 @@ test('a repeat ends where its text says, and the end can be removed', async ({
   await launch(app);
   await app.capture('take the antibiotics every day until friday');
   await app.open('take the antibiotics');
-  await button(page, 'Repeat: Daily until Fri 8 Jan').click();
+  await button(page, 'Repeat: Daily. Until Fri 8 Jan').click();
   await page.getByLabel('Until', { exact: true }).fill('2027-01-11');
-  await expect(page.getByText('Daily until Mon 11 Jan, from Wed 6 Jan')).toBeVisible();
+  await button(page, 'OK').click();
+  await button(page, 'Repeat: Daily. Until Mon 11 Jan').click();
   await button(page, 'Remove end').click();
   await button(page, 'OK').click();
   await expect(button(page, /^Repeat: Daily$/)).toBeVisible();

@@ -2,7 +2,7 @@ import type { Due, LocalDate } from '@notesort/core';
 
 import { formatShortDay } from '../../ui/calendar-format';
 import { formatDay, formatTime } from '../../ui/date-format';
-import { repeatWords } from '../tasks/repeat-words';
+import { endWords, repeatWords } from '../tasks/repeat-words';
 
 const withTime = (words: string, { dueTime }: Due): string =>
   dueTime ? `${words} ${formatTime(dueTime)}` : words;
@@ -17,7 +17,8 @@ export function firstDueWords(due: Due, today: LocalDate): string {
 /** "Tomorrow 07:00 · Weekdays" */
 export function dueWords(due: Due, today: LocalDate): string {
   const first = firstDueWords(due, today);
-  return due.repeat ? `${first} · ${repeatWords(due.repeat)}` : first;
+  if (!due.repeat) return first;
+  return [first, repeatWords(due.repeat), endWords(due.repeat, today)].filter(Boolean).join(' · ');
 }
 
 /** For a card, which has no room for a repeat's first day: "Weekdays 07:00". */

@@ -11,7 +11,7 @@ import { useToday } from '../../data/use-today';
 import { Chip, ChipTarget } from '../../ui/chip';
 import { space } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { repeatWords } from '../tasks/repeat-words';
+import { endWords, repeatWords } from '../tasks/repeat-words';
 import { dueWords, firstDueWords } from './due-words';
 import type { TypedDate } from './use-typed-date';
 
@@ -25,6 +25,7 @@ interface Props {
 export function TypedDateChip({ date: { due, dismissed, toggle }, onToggled }: Props): ReactNode {
   const today = useToday();
   const words = due && dueWords(due, today);
+  const end = due?.repeat && endWords(due.repeat, today);
   useAnnouncement(words ? (dismissed ? 'No date' : `Due ${words}`) : undefined);
   return (
     <View role="status" style={due && styles.row}>
@@ -48,8 +49,14 @@ export function TypedDateChip({ date: { due, dismissed, toggle }, onToggled }: P
                 endGlyph={due.repeat ? undefined : X}
               />
               {due.repeat && (
-                <Chip color="accent" glyph={Repeat} label={repeatWords(due.repeat)} endGlyph={X} />
+                <Chip
+                  color="accent"
+                  glyph={Repeat}
+                  label={repeatWords(due.repeat)}
+                  endGlyph={end ? undefined : X}
+                />
               )}
+              {end && <Chip color="accent" label={end} endGlyph={X} />}
             </>
           )}
         </ChipTarget>
@@ -60,5 +67,5 @@ export function TypedDateChip({ date: { due, dismissed, toggle }, onToggled }: P
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingLeft: space.md + 2, paddingBottom: space.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-start', gap: space.xs },
 });

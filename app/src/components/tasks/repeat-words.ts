@@ -1,6 +1,6 @@
-import type { RepeatPattern } from '@notesort/core';
+import type { LocalDate, RepeatPattern } from '@notesort/core';
 
-import { formatShortDay, WEEKDAYS, weekFrom } from '../../ui/calendar-format';
+import { formatFullDate, formatShortDay, WEEKDAYS, weekFrom } from '../../ui/calendar-format';
 
 const UNITS = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' } as const;
 const NAMED_SETS: Record<string, string> = {
@@ -15,13 +15,14 @@ export function intervalWords({ freq, interval }: RepeatPattern): string {
   return interval === 1 ? UNITS[freq] : `${interval} ${UNITS[freq]}s`;
 }
 
-/** "Daily", "Weekdays", "Every Mon, Thu", "Every 2 weeks on Fri", "Daily until Fri 8 Jan" */
-export function repeatWords(pattern: RepeatPattern): string {
-  const days = dayWords(pattern);
-  return pattern.until ? `${days} until ${formatShortDay(pattern.until)}` : days;
+/** "Until Fri 8 Jan". Undefined for a repeat with no end. */
+export function endWords({ until }: RepeatPattern, today: LocalDate): string | undefined {
+  const format = until?.startsWith(today.slice(0, 4)) ? formatShortDay : formatFullDate;
+  return until && `Until ${format(until)}`;
 }
 
-function dayWords(pattern: RepeatPattern): string {
+/** "Daily", "Weekdays", "Every Mon, Thu", "Every 2 weeks on Fri" */
+export function repeatWords(pattern: RepeatPattern): string {
   const { freq, interval, weekdays } = pattern;
   const capital = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
   if (weekdays.length === 0)

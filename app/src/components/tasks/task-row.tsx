@@ -18,7 +18,7 @@ import { CardTags } from '../card-tags';
 import { DueChip } from '../due-chip';
 import { openNote } from '../note-card';
 import { PriorityDot } from '../priority-dot';
-import { repeatWords } from './repeat-words';
+import { endWords, repeatWords } from './repeat-words';
 import { TickBox } from './tick-box';
 import { useHabitRecord } from './use-habit-record';
 import { useTaskCommands } from './use-task-commands';
@@ -34,6 +34,7 @@ export const TaskRow = memo(function TaskRow({ note, day }: Props): ReactNode {
   const today = useToday();
   const { postpone } = useTaskCommands();
   const title = taskTitle(note);
+  const end = note.repeat && endWords(note.repeat, today);
   const open = (): void => openNote(note.id);
   // A habit's later occurrences are shown in the calendar, and ticked when their turn comes.
   const isLater = day > today && note.dueDate !== null && note.dueDate < day;
@@ -68,6 +69,7 @@ export const TaskRow = memo(function TaskRow({ note, day }: Props): ReactNode {
               label={repeatWords(note.repeat)}
             />
           )}
+          {end && <Chip look="bare" label={end} />}
           {note.repeat && !isLater && <HabitFacts note={note} />}
           <CardTags note={note} />
         </View>

@@ -21,7 +21,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { REMINDER_CAVEAT } from '../../../adapters/notifier/reminder-settings';
 import { DayPicker } from '../../../components/tasks/day-picker';
 import { ReminderNotice } from '../../../components/tasks/reminder-notice';
-import { repeatWords } from '../../../components/tasks/repeat-words';
+import { endWords, repeatWords } from '../../../components/tasks/repeat-words';
 import { useCore } from '../../../data/core-provider';
 import { useCommands } from '../../../data/use-commands';
 import { useToday } from '../../../data/use-today';
@@ -88,6 +88,7 @@ function DueRows({ note, due }: { note: Note; due: Due }): ReactNode {
   const setRepeat = (edited: Due): void => edit(({ dueTime }) => ({ ...edited, dueTime }));
   const overdue = isOverdue(note, today);
   const repeats = due.repeat ? repeatWords(due.repeat) : 'Never';
+  const end = due.repeat ? endWords(due.repeat, today) : undefined;
 
   return (
     <Group footer={due.dueTime ? REMINDER_CAVEAT : undefined}>
@@ -127,18 +128,29 @@ function DueRows({ note, due }: { note: Note; due: Due }): ReactNode {
       <Row
         label="Repeat"
         glyph={Repeat}
-        aria-label={`Repeat: ${repeats}`}
+        detail={end}
+        aria-label={`Repeat: ${repeats}${end ? `. ${end}` : ''}`}
         onPress={() => openSheet('Repeat', <RepeatEditor due={due} onChange={setRepeat} />)}
       >
-        <Text variant="secondary" color={due.repeat ? 'ink' : 'pencil'}>
-          {repeats}
-        </Text>
-        <Icon glyph={ChevronsUpDown} size={16} />
+        <View style={styles.choice}>
+          <Text variant="secondary" color={due.repeat ? 'ink' : 'pencil'} style={styles.chosen}>
+            {repeats}
+          </Text>
+          <Icon glyph={ChevronsUpDown} size={16} />
+        </View>
       </Row>
     </Group>
   );
 }
 
 const styles = StyleSheet.create({
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginLeft: 'auto',
+    maxWidth: '100%',
+  },
+  chosen: { flexShrink: 1 },
   field: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto', marginRight: -space.md },
 });
