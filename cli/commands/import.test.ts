@@ -26,7 +26,8 @@ test.each(['backup.json', 'backup.ZIP'])('%s moves the notes to another device',
   expect(statSync(file).mode & 0o777).toBe(0o600);
 
   expect(await second.json(['import', file])).toMatchObject([{ new: 3, unchanged: 0 }]);
-  expect(await second.json(['list'])).toEqual(await first.json(['list']));
+  const list = ['list', '--offline'];
+  expect(await second.json(list)).toEqual(await first.json(list));
   expect((await second.run(['import', file])).stdout).toBe('Notesort backup: 3 unchanged\n');
 });
 
