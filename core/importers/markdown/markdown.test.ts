@@ -111,3 +111,8 @@ test('an empty note or a drawing among picked files refuses none of them', async
   );
   expect(summary).toMatchObject({ new: 1, whySkipped: [{ examples: ['Untitled.md'] }] });
 });
+
+test('a note that opens with a link in quotes is not taken for JSON', async () => {
+  const { texts } = await importText('Untitled.md', '["On leeks"](https://a.example)');
+  expect(texts).toEqual(['["On leeks"](https://a.example)']);
+});

@@ -1,4 +1,5 @@
-const DATA = /^\s*(?:\{\s*(?:["}]|$)|\[\s*(?:[{"]|\]\s*$)|<\?xml|<!doctype|<html|%PDF-|\{\\rtf)/i;
+const DATA =
+  /^\s*(?:\{\s*(?:["}]|$)|\[\s*(?:\{|"(?![^\]\n]*\]\()|\]\s*$)|<\?xml|<!doctype|<html|%PDF-|\{\\rtf)/i;
 
 /** Whether a file begins as typed text, and not as binary data, JSON or a web page. */
 export function isPlainText(head: string): boolean {
