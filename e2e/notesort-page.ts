@@ -6,6 +6,9 @@ import {
   type Page,
 } from '@playwright/test';
 
+/** A card shows the hashtags that end its note as tags, apart from the words. */
+const wordsOf = (text: string) => text.replace(/(?:\s+#\p{L}*)+$/u, '').trim();
+
 /** The app, in the words of someone who uses it. */
 export class NotesortPage {
   readonly field: Locator;
@@ -26,7 +29,7 @@ export class NotesortPage {
   }
 
   card(text: string) {
-    return this.cards.filter({ hasText: text });
+    return this.cards.filter({ hasText: wordsOf(text) });
   }
 
   badge(text: string) {
@@ -53,7 +56,10 @@ export class NotesortPage {
   }
 
   async open(text: string) {
-    await this.card(text).getByRole('button', { name: text }).first().click();
+    await this.card(text)
+      .getByRole('button', { name: wordsOf(text) })
+      .first()
+      .click();
     await expect(this.editor).toBeVisible();
   }
 

@@ -132,7 +132,7 @@ for (const lapsed of [false, true]) {
 
     await select(app, 'read later');
     await actOnSelection(app, 'Pin');
-    await expect(app.cards.first()).toContainText('pinned');
+    await expect(app.cards.first().getByRole('img', { name: 'pinned' })).toBeVisible();
     await select(app, 'read later');
     await actOnSelection(app, 'Mark read');
     await chooseFilter(app, 'Archived');

@@ -1,4 +1,4 @@
-import { hashtagsOf } from '../model/hashtags';
+import { splitOffHashtags } from '../tags/closing-hashtags';
 import { EMPTY_ITEM, itemsOf } from './checklist-lines';
 
 /** What is offered as a list without being asked: several entries, each a few words. */
@@ -31,18 +31,8 @@ function splitLine(line: string): string[] {
   return [...entries, ...(pair ? pair.slice(1) : [last])];
 }
 
-/** Hashtags at the end are about the whole note, so they stay out of the last entry. */
-function splitOffHashtags(text: string): [string, string[]] {
-  const words = text.trim().split(/(\s+)/);
-  const hashtags: string[] = [];
-  while (words.length > 1 && /^#/.test(words.at(-1) ?? '')) {
-    if (hashtagsOf(words.at(-1) ?? '').length === 0) break;
-    hashtags.unshift(words.splice(-2)[1] ?? '');
-  }
-  return [words.join(''), hashtags];
-}
-
 function readList(text: string): List {
+  // Hashtags at the end are about the whole note, so they stay out of the last entry.
   const [body, hashtags] = splitOffHashtags(text);
   const lines = body.split('\n').flatMap((line) => line.trim() || []);
   const [first = '', ...rest] = lines;

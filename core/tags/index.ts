@@ -1,2 +1,3 @@
+export { wordsBesideTags } from './closing-hashtags';
 export { completeHashtag, unfinishedHashtag } from './complete-hashtag';
 export type { TagUse } from './list-tags';

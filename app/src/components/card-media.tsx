@@ -8,6 +8,7 @@ import { Chip } from '../ui/chip';
 import { radius, space } from '../ui/tokens';
 import { hostOf } from './links/address-label';
 import { LinkSummary } from './links/link-summary';
+import { PreviewChip } from './links/preview-chip';
 
 /** Such a card shows its link's headline in place of its text. */
 export function isOnlyLink(note: Note): boolean {
@@ -20,21 +21,28 @@ interface Props {
   compact?: boolean;
 }
 
-/** The link inside a longer note: its host, or its preview once that is loaded. */
+/** The link inside a longer note: its host and the offer of a preview, or that preview. */
 export function CardMedia({ note, query, compact }: Props): ReactNode {
   if (note.url === null || isOnlyLink(note)) return null;
-  if (note.linkTitle === null && note.linkThumbPath === null) {
-    return <Chip look="bare" glyph={Link} label={hostOf(note.url)} />;
-  }
+  const loaded = note.linkTitle !== null || note.linkThumbPath !== null;
   return (
-    <View style={styles.inset}>
-      <LinkSummary note={note} query={query} shape={compact ? 'tile' : 'inset'} />
+    <View style={styles.line}>
+      {loaded ? (
+        <View style={styles.inset}>
+          <LinkSummary note={note} query={query} shape={compact ? 'tile' : 'inset'} />
+        </View>
+      ) : (
+        <Chip look="bare" glyph={Link} label={hostOf(note.url)} />
+      )}
+      <PreviewChip note={note} />
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   inset: {
+    width: '100%',
     padding: space.sm,
     borderRadius: radius.chip,
     borderWidth: 1,

@@ -1,4 +1,4 @@
-import { isBlank, type Note } from '@notesort/core';
+import { isBlank, wordsBesideTags, type Note } from '@notesort/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -21,11 +21,12 @@ interface Props {
 export function CardText({ note, query, compact, onOpen }: Props): ReactNode {
   if (isBlank(note.text)) return null;
   const list = checklistPreview(note.text, query);
+  const words = wordsBesideTags(list ? list.title || 'Checklist' : note.text, note.tags);
   return (
     <>
       <Touchable onPress={onOpen} style={[styles.target, list && styles.heading]}>
         <HighlightedText
-          text={excerpt(list ? list.title || 'Checklist' : note.text, query)}
+          text={excerpt(words, query)}
           query={list?.title === '' ? undefined : query}
           numberOfLines={compact ? 7 : 4}
           variant={compact ? 'secondary' : 'body'}

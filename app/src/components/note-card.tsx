@@ -66,12 +66,12 @@ export const NoteCard = memo(function NoteCard(props: Props): ReactNode {
           <CategoryBadge note={note} />
           <CategoryGuesses note={note} />
           <DueChip note={note} />
-          <DateSuggestionChip note={note} />
           <PriorityDot note={note} />
-          <PreviewChip note={note} />
-          <MakeChecklistChip note={note} />
           <CardMarks note={note} />
           <CardTags note={note} query={query} />
+          <DateSuggestionChip note={note} />
+          <MakeChecklistChip note={note} />
+          {isOnlyLink(note) && <PreviewChip note={note} />}
         </View>
         {(corner || !compact) && (
           <View style={styles.time}>{corner ?? <WrittenAt note={note} />}</View>
@@ -92,6 +92,13 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.slip,
   }),
   footer: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  facts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
   time: { paddingTop: space.xs },
 }));

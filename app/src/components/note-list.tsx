@@ -14,7 +14,7 @@ import { space } from '../ui/tokens';
 import { usePane } from '../ui/use-pane';
 import { SwipeableCard } from './organise/swipeable-card';
 
-const GRID_COLUMN_WIDTH = 190;
+const GRID_COLUMN_WIDTH = 220;
 /** The last card can scroll clear of a toast or the selection bar. */
 const ROOM_FOR_BAR = 88;
 // A browser would blur the capture field on any scroll, also the one that follows a save.

@@ -58,6 +58,8 @@ const styles = StyleSheet.create((theme) => ({
   label: { flexShrink: 1 },
   target: {
     maxWidth: '100%',
+    minHeight: size.touch,
+    justifyContent: 'center',
     paddingVertical: (size.touch - CHIP_HEIGHT) / 2,
     marginVertical: (CHIP_HEIGHT - size.touch) / 2,
     borderRadius: radius.chip,
