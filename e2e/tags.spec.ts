@@ -16,10 +16,17 @@ test('tags are suggested while typing, in the capture field and in a note', asyn
   await expect(app.card('call Priya #work back')).toBeVisible();
 
   await app.open('call Priya');
+  await page.getByRole('textbox', { name: 'Add a tag' }).click();
   await expect(button(app, /^Use tag/)).toHaveText(['#garden', '#job']);
   await page.getByRole('textbox', { name: 'Add a tag' }).fill('ga');
   await button(app, 'Use tag garden').click();
   await expect(button(app, /^Remove tag/)).toHaveText(['#work', '#garden']);
+});
+
+test('a closing hashtag shows once on the card, and stays in the text', async ({ app }) => {
+  await expect(app.card('invoice').getByText('#work')).toHaveCount(1);
+  await app.open('send the invoice');
+  await expect(app.editor).toHaveValue('send the invoice #work');
 });
 
 test('a tap on a tag filters the Inbox, as does the sheet', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,8 +11,16 @@ interface Props {
   children: ReactNode;
 }
 
+const OnSlip = createContext(false);
+
+/** A plain group within this adds its rows to the slip around it, and draws none of its own. */
+export function SameSlip({ children }: { children: ReactNode }): ReactNode {
+  return <OnSlip value>{children}</OnSlip>;
+}
+
 /** Rows on one slip. */
 export function Group({ title, footer, children }: Props): ReactNode {
+  if (use(OnSlip) && !title && !footer) return children;
   return (
     <View style={styles.group}>
       {title && (
@@ -30,7 +38,7 @@ export function Group({ title, footer, children }: Props): ReactNode {
         <View style={styles.rows}>{children}</View>
       </View>
       {footer && (
-        <Text variant="secondary" color="pencil" style={styles.footer}>
+        <Text variant="footnote" color="pencil" style={styles.footer}>
           {footer}
         </Text>
       )}
@@ -40,8 +48,8 @@ export function Group({ title, footer, children }: Props): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   group: { gap: space.sm },
-  title: { textTransform: 'uppercase', letterSpacing: 0.8, paddingHorizontal: space.xs },
-  footer: { paddingHorizontal: space.xs },
+  title: { textTransform: 'uppercase', letterSpacing: 0.8, paddingHorizontal: space.lg },
+  footer: { paddingHorizontal: space.lg },
   slip: {
     overflow: 'hidden',
     backgroundColor: theme.colors.slip,

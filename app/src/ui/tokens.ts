@@ -34,6 +34,7 @@ export const typeScale = {
   body: { fontFamily: regular, fontSize: 16, lineHeight: 23 },
   strong: { fontFamily: medium, fontSize: 16, lineHeight: 23 },
   secondary: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
+  footnote: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: medium, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
   annotation: { fontFamily: mono, fontSize: 12, lineHeight: 16 },

@@ -23,6 +23,8 @@ interface Props {
   onName: (name: string) => void;
   /** A name that was typed but not entered is still meant, when the field goes away. */
   entersOnLeaving?: boolean;
+  /** Tags that are already there. They share the line with the field. */
+  children?: ReactNode;
 }
 
 /** A row in which a tag is named. */
@@ -30,6 +32,8 @@ export function TagField(props: Props): ReactNode {
   const { label, action, initialName = '', autoFocus, offers, onName, entersOnLeaving } = props;
   const [typed, setTyped] = useState(initialName);
   const [problem, setProblem] = useState<string>();
+  // They stay after a blur, which in a browser comes before the click on one of them.
+  const [suggests, setSuggests] = useState(autoFocus === true);
   const ready = typed.trim() !== '';
 
   function type(next: string): void {
@@ -55,23 +59,27 @@ export function TagField(props: Props): ReactNode {
     <View style={styles.line}>
       <View style={styles.field}>
         <Icon glyph={Hash} />
-        <Input
-          label={label}
-          placeholder={label}
-          autoFocus={autoFocus}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="done"
-          blurOnSubmit={false}
-          value={typed}
-          onChangeText={type}
-          onSubmitEditing={() => ready && enter(typed)}
-          style={styles.input}
-        />
+        <View style={styles.entries}>
+          {props.children}
+          <Input
+            label={label}
+            placeholder={label}
+            autoFocus={autoFocus}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="done"
+            blurOnSubmit={false}
+            value={typed}
+            onChangeText={type}
+            onSubmitEditing={() => ready && enter(typed)}
+            onFocus={() => setSuggests(true)}
+            style={styles.input}
+          />
+        </View>
         {ready && <Button kind="plain" label={action} onPress={() => enter(typed)} />}
       </View>
       <FieldError message={problem} />
-      {offers && <TagSuggestions typed={typed} offers={offers} onPick={enter} />}
+      {offers && suggests && <TagSuggestions typed={typed} offers={offers} onPick={enter} />}
     </View>
   );
 }
@@ -79,5 +87,12 @@ export function TagField(props: Props): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   line: { paddingHorizontal: space.lg, borderTopWidth: 1, borderTopColor: theme.colors.rule },
   field: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
-  input: { flex: 1 },
+  entries: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  input: { flexGrow: 1, flexBasis: 80 },
 }));

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { DateSuggestion } from '../../components/dates/date-suggestion';
 import { useLive } from '../../data/use-live';
 import { EmptyState } from '../../ui/empty-state';
-import { Group } from '../../ui/group';
+import { Group, SameSlip } from '../../ui/group';
 import { ScrollColumn, StackScreen } from '../../ui/screen';
 import { CategoryRow } from './category-row';
 import { DeleteButton } from './delete-button';
@@ -16,7 +16,7 @@ import { WithLink } from './link/with-link';
 import { PhotosSection } from './photos-section';
 import { PriorityRow } from './priority-row';
 import { ShelveButtons } from './shelve-buttons';
-import { TagsSection } from './tags-section';
+import { TagsRow } from './tags-row';
 import { TextSection } from './text-section';
 
 export function NoteScreen(): ReactNode {
@@ -48,22 +48,25 @@ export function NoteScreen(): ReactNode {
   );
 }
 
-/** Each section takes the note, and renders nothing where it does not apply. */
+/** What the note says, then how it is filed, then when it is due. */
 function Sections({ note }: { note: Note }): ReactNode {
+  const dated = note.category === 'task' && note.dueDate !== null;
   return (
     <ScrollColumn>
       <WithLink note={note}>
-        <TextSection note={note} />
+        <TextSection note={note}>
+          <PhotosSection note={note} />
+        </TextSection>
       </WithLink>
-      <PhotosSection note={note} />
-      <Group>
-        <CategoryRow note={note} />
-        <DoneRow note={note} />
-        <PriorityRow note={note} />
-      </Group>
       <DateSuggestion note={note} />
-      <DueSection note={note} />
-      <TagsSection note={note} />
+      <Group>
+        <DoneRow note={note} />
+        <CategoryRow note={note} />
+        <PriorityRow note={note} />
+        <TagsRow note={note} />
+        <SameSlip>{!dated && <DueSection note={note} />}</SameSlip>
+      </Group>
+      {dated && <DueSection note={note} />}
     </ScrollColumn>
   );
 }

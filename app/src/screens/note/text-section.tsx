@@ -10,6 +10,7 @@ import { HashtagSuggestions } from '../../components/tags/hashtag-suggestions';
 import { WrittenAt } from '../../components/written-at';
 import { Chip, ChipTarget } from '../../ui/chip';
 import { FieldError } from '../../ui/field-error';
+import { SameSlip } from '../../ui/group';
 import { GrowingInput } from '../../ui/growing-input';
 import type { Glyph } from '../../ui/icon';
 import { radius, space } from '../../ui/tokens';
@@ -17,7 +18,8 @@ import { ChecklistEditor } from './checklist-editor';
 import { useLeaveGuard } from './use-leave-guard';
 import { useNoteText } from './use-note-text';
 
-export function TextSection({ note }: { note: Note }): ReactNode {
+/** The note's words. `children` are further rows of their slip. */
+export function TextSection({ note, children }: { note: Note; children: ReactNode }): ReactNode {
   const { text, problem, unsaved, type, toggle } = useNoteText(note);
   useLeaveGuard(unsaved ? problem : undefined);
   const makeChecklist = useMakeChecklist(note);
@@ -28,54 +30,55 @@ export function TextSection({ note }: { note: Note }): ReactNode {
   const canBeList = !isBlank(text) && !isBareAddress(text) && !unsaved;
 
   return (
-    <View>
-      <View style={styles.slip}>
-        {hasItems && !typing ? (
-          <ChecklistEditor
-            text={text}
-            type={type}
-            toggle={toggle}
-            onEditText={() => setTyping(true)}
-          />
-        ) : (
-          <GrowingInput
-            ref={input}
-            label="Note text"
-            variant="reading"
-            placeholder="Write something"
-            autoFocus={typing}
-            scrollEnabled={false}
-            value={text}
-            onChangeText={(next) => {
-              setTyping(true);
-              type(next);
-            }}
-            style={styles.input}
+    <View style={styles.slip}>
+      {hasItems && !typing ? (
+        <ChecklistEditor
+          text={text}
+          type={type}
+          toggle={toggle}
+          onEditText={() => setTyping(true)}
+        />
+      ) : (
+        <GrowingInput
+          ref={input}
+          label="Note text"
+          variant="reading"
+          placeholder="Write something"
+          autoFocus={typing}
+          scrollEnabled={false}
+          value={text}
+          onChangeText={(next) => {
+            setTyping(true);
+            type(next);
+          }}
+          style={styles.input}
+        />
+      )}
+      <View style={styles.remarks}>
+        {typing && <HashtagSuggestions text={text} onChange={type} input={input} />}
+        <FieldError message={problem} />
+      </View>
+      <View style={styles.footer}>
+        <WrittenAt note={note} full />
+        {hasItems && (
+          <Switcher
+            glyph={typing ? ListChecks : TextCursor}
+            label={typing ? 'Show checklist' : 'Edit as text'}
+            onPress={() => setTyping(!typing)}
           />
         )}
-        <View style={styles.footer}>
-          <WrittenAt note={note} full />
-          {hasItems && (
-            <Switcher
-              glyph={typing ? ListChecks : TextCursor}
-              label={typing ? 'Show checklist' : 'Edit as text'}
-              onPress={() => setTyping(!typing)}
-            />
-          )}
-          {!hasItems && canBeList && (
-            <Switcher
-              glyph={ListChecks}
-              label="Make checklist"
-              onPress={() => {
-                setTyping(false);
-                makeChecklist();
-              }}
-            />
-          )}
-        </View>
+        {!hasItems && canBeList && (
+          <Switcher
+            glyph={ListChecks}
+            label="Make checklist"
+            onPress={() => {
+              setTyping(false);
+              makeChecklist();
+            }}
+          />
+        )}
       </View>
-      {typing && <HashtagSuggestions text={text} onChange={type} input={input} />}
-      <FieldError message={problem} />
+      <SameSlip>{children}</SameSlip>
     </View>
   );
 }
@@ -90,6 +93,7 @@ function Switcher(props: { glyph: Glyph; label: string; onPress: () => void }): 
 
 const styles = StyleSheet.create((theme) => ({
   slip: {
+    overflow: 'hidden',
     borderRadius: radius.slip,
     borderWidth: 1,
     borderColor: theme.colors.rule,
@@ -97,11 +101,12 @@ const styles = StyleSheet.create((theme) => ({
     _web: { '_focus-within': { borderColor: theme.colors.ink } },
   },
   input: {
-    minHeight: 116,
+    minHeight: 84,
     paddingHorizontal: space.lg,
     paddingTop: space.lg,
     paddingBottom: space.md,
   },
+  remarks: { paddingHorizontal: space.lg },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,0 +1,35 @@
+import type { Note } from '@notesort/core';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { TagField } from '../../components/tags/tag-field';
+import { useCommands } from '../../data/use-commands';
+import { Chip, ChipTarget } from '../../ui/chip';
+
+export function TagsRow({ note }: { note: Note }): ReactNode {
+  const { run } = useCommands();
+  return (
+    <TagField
+      label="Add a tag"
+      action="Add"
+      entersOnLeaving
+      offers={(tag) => !note.tags.some(({ id }) => id === tag.id)}
+      onName={(name) => run(({ tags }) => tags.add([note.id], name))}
+    >
+      {note.tags.map((tag) => (
+        <ChipTarget
+          key={tag.id}
+          aria-label={`Remove tag ${tag.name}`}
+          onPress={() => run((core) => core.tags.remove(note.id, tag.id))}
+          style={styles.tag}
+        >
+          <Chip color="ink" label={`#${tag.name}`} endGlyph={X} />
+        </ChipTarget>
+      ))}
+    </TagField>
+  );
+}
+
+// A tap removes a tag, so the targets of two lines must not overlap.
+const styles = StyleSheet.create({ tag: { marginVertical: 0 } });
