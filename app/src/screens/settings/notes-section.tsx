@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { Group } from '../../ui/group';
 import { LinkRow } from '../../ui/link-row';
-import { ShortcutsRow } from '../shortcuts/shortcuts-row';
 import { TrashRow } from '../trash/trash-row';
 
 export function NotesSection(): ReactNode {
@@ -12,7 +11,6 @@ export function NotesSection(): ReactNode {
     <Group title="Notes">
       <LinkRow label="Tags" glyph={Hash} onPress={() => router.navigate('/tags')} />
       <TrashRow />
-      <ShortcutsRow />
     </Group>
   );
 }

@@ -12,12 +12,13 @@ import { SortingSection } from './sorting-section';
 import { SubscriptionSection } from './subscription-section';
 import { SyncSection } from './sync-section';
 
+/** Places to go, how the app behaves, where the notes are kept, and last the app itself. */
 export function SettingsScreen(): ReactNode {
   return (
     <TabScreen title="Settings">
       <ScrollColumn>
-        <AppearanceSection />
         <NotesSection />
+        <AppearanceSection />
         <SortingSection />
         <ManualSortNotice />
         <RemindersSection />
