@@ -35,7 +35,7 @@ export async function updateSyncState(tx: Db, changes: Partial<SyncState>): Prom
 export interface Agreement {
   readonly target: SyncTarget;
   readonly account: string;
-  /** The place was not there, and has just been made. */
+  /** The place that this device knew was gone, and has just been made again. */
   readonly isNew: boolean;
   /** For a device that has no name yet. */
   readonly newId: () => string;

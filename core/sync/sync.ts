@@ -142,7 +142,8 @@ export function createSync(
   }
 
   async function mergeWith(remote: SyncRemote, target: SyncTarget): Promise<void> {
-    const isNew = !(await store.read(readSyncState)) || (await isGone(remote.pull(null)));
+    const before = await store.read(readSyncState);
+    const isNew = before?.question === null && (await isGone(remote.pull(null)));
     await remote.create();
     const account = await remote.account();
     await store.write((tx) => startSyncing(tx, { target, account, isNew, newId }));

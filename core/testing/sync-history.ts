@@ -105,7 +105,9 @@ export async function playHistory(seed: number): Promise<void> {
   }
 
   for (let count = 0; count < 3; count++) {
-    const clock = { ...createFakeClock(), after: () => () => {} };
+    // In UTC, with no time zone to look up, which every job would do at every step.
+    const toLocal = (moment: Date) => moment.toISOString().slice(0, 16);
+    const clock = { ...createFakeClock(undefined, 'UTC'), toLocal, after: () => () => {} };
     if (random(2)) clock.advance((random(240) - 120) * HOUR);
     const { sql, life } = mortal(openNodeSql(':memory:'));
     async function meanwhile() {
