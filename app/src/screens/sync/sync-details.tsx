@@ -16,7 +16,7 @@ import { SyncQuestion } from './sync-question';
 import { SyncSwitch } from './sync-switch';
 import { WhatIsUploaded } from './what-is-uploaded';
 
-const CARRY_ON = 'You can keep writing. Changes wait on this device until they can be sent.';
+const CARRY_ON = 'You can keep writing: everything is saved on this device.';
 const ADVICE: Partial<Record<SyncFailure, string>> = {
   quota: 'Free some iCloud storage in the Settings app, and sync resumes by itself.',
 };

@@ -1,0 +1,183 @@
+import { readFile } from 'node:fs/promises';
+
+import { expectNoViolations } from '../expect-no-violations';
+import type { NotesortPage } from '../notesort-page';
+import { actOnSelection, button, select } from '../organising';
+import { quarters, storedPhotos } from '../sample-photos';
+import {
+  enterLogin,
+  field,
+  openSyncDetails,
+  openSyncSetup,
+  syncSwitch,
+  type Login,
+} from '../syncing';
+import { expect, expectUpToDate, syncInTurn, test, turnOn } from './two-devices';
+
+const alert = ({ page }: NotesortPage) => page.getByRole('alert');
+const signedIn = ({ username, password }: Login) => ({
+  authorization: `Basic ${btoa(`${username}:${password}`)}`,
+});
+
+test('two profiles sync a note, a tag, a photo, a habit’s tick and a deletion', async ({
+  app,
+  other,
+  login,
+}) => {
+  test.slow();
+  await app.capture('the view from the hill #walks');
+  await app.open('the view');
+  const chooser = app.page.waitForEvent('filechooser');
+  await button(app, /^Add photo/).click();
+  await (await chooser).setFiles(await quarters(app.page));
+  await expect(button(app, /^Open photo/)).toBeVisible();
+  await app.back();
+  await app.capture('water the plants every day');
+  await other.capture('old door code 4471');
+
+  await turnOn(app, login);
+  await turnOn(other, login);
+  await expect(other.cards).toHaveCount(3);
+  await expect(
+    other
+      .card('the view')
+      .getByRole('button', { name: /#?walks$/ })
+      .last(),
+  ).toBeVisible();
+  await expect(other.card('the view').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+  const fullSize = async ({ page }: NotesortPage) =>
+    (await storedPhotos(page)).flatMap(({ size, bytes }) => (size === '800x600' ? [bytes] : []));
+  expect(await fullSize(other)).toEqual([(await fullSize(app))[0]]);
+  await syncInTurn(app);
+  await expect(app.card('old door code')).toBeVisible();
+
+  await other.goTo('Today');
+  await other.page.getByRole('checkbox', { name: 'Done: water the plants' }).click();
+  await expect(other.page.getByText('Nothing due today.')).toBeVisible();
+  await select(app, 'old door code');
+  await actOnSelection(app, 'Delete');
+  await syncInTurn(other, app, other);
+
+  for (const device of [app, other]) {
+    await expect(device.card('water the plants')).toContainText('Tomorrow');
+    await expect(device.cards).toHaveCount(2);
+  }
+  await other.goTo('Settings');
+  await button(other, /^Tags/).click();
+  await expect(button(other, /walks/)).toBeVisible();
+});
+
+test('the connection test names a wrong password, and passes the right one', async ({
+  app,
+  login,
+}) => {
+  await openSyncSetup(app);
+  await enterLogin(app, { ...login, password: 'wrong' });
+  await button(app, 'Test connection').click();
+  await expect(alert(app)).toHaveText('The server did not accept the name and password.');
+  await field(app.page, 'Password').fill(login.password);
+  await button(app, 'Test connection').click();
+  await expect(alert(app)).toContainText('The connection works');
+});
+
+test('the connection test names missing CORS', async ({ app, login, request }) => {
+  // CouchDB sets CORS for each of its host names, so closing this one disturbs no other test.
+  const url = new URL(login.url);
+  const setting = `${url.origin}/_node/_local/_config/cors:localhost/origins`;
+  const data = JSON.stringify('https://elsewhere.test');
+  await expect(await request.put(setting, { headers: signedIn(login), data })).toBeOK();
+  url.hostname = 'localhost';
+
+  await openSyncSetup(app);
+  await enterLogin(app, { ...login, url: url.href });
+  for (const action of ['Test connection', 'Turn on sync']) {
+    await button(app, action).click();
+    await expect(alert(app)).toContainText('CORS');
+  }
+});
+
+test('offline, a banner shows and a note waits, and it goes by itself on reconnecting', async ({
+  app,
+  other,
+  login,
+  context,
+}) => {
+  await turnOn(app, login);
+  await context.setOffline(true);
+  await app.capture('Gate B12');
+  await expect(alert(app)).toContainText('No connection');
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await app.page.emulateMedia({ colorScheme });
+    await expectNoViolations(app.page, `Banner, ${colorScheme}`);
+  }
+  await alert(app).getByRole('link').click();
+  await expect(app.page.getByRole('main').getByText(/ 1 waiting$/)).toBeVisible();
+  await expectNoViolations(app.page, 'Sync, failing');
+
+  await context.setOffline(false);
+  await expectUpToDate(app);
+  await turnOn(other, login);
+  await expect(other.card('Gate B12')).toBeVisible();
+});
+
+test('after Remove from cloud, the other profile keeps its notes and asks first', async ({
+  app,
+  other,
+  login,
+  request,
+}) => {
+  const exists = async () => (await request.get(login.url, { headers: signedIn(login) })).ok();
+  await app.capture('old door code 4471');
+  await turnOn(app, login);
+  await turnOn(other, login);
+
+  await openSyncDetails(app);
+  await button(app, /^Remove from cloud/).click();
+  await expect(app.page.getByRole('dialog')).toContainText(login.url);
+  await button(app, 'Remove').click();
+  await expect(button(app, 'Turn on sync')).toBeVisible();
+
+  await other.launch();
+  await expect(other.card('old door code')).toBeVisible();
+  await alert(other).getByRole('link').click();
+  await expect(other.page.getByText('Upload your notes again?')).toBeVisible();
+  await expectNoViolations(other.page, 'Sync, asking');
+  expect(await exists()).toBe(false);
+  await button(other, 'Upload again').click();
+  await expectUpToDate(other);
+  expect(await exists()).toBe(true);
+});
+
+test('the password outlasts a reload, is in no export, and goes with the switch', async ({
+  app,
+  page,
+  login,
+}) => {
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await app.capture('old door code 4471');
+  await turnOn(app, login);
+  await app.launch();
+  await syncInTurn(app);
+
+  await app.goTo('Settings');
+  const download = page.waitForEvent('download');
+  await button(app, /^Export as JSON/).click();
+  const exported = await readFile(await (await download).path(), 'utf8');
+  expect([exported.includes('door code'), exported.includes(login.password)]).toEqual([
+    true,
+    false,
+  ]);
+
+  await app.launch();
+  await app.goTo('Settings');
+  expect(await stored()).toContain(login.password);
+  await syncSwitch(app).click();
+  await expect(syncSwitch(app)).not.toBeChecked();
+  await expect.poll(stored).not.toContain(login.password);
+
+  const requests: string[] = [];
+  page.on('request', (request) => requests.push(request.url()));
+  await app.launch();
+  await app.capture('written with sync off');
+  expect(requests.filter((url) => url.startsWith(new URL(login.url).origin))).toEqual([]);
+});
