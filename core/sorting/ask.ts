@@ -23,6 +23,7 @@ function withinLimit<T>(clock: Clock, call: Promise<T>): Promise<T> {
 /**
  * What the system's model said of the owner's filed notes is not kept. Those that the built-in model
  * reads as it reads this note are taken to have had this answer, so that they can overrule it.
+ * Of the rest only corrections count, or ticked tasks would draw in every note on their topic.
  */
 function followOwnerAfterSystem(
   answer: Answer | null,
@@ -33,7 +34,9 @@ function followOwnerAfterSystem(
   const followed = followOwner(
     { category: said, confidence: answer?.confidence ?? 0 },
     reading.vector,
-    examples.map((one) => (one.predicted === read ? { ...one, predicted: said } : one)),
+    examples
+      .filter(({ category, predicted }) => predicted === read || predicted !== category)
+      .map((one) => (one.predicted === read ? { ...one, predicted: said } : one)),
   );
   return followed.category === said ? answer : followed;
 }

@@ -211,3 +211,11 @@ test.each([
   expect((await add(ANOTHER)).category).toBe(chosen);
   expect((await add('slept badly again')).category).toBe(unrelated);
 });
+
+test('ticked tasks do not draw in a note on their topic that both models file elsewhere', async () => {
+  const systemSorter = sorterOf(async () => ({ category: 'waiting', confidence: 0.9 }));
+  const { core, add } = await createTestCore({ systemSorter, loadWeights: realWeights });
+  const tasks = ['call', 'ring', 'email', 'pay', 'book'].map((verb) => `${verb} the plumber`);
+  await core.notes.file(await core.notes.captureMany(tasks), 'task');
+  expect((await add('waiting for the plumber')).category).toBe('waiting');
+});
