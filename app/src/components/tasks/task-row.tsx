@@ -1,4 +1,4 @@
-import { taskTitle, isOverdue, type LocalDate, type Note } from '@notesort/core';
+import { taskTitle, isOverdue, wordsBesideTags, type LocalDate, type Note } from '@notesort/core';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Flame from 'lucide-react-native/icons/flame';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -57,7 +57,7 @@ export const TaskRow = memo(function TaskRow({ note, day }: Props): ReactNode {
       )}
       <View style={styles.words}>
         <Touchable onPress={open}>
-          <Text numberOfLines={2}>{title}</Text>
+          <Text numberOfLines={2}>{wordsBesideTags(title, note.tags)}</Text>
         </Touchable>
         <View style={styles.facts}>
           <DueChip note={note} under={day} />
