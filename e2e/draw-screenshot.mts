@@ -7,15 +7,19 @@ const PHONE = { width: 390, height: 844 };
 
 /** Oldest first. The model files them; nothing is corrected for the picture. */
 const NOTES = [
-  ['05T08:12', 'Tyre pressure 33 front, 31 rear'],
+  ['04T19:00', 'Take the vitamins every day'],
+  ['04T19:02', 'Water the plants every Wednesday'],
+  ['04T19:12', 'Return the library books by Tuesday'],
+  ['05T08:30', 'Book the car service on Wed'],
+  ['05T09:10', 'Pick up the parcel Wed 5:30pm'],
   ['05T12:40', 'See the northern lights some day'],
   ['05T18:05', 'Octopuses have three hearts and blue blood'],
   ['05T21:30', 'Long walk by the river. Felt like myself again.'],
   ['06T07:48', 'Wifi at the cabin: pinecone2019'],
-  ['06T08:15', 'Waiting for the plumber to send a quote'],
-  ['06T09:02', 'An app that pairs up dog walkers on the same street'],
-  ['06T09:26', 'Send Priya the revised budget #work'],
-  ['06T09:41', 'Buy milk'],
+  ['06T08:15', 'Waiting for the plumber to send a quote #house'],
+  ['06T09:02', 'An app that pairs up dog walkers on the same street #side-project'],
+  ['06T09:26', 'Send Priya the budget today 3pm'],
+  ['06T09:41', 'Buy for tonight\n- [x] lemons\n- [ ] basil'],
 ] as const;
 
 const browser = await chromium.launch({ executablePath: findChromium() });
@@ -25,7 +29,9 @@ const page = await browser.newPage({
   locale: 'en-GB',
   reducedMotion: 'reduce',
 });
-await page.clock.setSystemTime('2027-01-06T07:00');
+// A headless browser always says that notifications are denied.
+await page.addInitScript(`Object.defineProperty(Notification, 'permission', { value: 'granted' })`);
+await page.clock.setSystemTime('2027-01-04T07:00');
 await page.goto(process.argv[2] ?? 'http://127.0.0.1:4680/');
 
 const field = page.getByRole('textbox', { name: 'New note' });
@@ -33,25 +39,31 @@ for (const [time, text] of NOTES) {
   await page.clock.setSystemTime(`2027-01-${time}`);
   await field.fill(text);
   await field.press('Enter');
-  const card = page.getByRole('article').filter({ hasText: text });
+  const card = page.getByRole('article').filter({ hasText: text.slice(0, 15) });
   await card.getByRole('button', { name: /^Category: (?!sorting)/ }).waitFor();
 }
 
 async function picture(): Promise<string> {
+  await page.mouse.move(0, 0);
   await page.waitForTimeout(1000);
   return `<img src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`;
 }
 
-const light = await picture();
+await page.reload();
+await page.getByRole('article').first().waitFor();
+const list = await picture();
+await page.getByRole('tab', { name: 'Today' }).click();
+const today = await picture();
+await page.getByRole('tab', { name: 'Inbox' }).click();
 await page.emulateMedia({ colorScheme: 'dark' });
 await page.getByRole('radio', { name: 'Grid' }).click();
-const dark = await picture();
+const grid = await picture();
 
 await page.goto('about:blank');
-await page.setViewportSize({ width: 2 * PHONE.width + 120, height: PHONE.height + 80 });
+await page.setViewportSize({ width: 3 * PHONE.width + 160, height: PHONE.height + 80 });
 await page.setContent(`<style>
   body { margin: 0; padding: 40px; display: flex; gap: 40px; background: #CDD6C9 }
   img { width: ${PHONE.width}px; border-radius: 20px; box-shadow: 0 8px 24px #11161333 }
-</style>${light}${dark}`);
+</style>${list}${today}${grid}`);
 await page.screenshot({ path: 'docs/screenshot.png' });
 await browser.close();
