@@ -53,6 +53,8 @@ export function Board({ inbox }: { inbox: Inbox }): ReactNode {
         <ScrollView
           ref={scroller}
           horizontal
+          // The arrow keys scroll it, also while it holds no card to focus.
+          tabIndex={0}
           scrollEnabled={!gripped}
           showsHorizontalScrollIndicator={wide}
           snapToInterval={wide ? undefined : step}
