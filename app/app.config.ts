@@ -115,6 +115,7 @@ const config: ExpoConfig = {
         ],
       },
     ],
+    './plugins/with-widget-guard.ts',
     './plugins/with-sync.ts',
     './plugins/with-backup-rules.ts',
     './plugins/with-siri-intents.ts',

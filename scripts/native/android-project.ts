@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import plugins, { type AndroidConfig } from 'expo/config-plugins.js';
+import { checkProviders } from './android-providers';
 import { againstReasons, differences } from './findings';
 
 type Manifest = AndroidConfig.Manifest.AndroidManifest;
@@ -102,6 +103,7 @@ export async function checkAndroidProject(
   return [
     ...againstReasons('Android permissions', mergedPermissions(manifests), PERMISSIONS),
     ...checkEntrances(app, manifests),
+    ...checkProviders(manifests),
     ...(await checkBackupRules(app, join(android, 'app/src/main/res'))),
   ];
 }
