@@ -6,13 +6,25 @@ import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { imageFromFile } from '../photos/image-from-file';
 import type { IncomingShare } from './take-share';
 
+/** The core refuses it as it does a damaged photo, so that the rest of the share is saved. */
+function unreadable(cause: unknown): ImageSource {
+  const refuse = (): Promise<never> =>
+    Promise.reject(
+      new UserError('bad-input', 'A photo could not be read. Share it again.', { cause }),
+    );
+  return { name: null, byteLength: 0, head: refuse, decode: refuse, discard() {} };
+}
+
 /** The other app lends its file only for a while. */
 async function copyOf(uri: string): Promise<ImageSource> {
   const copy = new File(Paths.cache, `shared-${randomUUID()}`);
-  await new File(uri).copy(copy).catch((cause: unknown) => {
-    throw new UserError('bad-input', 'The photo could not be read. Share it again.', { cause });
-  });
-  return imageFromFile(copy.uri, null);
+  try {
+    await new File(uri).copy(copy);
+    return imageFromFile(copy.uri, null);
+  } catch (cause) {
+    if (copy.exists) copy.delete();
+    return unreadable(cause);
+  }
 }
 
 /** What was just shared, once. It is read as given, since resolving it would visit its link. */
