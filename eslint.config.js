@@ -6,7 +6,15 @@ import tseslint from 'typescript-eslint';
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.cache', 'training', 'app/ios', 'app/android']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '.cache',
+    'test-results',
+    'training',
+    'app/ios',
+    'app/android',
+  ]),
   js.configs.recommended,
   tseslint.configs.strict,
   {

@@ -6,6 +6,7 @@ import { categoryOf, type Outcome } from './decide';
 import { followOwner, type Example } from './learning/follow-owner';
 import { MAX_FAILURES } from './queue';
 import { parseAnswer, SLOW_CALL_MS, SorterBusyError, type Answer, type Sorter } from './sorter';
+import { weighSchedule } from './weigh-schedule';
 
 /** The models that can answer now. The built-in one also supplies guesses and learning. */
 export interface Chain {
@@ -67,7 +68,8 @@ export async function ask(
       }
     }
     if (!reading) return { kind: 'failed' };
-    return answered(followOwner(answerOf(reading), reading.vector, examples));
+    const answer = weighSchedule(answerOf(reading), note);
+    return answered(followOwner(answer, reading.vector, examples));
   } catch (failure) {
     if (failure instanceof SorterBusyError) throw failure;
     return { kind: 'failed' };

@@ -67,6 +67,8 @@ export function useCapture(onSaved: (note: Note) => void, intake: PhotoIntake): 
   function saved(note: Note): void {
     date.forget();
     onSaved(note);
+    // Saving emptied the draft, but it may have waited for photos while the next note was begun.
+    if (latest.current !== '') core.draft.save(latest.current).catch(report);
     sayIfRepeated(note);
   }
 
