@@ -2,7 +2,7 @@
 export type Pace = (work: number) => Promise<void> | undefined;
 
 /** About 4 ms on Hermes, which leaves a slow phone room within a 16 ms frame. */
-const SLICE = 450_000;
+const SLICE = 330_000;
 
 export function createPace(pause: () => Promise<void>): Pace {
   let done = 0;
