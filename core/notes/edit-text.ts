@@ -5,10 +5,11 @@ import type { Note } from '../model/note';
 import { isBlank, textProblem } from '../model/note-text';
 import { tagKey } from '../model/tag';
 import type { Context } from '../store/context';
-import { editNotes } from '../store/edit-notes';
+import { requireNotes, writeUserChanges } from '../store/edit-notes';
 import { notesById, selectNotes } from '../store/read-notes';
 import type { Db } from '../store/store';
 import { updateNotes } from '../store/write-notes';
+import { keepConflictCopy } from '../sync/write-merged';
 import { attachTags, detachTags } from '../tags/attach-tags';
 import { fromText } from './from-text';
 
@@ -17,8 +18,11 @@ export interface TextEditing {
    * Saves the text as it is typed. Nothing is sorted, tagged or fetched until `finishEditing`.
    * Blank text is never saved: the note goes back to the text it had before this edit, so that
    * deleting letter by letter does not leave the last one behind.
+   *
+   * `typedOver` is the text that the editor last showed or saved. If the note has another by now,
+   * as after a sync, that one is kept as a conflict copy.
    */
-  editText(id: string, text: string): Promise<void>;
+  editText(id: string, text: string, typedOver?: string): Promise<void>;
   /** The user has left the editor. */
   finishEditing(id: string): Promise<void>;
 }
@@ -51,17 +55,31 @@ function finishEditing(context: Context, id: string): Promise<void> {
   });
 }
 
+async function saveTyped(
+  tx: Db,
+  context: Context,
+  note: Note,
+  typing: { readonly text: string; readonly typedOver: string },
+): Promise<void> {
+  const before = note.editedFrom ?? note.text;
+  const seen = note.text === typing.typedOver || note.text === note.editedFrom;
+  const problem = textProblem(typing.text, note.photos.length > 0);
+  if (problem && problem.code !== 'blank-text') throw problem;
+  if (problem && (!seen || isBlank(before))) return;
+  const text = problem ? before : typing.text;
+  if (text === note.text) return;
+  if (!seen) await keepConflictCopy(tx, context, note);
+  await writeUserChanges(tx, [{ note, patch: { text, editedFrom: before } }], context.clock.now());
+}
+
 export function createTextEditing(context: Context): TextEditing {
   return {
-    async editText(id, text) {
-      await editNotes(context, [id], (note) => {
-        const before = note.editedFrom ?? note.text;
-        const problem = textProblem(text, note.photos.length > 0);
-        if (problem?.code === 'blank-text') return isBlank(before) ? {} : { text: before };
-        if (problem) throw problem;
-        return text === note.text ? {} : { text, editedFrom: before };
-      });
-    },
+    editText: (id, text, typedOver) =>
+      context.store.write(async (tx) => {
+        for (const note of await requireNotes(tx, [id])) {
+          await saveTyped(tx, context, note, { text, typedOver: typedOver ?? note.text });
+        }
+      }),
     finishEditing: (id) => finishEditing(context, id),
   };
 }

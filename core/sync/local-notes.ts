@@ -27,7 +27,11 @@ function photosOf(row: Note, files: readonly CloudFile[]): SyncedPhoto[] {
 }
 
 /** Naming what travels keeps a device's own fields, present and future, from leaving it. */
-function toSynced(row: Note, ticks: SyncedNote['ticks'], files: readonly CloudFile[]): SyncedNote {
+export function toSynced(
+  row: Note,
+  ticks: SyncedNote['ticks'],
+  files: readonly CloudFile[],
+): SyncedNote {
   return {
     text: row.text,
     createdAt: row.createdAt,

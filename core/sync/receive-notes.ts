@@ -10,7 +10,7 @@ import type { NoteBase, NoteRecord, Pulled, SyncedPhoto } from './record';
 import type { Session } from './session';
 import { writeMerged, type NoteMerge } from './write-merged';
 
-/** A key still on its way to the store would overwrite text that was merged in just before it. */
+/** A merge would change the text under the caret, and the next key would make a conflict copy. */
 export const TYPING_MS = 10_000;
 
 function isBeingTyped(local: LocalNote | undefined, now: Date): boolean {

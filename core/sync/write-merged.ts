@@ -11,7 +11,7 @@ import { insertNotes, updateNotes, type NoteChange } from '../store/write-notes'
 import { attachTags, detachTags, type Tagging } from '../tags/attach-tags';
 import { eraseDeleted } from '../trash/erase-notes';
 import { IN_LIST, queryList } from './ledger';
-import type { LocalNote } from './local-notes';
+import { toSynced, type LocalNote } from './local-notes';
 import type { MergedNote } from './merge/merge-note';
 import type { SyncedNote } from './record';
 
@@ -57,14 +57,30 @@ function patchFor(row: Note, note: SyncedNote, deletedAt: Instant | null): NoteP
   return Object.fromEntries(Object.entries(fields).filter(([name]) => !kept.includes(name)));
 }
 
-/** Only the words: a second date would ring twice. */
-function copyOf(loser: SyncedNote, deleted: boolean, { newId, clock }: Context): NoteFields {
-  return {
-    ...arrived(newId(), loser, deleted ? clock.now().toISOString() : null),
-    ...{ pinned: false, archivedAt: null, done: false, doneAt: null, snoozedUntil: null },
-    ...{ dueDate: null, dueTime: null, repeat: null, postponedFrom: null },
-    ...{ dueSource: 'none', dueReading: null },
-  };
+/** Only the words: a second date would ring twice. Returns the tags that the copy is to get. */
+async function insertCopy(
+  tx: Db,
+  { newId, clock }: Context,
+  loser: SyncedNote,
+  deleted: boolean,
+): Promise<Tagging[]> {
+  const noteId = newId();
+  await insertNotes(tx, [
+    {
+      ...arrived(noteId, loser, deleted ? clock.now().toISOString() : null),
+      ...{ pinned: false, archivedAt: null, done: false, doneAt: null, snoozedUntil: null },
+      ...{ dueDate: null, dueTime: null, repeat: null, postponedFrom: null },
+      ...{ dueSource: 'none', dueReading: null },
+    },
+  ]);
+  return [...loser.tags, CONFLICT_TAG].map((name) => ({ noteId, name }));
+}
+
+/** Keeps a note's text as a conflict copy, before something that did not know of it replaces it. */
+export async function keepConflictCopy(tx: Db, context: Context, row: Note): Promise<void> {
+  if (isBlank(row.text)) return;
+  const loser = toSynced(row, [], []);
+  await attachTags(tx, context, await insertCopy(tx, context, loser, row.deletedAt !== null));
 }
 
 /** Takes off the tags and photos that the merge dropped, and the ticks, which are written anew. */
@@ -96,11 +112,7 @@ export async function writeMerged(
   for (const { id, local, merged } of merges) {
     const { note, deletedAt, copy } = merged;
     const row = local?.row;
-    if (copy) {
-      const fields = copyOf(copy, deletedAt !== null, context);
-      added.push(fields);
-      for (const name of [...copy.tags, CONFLICT_TAG]) taggings.push({ noteId: fields.id, name });
-    }
+    if (copy) taggings.push(...(await insertCopy(tx, context, copy, deletedAt !== null)));
     if (row)
       changed.push({ note: row, patch: note ? patchFor(row, note, deletedAt) : { deletedAt } });
     if (!note) {
