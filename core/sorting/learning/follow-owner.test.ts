@@ -53,6 +53,13 @@ describe('following the owner', () => {
     },
   );
 
+  it('does not let ticked tasks draw in other notes on their topic', async () => {
+    const ticked = await filed(GROCERIES, 'task', 'task');
+    const journal = { category: 'journal', confidence: 0.9 } as const;
+    const { vector } = await model.read('bought spinach and butter');
+    expect(followOwner(journal, vector, ticked)).toEqual(journal);
+  });
+
   it('lets one correction move its copy, and no other note', async () => {
     const slip = await filed(['call the dentist'], 'journal', 'task');
     expect(await followed('Call the dentist!', slip)).toBe('journal');
@@ -62,12 +69,5 @@ describe('following the owner', () => {
   it('prefers a nearer note that the owner filed elsewhere', async () => {
     const kept = await filed(['buy butter and spinach'], 'task', 'task');
     expect(await followed(MORE_GROCERIES, [...habit, ...kept])).toBe('task');
-  });
-
-  it('corrects another model where the built-in one already agreed with the owner', async () => {
-    const { vector } = await model.read(MORE_GROCERIES);
-    const agreed = await filed(GROCERIES, 'task', 'task');
-    const other = { category: 'reference', confidence: 0.9 } as const;
-    expect(followOwner(other, vector, agreed).category).toBe('task');
   });
 });

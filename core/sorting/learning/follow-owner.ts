@@ -30,6 +30,11 @@ const TIGHTNESS_MARGIN = 0.55;
 const SCATTER_MARGIN = 0.5;
 /** For an answer that the owner has not overruled in these examples. */
 const UNCORRECTED_MARGIN = 0.2;
+/**
+ * For examples that were only confirmed, as by a tick. Among a hundred of those, a few lie near any
+ * note by chance.
+ */
+const CONFIRMED_MARGIN = 0.8;
 const FOLLOWED_CONFIDENCE = 0.9;
 
 /** The answer, moved to where the owner has filed notes like this one. */
@@ -58,16 +63,15 @@ function fitsHabit(habit: readonly Neighbour[], answer: Answer): boolean {
   const nearness =
     sum(habit.map(({ likeness }) => likeness)) / Math.sqrt(habit.length + 2 * sum(pairs));
   const tightness = pairs.length > 0 ? sum(pairs) / pairs.length - LOOSE : 0;
+  const confirmed = examples.filter(({ category, predicted }) => category === predicted);
   const margin =
+    (CONFIRMED_MARGIN * confirmed.length) / examples.length +
     Math.max(tightness * TIGHTNESS_MARGIN, -tightness * SCATTER_MARGIN) +
     (overrules(examples, answer) ? 0 : UNCORRECTED_MARGIN);
   return nearness >= (NEEDED[habit.length - 1] ?? Infinity) + margin;
 }
 
-/**
- * Examples that the built-in model agrees with still count, since they may correct another model,
- * but most were only ticked or dated, and say little.
- */
+/** Whether most of these examples correct the very answer that this note has got. */
 function overrules(examples: readonly Example[], answer: Answer): boolean {
   const corrected = examples.filter(({ category, predicted }) => category !== predicted);
   const filed = categoryOf(answer);
