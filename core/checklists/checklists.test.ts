@@ -108,6 +108,15 @@ describe('in a note', () => {
     expect((await settle(id)).text).toBe('- [ ] b');
   });
 
+  test('an undo does not overwrite words that were typed or synced since', async () => {
+    const { core, add, settle } = await createTestCore();
+    const { id } = await add('milk, eggs');
+    const undo = await core.checklists.make(id);
+    await core.notes.editText(id, '- [ ] milk, eggs, jam');
+    await expect(undo()).rejects.toThrow('has changed');
+    expect((await settle(id)).text).toContain('jam');
+  });
+
   test('making one can be undone, and is refused past the limit of a note', async () => {
     const { core, add, settle } = await createTestCore();
     const { id } = await add('milk, eggs, bread');

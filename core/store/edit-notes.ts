@@ -52,7 +52,12 @@ export async function editNotes(
     return decided;
   });
   const inverses = new Map(changes.map((change) => [change.note.id, inverseOf(change)]));
+  const written = new Map(changes.map(({ note, patch }) => [note.id, patch.text]));
   return async () => {
-    await editNotes(context, [...inverses.keys()], (note) => inverses.get(note.id) ?? {});
+    await editNotes(context, [...inverses.keys()], ({ id, text }) => {
+      const inverse = inverses.get(id) ?? {};
+      if (inverse.text === undefined || text === written.get(id)) return inverse;
+      throw new UserError('bad-input', 'The note has changed since, so that cannot be undone.');
+    });
   };
 }
