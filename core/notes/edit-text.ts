@@ -44,14 +44,18 @@ async function followHashtags(tx: Db, context: Context, note: Note, before: stri
   );
 }
 
+/** Ends the note's open edit, if it has one, and draws what follows from the new text. */
+export async function endEdit(tx: Db, context: Context, note: Note): Promise<void> {
+  if (note.editedFrom === null) return;
+  const writtenAt = context.clock.toLocal(new Date(note.updatedAt));
+  const derived = note.text === note.editedFrom ? {} : fromText(note, writtenAt);
+  await updateNotes(tx, [{ note, patch: { ...derived, editedFrom: null } }]);
+  await followHashtags(tx, context, note, note.editedFrom);
+}
+
 function finishEditing(context: Context, id: string): Promise<void> {
   return context.store.write(async (tx) => {
-    const [note] = await notesById(tx, [id]);
-    if (!note || note.editedFrom === null) return;
-    const writtenAt = context.clock.toLocal(new Date(note.updatedAt));
-    const derived = note.text === note.editedFrom ? {} : fromText(note, writtenAt);
-    await updateNotes(tx, [{ note, patch: { ...derived, editedFrom: null } }]);
-    await followHashtags(tx, context, note, note.editedFrom);
+    for (const note of await notesById(tx, [id])) await endEdit(tx, context, note);
   });
 }
 

@@ -1,3 +1,4 @@
+import { endEdit } from '../notes/edit-text';
 import type { Db } from '../store/store';
 import { dequeue, enqueue, hold, markBehind, NO_BASE, readBases, writeBases } from './ledger';
 import type { Base, NewBase } from './ledger';
@@ -31,6 +32,26 @@ function filesOf({ id, local, merged }: NoteMerge, named: readonly SyncedPhoto[]
   });
 }
 
+/**
+ * An edit that was left open ends before another device's text arrives. Otherwise that text would
+ * pass for typed here: clearing the editor would undo it, and leaving would retag the note by it.
+ */
+async function endPausedEdits(
+  tx: Db,
+  session: Session,
+  pulled: readonly Pulled<NoteRecord>[],
+  locals: Map<string, LocalNote>,
+): Promise<void> {
+  for (const { id, record } of pulled) {
+    const local = locals.get(id);
+    if (!local?.row || local.row.editedFrom === null || record.note?.text === local.row.text)
+      continue;
+    if (isBeingTyped(local, session.clock.now())) continue;
+    await endEdit(tx, session, local.row);
+    for (const ended of await readLocalNotes(tx, [id])) locals.set(...ended);
+  }
+}
+
 export async function receiveNotes(
   tx: Db,
   session: Session,
@@ -38,6 +59,7 @@ export async function receiveNotes(
 ): Promise<void> {
   const ids = pulled.map(({ id }) => id);
   const [bases, locals] = [await readBases<NoteBase>(tx, ids), await readLocalNotes(tx, ids)];
+  await endPausedEdits(tx, session, pulled, locals);
   const [held, outdated]: [Pulled<NoteRecord>[], Pulled<NoteRecord>[]] = [[], []];
   const [settled, toSend]: [string[], string[]] = [[], []];
   const merges: NoteMerge[] = [];

@@ -41,3 +41,24 @@ test('clearing the editor and writing again makes no copy', async () => {
   await phone.core.notes.editText(id, 'x', 'l');
   expect(await textsOf(phone)).toEqual(['x']);
 });
+
+test('clearing an editor that shows pulled text goes back to that text', async () => {
+  const { phone, id } = await overtaken();
+  await phone.core.notes.editText(id, '', 'list: e, jam #shop');
+  await phone.core.notes.finishEditing(id);
+  expect(await textsOf(phone)).toEqual(['list: e, jam #shop']);
+});
+
+test('leaving an editor does not retag the note by another device’s text', async () => {
+  const { phone, tablet, shared, meet, later } = await twoDevices();
+  const id = await shared('plan #work');
+  await phone.core.notes.editText(id, 'plan #work #trip');
+  await sync(phone, tablet);
+  later();
+  await edit(tablet, id, 'plan #trip');
+  await tablet.core.tags.add([id], 'work');
+  await meet();
+  await phone.core.notes.finishEditing(id);
+  await meet();
+  expect((await tablet.settle(id)).tags.map(({ name }) => name).sort()).toEqual(['trip', 'work']);
+});
