@@ -13,7 +13,7 @@ import { QUIET, type Session } from './session';
 import type { Sync, SyncPorts, SyncStatus, SyncTarget } from './sync-api';
 import { SyncError } from './sync-error';
 import { readSyncState, startSyncing, stopSyncing, updateSyncState } from './sync-state';
-import type { SyncState } from './sync-state';
+import type { Agreement, SyncState } from './sync-state';
 
 interface Surroundings extends SyncPorts, MediaPort {
   readonly pause: () => Promise<void>;
@@ -141,12 +141,12 @@ export function createSync(
     });
   }
 
-  async function mergeWith(remote: SyncRemote, target: SyncTarget): Promise<void> {
+  /** Makes the place in the cloud ready. Nothing changes on this device yet. */
+  async function prepare(remote: SyncRemote, target: SyncTarget): Promise<Agreement> {
     const before = await store.read(readSyncState);
     const isNew = before?.question === null && (await isGone(remote.pull(null)));
     await remote.create();
-    const account = await remote.account();
-    await store.write((tx) => startSyncing(tx, { target, account, isNew, newId }));
+    return { target, account: await remote.account(), isNew, newId };
   }
 
   async function turnOff(): Promise<void> {
@@ -183,9 +183,13 @@ export function createSync(
           // A new password is no answer to a purge, which the next sync asks about.
           await isGone(remote.account());
           await store.write((tx) => updateSyncState(tx, { target }));
-        } else await mergeWith(remote, target);
+        } else {
+          const agreement = await prepare(remote, target);
+          // First, so that no crash or failure leaves one server's password to be sent to another.
+          await remotes.passwords.remove();
+          await store.write((tx) => startSyncing(tx, agreement));
+        }
         if (login.kind === 'couchdb') await remotes.passwords.write(login.password);
-        else await remotes.passwords.remove();
       }),
     turnOff: () => command(turnOff),
     syncNow: () => run().then(status),
@@ -194,7 +198,8 @@ export function createSync(
         const state = await store.read(readSyncState);
         if (choice === 'turn-off') return turnOff();
         if (!state?.on || !state.question) return;
-        await mergeWith(await remotes.reopen(state.target, signal), state.target);
+        const agreement = await prepare(await remotes.reopen(state.target, signal), state.target);
+        await store.write((tx) => startSyncing(tx, agreement));
       }),
     removeFromCloud: () =>
       command(async (signal) => {
