@@ -1,9 +1,10 @@
+import { Interrupted } from '../interruptible';
 import type { PulledPage, SyncRemote } from '../remote';
 import { SyncError } from '../sync-error';
 import { BATCH_ITEMS } from './batches';
 import { failed, REPLIES, type CloudKitBridge, type ErrorCode } from './bridge';
 import { succeeded } from './failures';
-import { pushRecords } from './push';
+import { pushRecords, type RecordCalls } from './push';
 import { RECORD_TYPES, recordName, toRemoteRecord } from './records';
 
 const photoName = (id: string): string => recordName({ kind: 'photo', id });
@@ -39,8 +40,16 @@ export function createCloudKitRemote(bridge: CloudKitBridge): SyncRemote {
     account: async () => (toldAccount = await signedIn()),
     create: () => done(bridge.saveZone()),
     pull: (token) => pull(token, BATCH_ITEMS),
-    async push(records) {
-      const outcomes = await pushRecords(bridge, records, keepToAccount);
+    async push(records, signal) {
+      const unlessStopped = (): CloudKitBridge => {
+        if (signal?.aborted) throw new Interrupted();
+        return bridge;
+      };
+      const stoppable: RecordCalls = {
+        fetchRecords: (...given) => unlessStopped().fetchRecords(...given),
+        saveRecords: (...given) => unlessStopped().saveRecords(...given),
+      };
+      const outcomes = await pushRecords(stoppable, records, keepToAccount);
       // A conflict brings a record back, and it must not be another account's.
       await keepToAccount();
       return outcomes;

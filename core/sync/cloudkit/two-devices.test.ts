@@ -165,3 +165,16 @@ test('signing out erases nothing, and another account gets nothing unasked', asy
   expect(icloud.records('bob')?.size).toBe(0);
   expect(await textsOf(phone)).toEqual(['Gate B12', 'Old door code', 'Seat 14C']);
 });
+
+test('turning sync off during a push sends no more of it', async () => {
+  const { phone, id } = await phoneAndTablet();
+  await edit(phone, id, 'New door code');
+  phone.device.calls.length = 0;
+  phone.device.before = async (call) => {
+    if (call === 'fetchRecords') await phone.core.sync.turnOff();
+  };
+  await phone.sync();
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(phone.device.calls).toContain('fetchRecords');
+  expect(phone.device.calls).not.toContain('saveRecords');
+});

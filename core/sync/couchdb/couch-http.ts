@@ -73,6 +73,7 @@ export async function within<Result>(
   const controller = new AbortController();
   const end = (): void => controller.abort();
   const timer = setTimeout(end, limitMs);
+  if (outer?.aborted) end();
   outer?.addEventListener('abort', end);
   try {
     return await request(controller.signal);
