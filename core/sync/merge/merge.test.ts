@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { dueAt, every } from '../../tasks/testing/task-app';
 import { edit, everyNote, sync, textsOf, twoDevices } from '../../testing/sync-devices';
 import { SyncError } from '../sync-error';
 
@@ -185,4 +186,16 @@ test('an editor that was only left open does get the other device’s text', asy
   await edit(tablet, id, 'list: eggs, jam');
   await sync(tablet, phone);
   expect(await textsOf(phone)).toEqual(['list: eggs, jam']);
+});
+
+test('a repeat’s last day travels, and so do its change and its removal', async () => {
+  const { phone, tablet, shared, meet, later } = await twoDevices();
+  const id = await shared('take the pills');
+  for (const until of ['2027-01-08', '2027-01-15', undefined]) {
+    await phone.core.tasks.setDue(id, dueAt('2027-01-06T20:00', { ...every('daily'), until }));
+    await meet();
+    const { repeat } = await tablet.settle(id);
+    expect([repeat?.freq, repeat?.until]).toEqual(['daily', until]);
+    later();
+  }
 });
