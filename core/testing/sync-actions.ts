@@ -34,7 +34,7 @@ export function capture({ core, random, witness }: Omit<Turn, 'note'>) {
 }
 
 const type: Action = ({ core, note, witness }) =>
-  core.notes.editText(note.id, `${note.text} ${witness.newWord(note.id)}`);
+  core.notes.editText(note.id, `${note.text} ${witness.newWord(note.id)}`, note.text);
 
 const append: Action = (turn) => type(turn).then(() => turn.core.notes.finishEditing(turn.note.id));
 
@@ -45,7 +45,7 @@ const EDITS: readonly Action[] = [
   append,
   async ({ core, note, witness }) => {
     witness.discarded(note.text);
-    await core.notes.editText(note.id, witness.newWord(note.id));
+    await core.notes.editText(note.id, witness.newWord(note.id), note.text);
     await core.notes.finishEditing(note.id);
   },
   ({ core, note }) => core.notes.setPinned([note.id], !note.pinned),

@@ -15,15 +15,14 @@ export interface Line {
 
 /** A remote as one device reaches it: requests and answers are dropped, cut short and repeated. */
 export function unreliable(remote: SyncRemote, line: Line, random: Random): SyncRemote {
-  let morePages = false;
-  async function carry<Result>(request: () => Promise<Result>, alone = false): Promise<Result> {
+  async function carry<Result>(request: () => Promise<Result>): Promise<Result> {
     if (!line.faulty) return request();
     const fate = random(30);
     if (line.offline || fate === 0) throw new SyncError('offline');
-    if (fate <= 2 && !alone) await line.meanwhile();
+    if (fate <= 2) await line.meanwhile();
     if (fate === 3) await request();
     const answer = await request();
-    if (fate === 4 && !alone) await line.meanwhile();
+    if (fate === 4) await line.meanwhile();
     if (fate === 5) throw new SyncError('offline');
     return answer;
   }
@@ -33,10 +32,7 @@ export function unreliable(remote: SyncRemote, line: Line, random: Random): Sync
     account: () => (line.offline ? Promise.reject(new SyncError('offline')) : remote.account()),
     async pull(token) {
       if (token !== null && sometimes(30)) throw new SyncError('token-expired');
-      // A further page is fetched during a merge, and a history's user acts on what is on screen.
-      const page = await carry(() => remote.pull(token), morePages);
-      morePages = page.more;
-      return page;
+      return carry(() => remote.pull(token));
     },
     async push(records) {
       if (sometimes(6)) line.echoes.push(() => remote.push(records));
