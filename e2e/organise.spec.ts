@@ -75,7 +75,8 @@ test('a pinned note stays on top until it is unpinned', async ({ app }) => {
   await button(app, 'Pin').click();
   await app.back();
   await app.capture('water the ferns');
-  await expect(app.cards).toHaveText([/slept badly.*pinned/, /ferns/, /milk/, /plumber/]);
+  await expect(app.cards).toHaveText([/slept badly/, /ferns/, /milk/, /plumber/]);
+  await expect(app.cards.first().getByRole('img', { name: 'pinned' })).toBeVisible();
 
   await select(app, 'slept badly');
   await actOnSelection(app, 'Unpin');
