@@ -7,7 +7,7 @@ const POOL_HEADER = 4096;
 
 /** Leaves the app and reads the database and its log, first writing over the start of each. */
 async function databaseFiles(page: Page, overwrite?: string) {
-  await page.goto('/favicon.ico');
+  await page.goto('/metadata.json');
   return page.evaluate(
     ({ position, data }) =>
       navigator.locks.request('notes.db', async () => {

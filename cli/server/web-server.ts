@@ -36,7 +36,11 @@ export async function startWebServer(options: WebServerOptions): Promise<Server>
     single: true,
     etag: true,
     dotfiles: true,
-    setHeaders: (response) => response.setHeader('Cache-Control', 'no-cache'),
+    setHeaders(response, path) {
+      response.setHeader('Cache-Control', 'no-cache');
+      // The one type of ours that sirv does not know.
+      if (path.endsWith('.ico')) response.setHeader('Content-Type', 'image/x-icon');
+    },
   });
   const server = createServer((request, response) => {
     const address = addressOf(server);
