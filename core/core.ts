@@ -24,6 +24,7 @@ import type { Context } from './store/context';
 import { openStore } from './store/store';
 import { createSync } from './sync/sync';
 import type { Sync } from './sync/sync-api';
+import { keepConflictCopy } from './sync/write-merged';
 import { createTags, type Tags } from './tags/tags';
 import { createTasks, type Tasks } from './tasks/tasks';
 import type { Clock } from './time/clock';
@@ -125,7 +126,7 @@ export async function createCore(ports: Ports): Promise<Core> {
   ];
 
   return {
-    notes: createNotes(context),
+    notes: createNotes(context, keepConflictCopy),
     draft: createDraft(context),
     tags: createTags(context),
     checklists: createChecklists(context),

@@ -9,9 +9,11 @@ import { requireNotes, writeUserChanges } from '../store/edit-notes';
 import { notesById, selectNotes } from '../store/read-notes';
 import type { Db } from '../store/store';
 import { updateNotes } from '../store/write-notes';
-import { keepConflictCopy } from '../sync/write-merged';
 import { attachTags, detachTags } from '../tags/attach-tags';
 import { fromText } from './from-text';
+
+/** Keeps a note's text as a note of its own, before words that did not know of it replace it. */
+export type KeepCopy = (tx: Db, context: Context, note: Note) => Promise<void>;
 
 export interface TextEditing {
   /**
@@ -62,6 +64,7 @@ function finishEditing(context: Context, id: string): Promise<void> {
 async function saveTyped(
   tx: Db,
   context: Context,
+  keepCopy: KeepCopy,
   note: Note,
   typing: { readonly text: string; readonly typedOver: string },
 ): Promise<void> {
@@ -72,16 +75,16 @@ async function saveTyped(
   if (problem && (!seen || isBlank(before))) return;
   const text = problem ? before : typing.text;
   if (text === note.text) return;
-  if (!seen) await keepConflictCopy(tx, context, note);
+  if (!seen) await keepCopy(tx, context, note);
   await writeUserChanges(tx, [{ note, patch: { text, editedFrom: before } }], context.clock.now());
 }
 
-export function createTextEditing(context: Context): TextEditing {
+export function createTextEditing(context: Context, keepCopy: KeepCopy): TextEditing {
   return {
     editText: (id, text, typedOver) =>
       context.store.write(async (tx) => {
         for (const note of await requireNotes(tx, [id])) {
-          await saveTyped(tx, context, note, { text, typedOver: typedOver ?? note.text });
+          await saveTyped(tx, context, keepCopy, note, { text, typedOver: typedOver ?? note.text });
         }
       }),
     finishEditing: (id) => finishEditing(context, id),
