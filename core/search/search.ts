@@ -1,5 +1,4 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { Note } from '../model/note';
 import { UserError } from '../model/user-error';
 import type { Context } from '../store/context';
 import {
@@ -18,10 +17,16 @@ import { queryWords } from './fold';
 const MAX_QUERY_LENGTH = 1000;
 
 /** A common word fills a page from the newest notes sooner than the index can list its matches. */
-const SCANNED_FIRST = 1000;
+const SCANS = [200, 2000];
+
+/** A longer scan is worth it only if one note in this many matched in the last one. */
+const COMMON = 25;
 
 /** With more hits than this, walking the notes by age finds a page sooner than sorting the hits. */
-const MOST_HITS_SORTED = 500;
+const MOST_HITS_SORTED = 1000;
+
+/** More would hardly narrow the hits further. */
+const MOST_TRIGRAMS = 32;
 
 export type SearchOptions = NoteFilter & PageRequest;
 
@@ -30,8 +35,9 @@ export interface Search {
   find(query: string, options?: SearchOptions): Promise<NotePage>;
 }
 
-function isIndexed(word: string): boolean {
-  return [...word].length >= 3;
+function trigramsOf(word: string): string[] {
+  const chars = [...word];
+  return chars.slice(2).map((_, at) => chars.slice(at, at + 3).join(''));
 }
 
 function containsAll(words: readonly string[]): SQL {
@@ -39,46 +45,52 @@ function containsAll(words: readonly string[]): SQL {
   return sql.join([sql`1`, ...words.map((word) => sql`instr(${folded}, ${word})`)], sql` AND `);
 }
 
-/** The notes that hold all the longer words or, if there are none, the longest short one. */
+/**
+ * The notes that may match: those with the words' trigrams in any order, since the index keeps no
+ * positions, or, if no word is long enough for one, those with the longest word.
+ */
 function candidates(words: readonly string[]): SQL {
-  const phrases = words.filter(isIndexed).map((word) => `"${word.replaceAll('"', '""')}"`);
-  if (phrases.length > 0) {
-    return sql`SELECT rowid AS hit FROM search_index WHERE search_index MATCH ${phrases.join(' ')}`;
+  const trigrams = [...new Set(words.flatMap(trigramsOf))].slice(0, MOST_TRIGRAMS);
+  if (trigrams.length > 0) {
+    const all = trigrams.map((trigram) => `"${trigram.replaceAll('"', '""')}"`).join(' ');
+    return sql`SELECT rowid AS hit FROM search_index WHERE search_index MATCH ${all}`;
   }
   const word = words.reduce((best, next) => (next.length >= best.length ? next : best));
   return sql`SELECT DISTINCT doc AS hit FROM search_trigrams
     WHERE term >= ${word} AND term <= ${word + '\u{10ffff}\u{10ffff}'}`;
 }
 
-async function findNotes(
+/** The `seq` of the newest `count` notes that match. */
+async function findMatches(
   db: Db,
   words: readonly string[],
   { after, ...filter }: SearchOptions,
   count: number,
-): Promise<Note[]> {
-  const listed = sql`deletedAt IS NULL AND ${NEWEST_FIRST.after(after)}`;
-  const wanted = matchesFilter(filter);
+): Promise<number[]> {
+  const listed = sql`deletedAt IS NULL AND ${NEWEST_FIRST.after(after)} ${NEWEST_FIRST.by}`;
+  const matches = sql`${matchesFilter(filter)} AND ${containsAll(words)}`;
   const byAge = sql`notes INDEXED BY notes_by_age`;
 
-  // The subquery yields its rows in order, so the scan stops as soon as the page is full.
-  let found = await db.values<[number]>(
-    sql`SELECT seq FROM (SELECT seq AS recent FROM ${byAge} WHERE ${listed}
-        ${NEWEST_FIRST.by} LIMIT ${SCANNED_FIRST})
-      CROSS JOIN notes ON seq = recent WHERE ${wanted} AND ${containsAll(words)} LIMIT ${count}`,
-  );
-  if (found.length < count) {
-    const [hitCount, hits] = await db.get<[number, string]>(
-      sql`SELECT count(*), json_group_array(hit) FROM (${candidates(words)})`,
+  // The subquery yields its rows in order, so no text is read once the page is full.
+  async function readNewest(source: SQL, most: number): Promise<number[]> {
+    const found = await db.values<[number]>(
+      sql`SELECT seq FROM (SELECT seq AS recent FROM ${source} ${listed} LIMIT ${most})
+        CROSS JOIN notes ON seq = recent WHERE ${matches} LIMIT ${count}`,
     );
-    const source =
-      hitCount > MOST_HITS_SORTED ? sql`${byAge} WHERE +seq` : sql`notes NOT INDEXED WHERE seq`;
-    const short = words.filter((word) => !isIndexed(word));
-    found = await db.values<[number]>(
-      sql`SELECT seq FROM ${source} IN (SELECT value FROM json_each(${hits}))
-        AND ${listed} AND ${wanted} AND ${containsAll(short)} ${NEWEST_FIRST.by} LIMIT ${count}`,
-    );
+    return found.flat();
   }
-  return selectNotes(db, sql`WHERE seq IN ${listOf(found.flat())} ${NEWEST_FIRST.by}`);
+
+  for (const scanned of SCANS) {
+    const found = await readNewest(sql`${byAge} WHERE`, scanned);
+    if (found.length === count) return found;
+    if (found.length < scanned / COMMON) break;
+  }
+  const [hitCount, hits] = await db.get<[number, string]>(
+    sql`SELECT count(*), json_group_array(hit) FROM (${candidates(words)})`,
+  );
+  const source =
+    hitCount > MOST_HITS_SORTED ? sql`${byAge} WHERE +seq` : sql`notes NOT INDEXED WHERE seq`;
+  return readNewest(sql`${source} IN (SELECT value FROM json_each(${hits})) AND`, hitCount);
 }
 
 export function createSearch({ store }: Context): Search {
@@ -89,7 +101,10 @@ export function createSearch({ store }: Context): Search {
       }
       const words = queryWords(query);
       if (words.length === 0) return toPage([], limit);
-      return toPage(await store.read((db) => findNotes(db, words, options, limit + 1)), limit);
+      return store.read(async (db) => {
+        const found = listOf(await findMatches(db, words, options, limit + 1));
+        return toPage(await selectNotes(db, sql`WHERE seq IN ${found} ${NEWEST_FIRST.by}`), limit);
+      });
     },
   };
 }
