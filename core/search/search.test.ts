@@ -29,12 +29,17 @@ describe.each([
     expect(marked(texts[1], 'BRULEE')).toEqual(['brûlée'.normalize('NFD')]);
   });
 
+  test('a note that has the word’s letters only in pieces is not found', async () => {
+    const { find } = await searching(['bacon, act two', 'bacteria']);
+    expect(await find('bact')).toEqual(['bacteria']);
+  });
+
   test('punctuation is literal', async () => {
     const [code, sale] = ['Learn C++ (soon?)', '50% off, aisle 12-4'];
     const { find } = await searching([code, sale, 'plain']);
     for (const query of ['?', '(', 'c++']) expect(await find(query)).toEqual([code]);
     for (const query of ['%', '12-4']) expect(await find(query)).toEqual([sale]);
-    for (const query of ['.', '_', '"', 'pla*', 'plain OR off', "'; DROP TABLE notes", ' ']) {
+    for (const query of ['.', '_', '\\', '"', 'pla*', 'plain OR off', "'; DROP TABLE notes", ' ']) {
       expect(await find(query)).toEqual([]);
     }
   });
@@ -63,7 +68,7 @@ describe.each([
 
   test('search gives exactly what a plain scan gives, through edits, tags and deletions', async () => {
     const { core, clock } = await searching([]);
-    const unit = fc.constantFrom(...'aaabbcAB  \nÉéeß’\'"%_*-#(Σς東🎂\0', '\u0301', 'ss');
+    const unit = fc.constantFrom(...'aaabbcAB  \nÉéeß’\'"%_\\*-#(Σς東🎂\0', '\u0301', 'ss');
     const text = fc.string({ unit, minLength: 1, maxLength: 14 }).filter((t) => t.trim() !== '');
     const steps = fc.sample(fc.tuple(text, fc.nat(), fc.nat(5)), { seed: 7, numRuns: 300 });
     const ids = [];
@@ -99,6 +104,19 @@ describe.each([
       { seed: 2, numRuns: 400 },
     );
   });
+});
+
+test.each([
+  ['too many to sort', 1100, 1],
+  ['common enough to scan for', 60, 20],
+])('matches that are %s come newest first', async (_, count, every) => {
+  const { core } = await createTestCore();
+  await core.settings.update({ sorting: 'off' });
+  const texts = Array.from({ length: count * every }, (_, n) => (n % every ? '-' : `plum ${n}`));
+  await core.notes.captureMany([...texts, ...Array(every > 1 ? 0 : 250).fill('-')]);
+  const { notes } = await core.search.find('plum');
+  const plums = texts.filter((text) => text !== '-').reverse();
+  expect(notes.map(({ text }) => text)).toEqual(plums.slice(0, 50));
 });
 
 test('a highlight, folded, holds the word that was searched for', () => {

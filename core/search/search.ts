@@ -40,9 +40,14 @@ function trigramsOf(word: string): string[] {
   return chars.slice(2).map((_, at) => chars.slice(at, at + 3).join(''));
 }
 
+/** `LIKE` ignores ASCII case, which is all that a note without a folded copy needs. */
 function containsAll(words: readonly string[]): SQL {
-  const folded = sql`coalesce((SELECT folded FROM search_folds WHERE seq = notes.seq), lower(text))`;
-  return sql.join([sql`1`, ...words.map((word) => sql`instr(${folded}, ${word})`)], sql` AND `);
+  const folded = sql`coalesce((SELECT folded FROM search_folds WHERE seq = notes.seq), text)`;
+  const patterns = words.map((word) => `%${word.replace(/[%_\\]/g, '\\$&')}%`);
+  return sql.join(
+    patterns.map((pattern) => sql`${folded} LIKE ${pattern} ESCAPE '\\'`),
+    sql` AND `,
+  );
 }
 
 /**
@@ -89,7 +94,9 @@ async function findMatches(
     sql`SELECT count(*), json_group_array(hit) FROM (${candidates(words)})`,
   );
   const source =
-    hitCount > MOST_HITS_SORTED ? sql`${byAge} WHERE +seq` : sql`notes NOT INDEXED WHERE seq`;
+    hitCount > MOST_HITS_SORTED
+      ? sql`${byAge} WHERE +seq`
+      : sql`notes INDEXED BY search_ages WHERE seq`;
   return readNewest(sql`${source} IN (SELECT value FROM json_each(${hits})) AND`, hitCount);
 }
 

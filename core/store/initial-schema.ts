@@ -166,6 +166,7 @@ CREATE VIRTUAL TABLE search_index USING fts5 (
 );
 CREATE VIRTUAL TABLE search_trigrams USING fts5vocab (search_index, instance);
 CREATE TABLE search_folds (seq INTEGER PRIMARY KEY, folded TEXT NOT NULL);
+CREATE INDEX search_ages ON notes (seq, createdAt) WHERE deletedAt IS NULL;
 CREATE TABLE search_stale (seq INTEGER PRIMARY KEY);
 CREATE TRIGGER search_new AFTER INSERT ON notes BEGIN ${markStale('seq = new.seq')} END;
 CREATE TRIGGER search_erased BEFORE DELETE ON notes BEGIN ${markStale('seq = old.seq')} END;

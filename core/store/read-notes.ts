@@ -5,29 +5,42 @@ import type { Db } from './store';
 
 const FIELDS: readonly (readonly [string, Column])[] = Object.entries(
   getTableColumns(notes),
-).filter(([name]) => name !== 'seq' && name !== 'change');
+).filter(([name]) => !['seq', 'change', 'confidence'].includes(name));
 
-const TAGS = `SELECT json_group_array(json_object('id', id, 'name', name) ORDER BY note_tags.rowid)
-  FROM note_tags JOIN tags ON tags.id = tagId WHERE noteId = notes.id`;
-const PHOTOS = `SELECT json_group_array(json_object('id', id, 'localPath', localPath,
-  'width', width, 'height', height, 'createdAt', createdAt) ORDER BY createdAt, rowid)
-  FROM photos WHERE noteId = notes.id`;
+/** Most notes have no tags or photos, and asking is cheaper than sorting nothing. */
+function ownList(table: string, fields: string, order: string, joined = ''): string {
+  return `json(iif(EXISTS (SELECT 1 FROM ${table} WHERE noteId = notes.id),
+    (SELECT json_group_array(json_object(${fields}) ORDER BY ${order})
+      FROM ${table} ${joined} WHERE noteId = notes.id), '[]'))`;
+}
 
-// Spelled out once: building and mapping 35 columns through the query builder on every call
-// costs several times the query itself.
-const SELECT_NOTES = sql.raw(
-  `SELECT ${FIELDS.map(([name]) => `notes.${name}`).join(', ')}, (${TAGS}), (${PHOTOS}) FROM notes`,
+const TAGS = ownList(
+  'note_tags',
+  `'id', id, 'name', name`,
+  'note_tags.rowid',
+  'JOIN tags ON tags.id = tagId',
+);
+const PHOTOS = ownList(
+  'photos',
+  `'id', id, 'localPath', localPath, 'width', width, 'height', height, 'createdAt', createdAt`,
+  'createdAt, rowid',
 );
 
-function toNote(row: readonly unknown[]): Note {
-  const note: Record<string, unknown> = {};
-  let at = 0;
+// Spelled out once, with a row as one JSON array: the query builder, and a driver's call for each
+// of 35 columns, cost several times the query itself. JSON would round `confidence`.
+const SELECT_NOTES = sql.raw(
+  `SELECT json_array(${TAGS}, ${PHOTOS}, ${FIELDS.map(([name]) => `notes.${name}`).join(', ')}),
+    notes.confidence FROM notes`,
+);
+
+function toNote([json, confidence]: readonly unknown[]): Note {
+  const values = JSON.parse(json as string) as readonly unknown[];
+  const note: Record<string, unknown> = { tags: values[0], photos: values[1], confidence };
+  let at = 2;
   for (const [name, column] of FIELDS) {
-    const value = row[at++];
+    const value = values[at++];
     note[name] = value === null ? null : column.mapFromDriverValue(value);
   }
-  note.tags = JSON.parse(row[at++] as string);
-  note.photos = JSON.parse(row[at] as string);
   return note as unknown as Note;
 }
 
