@@ -1,75 +1,54 @@
-import { randomUUID } from 'node:crypto';
-import { mkdirSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { setImmediate } from 'node:timers/promises';
-import { createCore, explainStorageError, systemClock, UserError, type Core } from '@notesort/core';
-import { backupFolder } from './adapters/disk-files';
-import { imageFromBytes } from './adapters/image-from-bytes';
-import { mediaFolder } from './adapters/media-folder';
-import { openNodeSql } from './adapters/node-sql';
-import { previewer } from './adapters/previewer';
-import { processRegion } from './adapters/region';
-import { shiftedClock } from './adapters/shifted-clock';
+import { counted, createRecovery, isDamage, openNotes, UserError, type Core } from '@notesort/core';
+import { devicePorts } from './device-ports';
 import type { SharedOptions } from './options';
 import { reportFailure } from './output';
 
-async function openCore({ data, now, offline }: SharedOptions): Promise<Core> {
-  const file = join(data, 'notes.db');
-  try {
-    mkdirSync(data, { recursive: true, mode: 0o700 });
-    return await createCore({
-      sql: openNodeSql(file),
-      clock: now ? shiftedClock(now) : systemClock,
-      region: processRegion,
-      media: mediaFolder(join(data, 'media')),
-      previewer: offline ? undefined : previewer({ thumbnails: false }),
-      backupFolder: backupFolder(join(data, 'backups')),
-      imageFromBytes,
-      newId: randomUUID,
-      pause: () => setImmediate(),
-      systemSorter: null,
-      loadWeights: () => readFile(new URL('weights.bin', import.meta.url)),
-    });
-  } catch (failure) {
-    const error = explainStorageError(failure);
-    if (!(error instanceof UserError)) throw error;
-    throw new UserError(error.code, `${error.message} (${file})`, { cause: error });
-  }
+type Command = (core: Core) => Promise<void>;
+
+async function offerRecovery(options: SharedOptions): Promise<UserError> {
+  const backup = await createRecovery(devicePorts(options)).offer();
+  const sources = backup
+    ? `and the automatic backup of ${backup.madeAt.replace('T', ' ')} (${counted(backup.notes, 'note')})`
+    : '(there is no automatic backup)';
+  return new UserError(
+    'database-unreadable',
+    `The notes database in ${options.data} is damaged. It has been left as it is.\n` +
+      `Run “notesort recover” to make a new one from what can still be read ${sources}.`,
+  );
 }
 
 /** Runs a command on the notes, with no jobs beside it. */
-export async function withIdleCore(
-  options: SharedOptions,
-  command: (core: Core) => Promise<void>,
-): Promise<void> {
-  const core = await openCore(options);
+export async function withIdleCore(options: SharedOptions, command: Command): Promise<void> {
+  let damage: unknown;
   try {
-    await command(core);
-  } finally {
-    await core.close();
+    const opening = openNotes(devicePorts(options), (found) => (damage = found));
+    const core = await opening.catch((failure: unknown) => {
+      if (!(failure instanceof UserError)) throw failure;
+      throw new UserError(failure.code, `${failure.message} (${options.data})`, { cause: failure });
+    });
+    await command(core).finally(() => core.close());
+  } catch (failure) {
+    if (!damage && !isDamage(failure)) throw failure;
+    damage = failure;
   }
+  if (damage) throw await offerRecovery(options);
 }
 
-/** Runs a command while jobs finish whatever an interrupted one left undone, then backs up. */
-export const withCore: typeof withIdleCore = (options, command) =>
-  withIdleCore(options, async (core) => {
-    core.onProblem(reportFailure);
+/**
+ * Runs a command while jobs finish whatever an interrupted one left undone, then backs up. It can
+ * `first` wait for sorting, with no page fetched, or for the links that were left waiting too.
+ */
+export function withCore(
+  options: SharedOptions,
+  command: Command,
+  first?: 'sorting' | 'links',
+): Promise<void> {
+  const offline = options.offline || first === 'sorting';
+  return withIdleCore({ ...options, offline }, async (core) => {
+    core.onProblem((problem) => isDamage(problem) || reportFailure(problem));
     core.start();
+    if (first) await (first === 'links' ? core.links : core).settled();
     await command(core);
     await core.backup.backUpIfDue();
   });
-
-/** For commands that should find the notes sorted and never wait for a page. */
-export const withSettledCore: typeof withCore = (options, command) =>
-  withCore({ ...options, offline: true }, async (core) => {
-    await core.settled();
-    await command(core);
-  });
-
-/** For commands that show headlines: links that were left waiting are visited first. */
-export const withPreviews: typeof withCore = (options, command) =>
-  withCore(options, async (core) => {
-    await core.links.settled();
-    await command(core);
-  });
+}

@@ -1,4 +1,5 @@
 export { createCore, type Core } from './core';
+export { openNotes, type DevicePorts } from './open-notes';
 export type { Ports } from './ports';
 
 export * from './model/address';
@@ -20,6 +21,7 @@ export * from './intake';
 export * from './links';
 export * from './media';
 export * from './photos';
+export * from './recovery';
 export * from './reminders';
 export * from './sync';
 export * from './sync/cloudkit';
@@ -41,6 +43,6 @@ export type { Undo } from './store/edit-notes';
 export type { Cursor, NoteFilter, NotePage, PageRequest } from './store/note-pages';
 export type { Sql, SqlValue } from './store/sql';
 export { createStatementCache } from './store/statement-cache';
-export { explainStorageError } from './store/storage-error';
+export { explainStorageError, isDamage } from './store/storage-error';
 export { localNow, type Clock } from './time/clock';
 export { systemClock } from './time/system-clock';

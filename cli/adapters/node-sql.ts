@@ -1,11 +1,27 @@
-import { createStatementCache, type Sql, type SqlValue } from '@notesort/core';
+import { createStatementCache, type DatabaseConnection, type SqlValue } from '@notesort/core';
 import Database from 'better-sqlite3';
 
 /** How long a command waits for another one that is writing to the same notes. */
 const LOCK_WAIT_MS = 30_000;
 
-export function openNodeSql(file: string): Sql {
-  const database = new Database(file, { timeout: LOCK_WAIT_MS });
+/**
+ * The last connection to close empties the log into the database, unless it is read-only. So one
+ * that is read-only holds the file meanwhile, which it does even if its read fails.
+ */
+function closeUnchanged(database: Database.Database): void {
+  const reader = new Database(database.name, { readonly: true });
+  try {
+    reader.pragma('user_version');
+  } catch (failure) {
+    if (!(failure instanceof Database.SqliteError)) throw failure;
+  } finally {
+    database.close();
+    reader.close();
+  }
+}
+
+export function openNodeSql(file: string, { toRescue } = { toRescue: false }): DatabaseConnection {
+  const database = new Database(file, { timeout: LOCK_WAIT_MS }).unsafeMode(toRescue);
   const statements = createStatementCache(
     (statement) => database.prepare<[readonly SqlValue[]], SqlValue[]>(statement),
     () => undefined,
@@ -27,5 +43,6 @@ export function openNodeSql(file: string): Sql {
     async close() {
       database.close();
     },
+    abandon: async () => closeUnchanged(database),
   };
 }

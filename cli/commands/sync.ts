@@ -1,8 +1,8 @@
 import { createInterface } from 'node:readline';
 import { Writable } from 'node:stream';
-import { UserError, type CouchLogin, type SyncStatus } from '@notesort/core';
+import { UserError, type Core, type CouchLogin, type SyncStatus } from '@notesort/core';
 import type { SharedOptions } from '../options';
-import { withSettledCore } from '../with-core';
+import { withCore } from '../with-core';
 
 export interface SyncOptions extends SharedOptions {
   readonly upload?: boolean;
@@ -36,7 +36,7 @@ function failureOf({ question, problem }: SyncStatus): string | undefined {
 export async function sync(url: string, options: SyncOptions): Promise<void> {
   if (options.offline) throw new UserError('bad-input', 'Sync needs the network: drop --offline.');
   const login = await loginFor(url);
-  await withSettledCore(options, async (core) => {
+  async function syncOnce(core: Core): Promise<void> {
     const wrong = await core.sync.testConnection(login);
     if (wrong) throw new UserError('bad-input', wrong.message);
     await core.sync.turnOn({ kind: 'couchdb', ...login });
@@ -49,5 +49,6 @@ export async function sync(url: string, options: SyncOptions): Promise<void> {
     if (failure) throw new Error(failure);
     const { lastSyncAt, waiting } = status;
     console.log(options.json ? JSON.stringify({ lastSyncAt, waiting }) : 'Synced.');
-  });
+  }
+  await withCore(options, syncOnce, 'sorting');
 }

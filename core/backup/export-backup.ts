@@ -47,6 +47,7 @@ export async function exportBackup(
   const job: ExportJob = {
     exportedAt: clock.now().toISOString(),
     pages: pages(),
+    namesFiles: !media,
     async photoBytes({ localPath }) {
       if (!media) return null;
       await work.advance(PHOTO_WEIGHT);

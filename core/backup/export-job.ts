@@ -7,6 +7,8 @@ import type { ContentsPage } from './read-contents';
 export interface ExportJob {
   readonly exportedAt: Instant;
   readonly pages: AsyncIterable<ContentsPage>;
+  /** A backup that stays on the device names each photo's file, and leaves its bytes out. */
+  readonly namesFiles: boolean;
   /** Null if the bytes are to be left out, or the file is no longer on the device. */
   photoBytes(photo: Photo): Promise<Uint8Array | null>;
   localTime(moment: Instant): LocalTime;

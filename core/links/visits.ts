@@ -2,6 +2,7 @@ import { wokenBy, type Job } from '../jobs/job';
 import type { MediaPort } from '../media';
 import type { Note } from '../model/note';
 import { readSettings } from '../settings/settings';
+import { LINK_PICTURE_PREFIX } from '../model/photo';
 import type { Context } from '../store/context';
 import { afterFailure, afterSuccess, applyVisit, nextToVisit, visitKey } from './preview-queue';
 import type { LinkPorts, Preview, PreviewOutcome, Thumbnail } from './previewer';
@@ -50,7 +51,7 @@ export function createVisits({ store, newId }: Context, ports: VisitPorts): Visi
     try {
       const thumbnail = await shrinkThumbnail(ports, downloaded);
       if (!thumbnail) return null;
-      const name = `${newId()}.${thumbnail.format}`;
+      const name = `${LINK_PICTURE_PREFIX}${newId()}.${thumbnail.format}`;
       await media.write(name, thumbnail.bytes);
       return name;
     } catch (problem) {

@@ -13,6 +13,9 @@ export const MAX_PHOTOS = 10;
 
 export const TOO_MANY_PHOTOS = `A note can have up to ${MAX_PHOTOS} photos.`;
 
+/** Tells the picture of a link from a photo, in the folder that they share. */
+export const LINK_PICTURE_PREFIX = 'link-';
+
 const THUMBNAIL_PREFIX = 'small-';
 
 /** Where a photo's small copy is. One that came from a backup or another device may have none. */

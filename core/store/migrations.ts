@@ -6,7 +6,8 @@ import { inTransaction } from './transaction';
 /** A database at version N has had the first N. Once released, an entry never changes. */
 const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
 
-async function missingMigrations(sql: Sql): Promise<readonly string[]> {
+/** Zero for a new database. It does not read the schema, which a newer SQLite may have written. */
+export async function formatVersion(sql: Sql): Promise<number> {
   const version = Number((await sql.query('PRAGMA user_version', []))[0]?.[0]);
   if (version > MIGRATIONS.length) {
     throw new UserError(
@@ -14,7 +15,11 @@ async function missingMigrations(sql: Sql): Promise<readonly string[]> {
       'These notes were saved by a newer version. Update the app to open them.',
     );
   }
-  return MIGRATIONS.slice(version);
+  return version;
+}
+
+async function missingMigrations(sql: Sql): Promise<readonly string[]> {
+  return MIGRATIONS.slice(await formatVersion(sql));
 }
 
 /** Brings the database up to date, whole or not at all. */

@@ -1,6 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { UserError, type UserErrorCode } from '../model/user-error';
 
+const DAMAGED = 'The notes database is damaged. It has been left as it is.';
+
 /** Every driver passes on SQLite's own wording, which is all that they have in common. */
 const KNOWN_FAILURES: readonly (readonly [RegExp, UserErrorCode, string])[] = [
   [
@@ -9,9 +11,9 @@ const KNOWN_FAILURES: readonly (readonly [RegExp, UserErrorCode, string])[] = [
     'Storage is full, so this was not saved. Free some space and try again.',
   ],
   [
-    /not a database|disk image is malformed|malformed database schema/i,
+    /not a database|disk image is malformed|malformed database schema|unsupported file format|fts5: (?:corrupt|missing row)|invalid fts5 file format|vtable constructor failed/i,
     'database-unreadable',
-    'The notes database is damaged and cannot be read. It has been left as it is.',
+    DAMAGED,
   ],
   [
     /database is locked/i,
@@ -29,6 +31,12 @@ const KNOWN_FAILURES: readonly (readonly [RegExp, UserErrorCode, string])[] = [
     'Storage could not be written, and may be full. Free some space and try again.',
   ],
 ];
+
+export const damageError = (): UserError => new UserError('database-unreadable', DAMAGED);
+
+export function isDamage(failure: unknown): failure is UserError {
+  return failure instanceof UserError && failure.code === 'database-unreadable';
+}
 
 /** Turns a driver's failure into one that can be shown. Anything else passes through. */
 export function explainStorageError(error: unknown): unknown {

@@ -27,7 +27,11 @@ export interface StagedBatch {
 export interface SourceStage {
   note(record: NoteRecord, foreign?: StagedNote['foreign']): Promise<void>;
   tag(record: TagRecord): void;
-  photo(record: PhotoRecord, bytes: () => Promise<Uint8Array | null>): Promise<void>;
+  /** An automatic backup names the photo's file in the media folder, in place of its bytes. */
+  photo(
+    record: PhotoRecord & { readonly storedAs?: string },
+    bytes: () => Promise<Uint8Array | null>,
+  ): Promise<void>;
 }
 
 /** Checked notes wait in a file, so that memory does not grow with their number. */

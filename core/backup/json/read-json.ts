@@ -7,7 +7,10 @@ import { notABackup } from '../not-a-backup';
 import { checkVersion, noteRecord, parseRecord, photoRecord, tagRecord } from '../records';
 import { jsonMembers } from './json-members';
 
-const photoWithData = z.extend(photoRecord, { data: z.nullish(z.string()) });
+const photoWithData = z.extend(photoRecord, {
+  data: z.nullish(z.string()),
+  storedAs: z.catch(z.optional(z.string()), undefined),
+});
 
 /** Compiled on first use, which makes checking a note several times quicker. */
 let quickNoteRecord: typeof noteRecord | undefined;

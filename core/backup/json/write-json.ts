@@ -31,7 +31,8 @@ export async function writeJson(job: ExportJob): Promise<void> {
   separator = '\n';
   for (const { noteId, photo } of photos) {
     const { id, width, height, createdAt } = photo;
-    const fields = JSON.stringify({ id, noteId, width, height, createdAt }).slice(0, -1);
+    const storedAs = job.namesFiles ? photo.localPath : undefined;
+    const fields = JSON.stringify({ id, noteId, width, height, createdAt, storedAs }).slice(0, -1);
     const bytes = await job.photoBytes(photo);
     await output.write(separator + fields + (bytes ? ',"data":"' : ''));
     for (let at = 0; bytes && at < bytes.length; at += BASE64_PIECE) {

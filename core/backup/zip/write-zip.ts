@@ -1,6 +1,7 @@
 import CRC32 from 'crc-32';
 import type { LocalTime } from '../../model/time';
 import type { Output } from '../export-job';
+import type { PickedFile } from '../import-source';
 import * as zip from './zip-format';
 
 type Field = readonly [bytes: 2 | 4 | 8, value: number];
@@ -50,7 +51,13 @@ function endRecords(count: number, start: number, end: number): Uint8Array {
 
 export interface ZipWriter {
   add(path: string, bytes: Uint8Array, modified: LocalTime): Promise<void>;
+  /** Reads a file of under 4 GB twice, and never holds all of it. */
+  addFile(file: PickedFile, modified: LocalTime): Promise<void>;
   finish(): Promise<void>;
+}
+
+async function* blocksOf(file: PickedFile): AsyncGenerator<Uint8Array> {
+  for (let at = 0; at < file.size; at += BLOCK_BYTES) yield file.read(at, at + BLOCK_BYTES);
 }
 
 /** Entries are stored as they are: photos do not compress, and notes are small. */
@@ -70,25 +77,35 @@ export function zipWriter(output: Output): ZipWriter {
     count++;
   }
 
+  // prettier-ignore
+  async function begin(path: string, size: number, crc: number, modified: LocalTime): Promise<void> {
+    const name = encoder.encode(path);
+    const offset = output.position();
+    const far = offset >= zip.MAX_32;
+    const extra = pack(far ? [[2, zip.ZIP64_FIELD], [2, 8], [8, offset]] : []);
+    const shared: Field[] = [
+      [2, far ? VERSION_WITH_ZIP64 : 20], [2, zip.UTF8_NAME], [2, zip.STORED],
+      [4, dosTime(modified)], [4, crc >>> 0],
+      [4, size], [4, size], [2, name.length],
+    ];
+    // As made on Unix, or Info-ZIP reads the name in a DOS code page. The mode is rw-r--r--.
+    list(pack([
+      [4, zip.CENTRAL_HEADER], [2, 0x300 | VERSION_WITH_ZIP64], ...shared, [2, extra.length],
+      [2, 0], [2, 0], [2, 0], [4, 0o100644 * 0x10000], [4, Math.min(offset, zip.MAX_32)],
+    ], name, extra));
+    await output.write(pack([[4, zip.LOCAL_HEADER], ...shared, [2, 0]], name));
+  }
+
   return {
-    // prettier-ignore
     async add(path, bytes, modified) {
-      const name = encoder.encode(path);
-      const offset = output.position();
-      const far = offset >= zip.MAX_32;
-      const extra = pack(far ? [[2, zip.ZIP64_FIELD], [2, 8], [8, offset]] : []);
-      const shared: Field[] = [
-        [2, far ? VERSION_WITH_ZIP64 : 20], [2, zip.UTF8_NAME], [2, zip.STORED],
-        [4, dosTime(modified)], [4, CRC32.buf(bytes) >>> 0],
-        [4, bytes.length], [4, bytes.length], [2, name.length],
-      ];
-      // As made on Unix, or Info-ZIP reads the name in a DOS code page. The mode is rw-r--r--.
-      list(pack([
-        [4, zip.CENTRAL_HEADER], [2, 0x300 | VERSION_WITH_ZIP64], ...shared, [2, extra.length],
-        [2, 0], [2, 0], [2, 0], [4, 0o100644 * 0x10000], [4, Math.min(offset, zip.MAX_32)],
-      ], name, extra));
-      await output.write(pack([[4, zip.LOCAL_HEADER], ...shared, [2, 0]], name));
+      await begin(path, bytes.length, CRC32.buf(bytes), modified);
       await output.write(bytes);
+    },
+    async addFile(file, modified) {
+      let crc = 0;
+      for await (const block of blocksOf(file)) crc = CRC32.buf(block, crc);
+      await begin(file.name, file.size, crc, modified);
+      for await (const block of blocksOf(file)) await output.write(block);
     },
     async finish() {
       const start = output.position();

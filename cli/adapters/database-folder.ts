@@ -1,0 +1,19 @@
+import { mkdirSync, readdirSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { DatabaseFolder } from '@notesort/core';
+import { pickedFile } from './disk-files';
+import { openNodeSql } from './node-sql';
+
+/** The data folder, which only its owner can enter. It is made on first use. */
+export function databaseFolder(folder: string): DatabaseFolder {
+  return {
+    async list() {
+      mkdirSync(folder, { recursive: true, mode: 0o700 });
+      return readdirSync(folder);
+    },
+    open: async (name, options) => openNodeSql(join(folder, name), options),
+    file: (name) => pickedFile(join(folder, name)),
+    remove: (name) => rm(join(folder, name), { force: true }),
+  };
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import { systemClock, type DevicePorts } from '@notesort/core';
+import { databaseFolder } from './adapters/database-folder';
+import { backupFolder } from './adapters/disk-files';
+import { imageFromBytes } from './adapters/image-from-bytes';
+import { mediaFolder } from './adapters/media-folder';
+import { previewer } from './adapters/previewer';
+import { processRegion } from './adapters/region';
+import { shiftedClock } from './adapters/shifted-clock';
+import type { SharedOptions } from './options';
+
+/** What the command line gives the core. */
+export function devicePorts({ data, now, offline }: SharedOptions): DevicePorts {
+  return {
+    databases: databaseFolder(data),
+    clock: now ? shiftedClock(now) : systemClock,
+    region: processRegion,
+    media: mediaFolder(join(data, 'media')),
+    previewer: offline ? undefined : previewer({ thumbnails: false }),
+    backupFolder: backupFolder(join(data, 'backups')),
+    imageFromBytes,
+    newId: randomUUID,
+    pause: () => setImmediate(),
+    systemSorter: null,
+    loadWeights: () => readFile(new URL('weights.bin', import.meta.url)),
+  };
+}

@@ -1,0 +1,44 @@
+import type { BackupFolder } from '../backup/backup-folder';
+import { backupsAmong } from '../backup/backup-names';
+import type { UserError } from '../model/user-error';
+import { formatVersion } from '../store/migrations';
+import type { Sql } from '../store/sql';
+import { damageError } from '../store/storage-error';
+import { databaseName, latestNumber, type DatabaseFolder } from './database-folder';
+import { watchForDamage } from './watch-for-damage';
+
+export interface DatabasePorts {
+  readonly databases: DatabaseFolder;
+  readonly backupFolder: BackupFolder;
+}
+
+/** Written by the transaction that fills a new database. Until then it is not the user's notes. */
+export const RECOVERED_KEY = 'recovered';
+
+export async function isRecovered(sql: Sql): Promise<boolean> {
+  if ((await formatVersion(sql)) === 0) return false;
+  const found = await sql.query('SELECT 1 FROM device_values WHERE key = ?', [RECOVERED_KEY]);
+  return found.length > 0;
+}
+
+async function holdsTheNotes(sql: Sql, number: number, ports: DatabasePorts): Promise<boolean> {
+  if (number > 1) return isRecovered(sql);
+  // SQLite takes a file that was emptied or lost for a new database. Its backups say otherwise.
+  return (await formatVersion(sql)) > 0 || !backupsAmong(await ports.backupFolder.list())[0];
+}
+
+/** The database in use. Damage that shows at once is thrown; `onDamage` hears of any later. */
+export async function openDatabase(
+  ports: DatabasePorts,
+  onDamage: (damage: UserError) => void,
+): Promise<Sql> {
+  const number = latestNumber(await ports.databases.list());
+  const sql = watchForDamage(await ports.databases.open(databaseName(number)), onDamage);
+  try {
+    if (await holdsTheNotes(sql, number, ports)) return sql;
+    throw damageError();
+  } catch (failure) {
+    await sql.close();
+    throw failure;
+  }
+}

@@ -1,0 +1,139 @@
+import type { AutomaticPorts } from '../backup/automatic-backups';
+import type { FileSink } from '../backup/backup-folder';
+import { backupsAmong, type AutomaticBackup } from '../backup/backup-names';
+import { bufferedOutput } from '../backup/export-job';
+import { runWork, type Work, type WorkOptions } from '../backup/work';
+import { zipWriter } from '../backup/zip/write-zip';
+import type { MediaPort } from '../media';
+import { UserError } from '../model/user-error';
+import { updateSearchIndex } from '../search/update-index';
+import type { Sql } from '../store/sql';
+import { explainStorageError, isDamage } from '../store/storage-error';
+import { openStore } from '../store/store';
+import { localNow } from '../time/clock';
+import { readDamaged } from './damaged-database';
+import { databaseName, filesBefore, latestNumber } from './database-folder';
+import { isRecovered, openDatabase, type DatabasePorts } from './open-database';
+import { rebuild, type RecoveryReport } from './rebuild';
+import { watchForDamage } from './watch-for-damage';
+
+export interface RecoveryPorts extends DatabasePorts, AutomaticPorts, MediaPort {
+  readonly newId: () => string;
+}
+
+/** What can be done about a damaged database. `isDamaged` and `recover` need the core closed. */
+export interface Recovery {
+  /** Checks every page. A database that is locked or too new is not damaged: that is thrown. */
+  isDamaged(): Promise<boolean>;
+  /** The backup that `recover` would try first. */
+  offer(): Promise<AutomaticBackup | null>;
+  /** Makes a new database, whole or not at all. Null if it was cancelled. */
+  recover(options?: WorkOptions): Promise<RecoveryReport | null>;
+  /** The files of the databases that a recovery has replaced. */
+  keptFiles(): Promise<string[]>;
+  /** Writes a zip of those files or, before a recovery, of `all` that there are. */
+  saveFiles(which: 'kept' | 'all', sink: FileSink): Promise<void>;
+  removeKeptFiles(): Promise<void>;
+}
+
+const ignore = (): void => undefined;
+
+async function closing<Result>(sql: Sql, use: (sql: Sql) => Promise<Result>): Promise<Result> {
+  try {
+    return await use(sql);
+  } finally {
+    await sql.close();
+  }
+}
+
+function ifDamaged<Answer>(answer: Answer): (failure: unknown) => Answer {
+  return (failure) => {
+    if (isDamage(failure)) return answer;
+    throw failure;
+  };
+}
+
+export function createRecovery(ports: RecoveryPorts): Recovery {
+  const { databases, backupFolder, backupCopies, clock } = ports;
+
+  async function openUnchanged(number: number): Promise<Sql> {
+    const connection = await databases.open(databaseName(number), { toRescue: true });
+    return { ...connection, close: () => connection.abandon() };
+  }
+
+  const openWatched = async (number: number): Promise<Sql> =>
+    watchForDamage(await databases.open(databaseName(number)), ignore);
+
+  /** The copies may be another browser's, so they count only if this one has no backup. */
+  async function backups(): Promise<{ backups: AutomaticBackup[]; shelf: typeof backupCopies }> {
+    const own = backupsAmong(await backupFolder.list());
+    if (own.length > 0 || !backupCopies) return { backups: own, shelf: undefined };
+    return { backups: backupsAmong(await backupCopies.list()), shelf: backupCopies };
+  }
+
+  /** A recovery that was cut short has left an empty database, which is used again. */
+  async function damagedNumber(): Promise<number> {
+    const latest = latestNumber(await databases.list());
+    if (latest === 1) return latest;
+    const wasInUse = await closing(await openWatched(latest), isRecovered).catch(ifDamaged(true));
+    return wasInUse ? latest : latest - 1;
+  }
+
+  async function recover(work: Work): Promise<RecoveryReport> {
+    const number = await damagedNumber();
+    const found = await backups();
+    const openBackup = (found.shelf ?? backupFolder).open;
+    return closing(await openUnchanged(number), async (old) => {
+      const sources = { ...ports, ...found, openBackup, damaged: await readDamaged(old) };
+      const store = await openStore(await openWatched(number + 1), updateSearchIndex);
+      return store
+        .write(async (tx) => {
+          if (!(await isRecovered(tx.driver))) return rebuild(tx, sources, work);
+          throw new UserError('database-in-use', 'Another program has just recovered your notes.');
+        })
+        .finally(() => store.close());
+    });
+  }
+
+  async function keptFiles(): Promise<string[]> {
+    const names = await databases.list();
+    return filesBefore(names, latestNumber(names));
+  }
+
+  async function passesCheck(): Promise<boolean> {
+    await (await openDatabase(ports, ignore)).close();
+    const sql = await openUnchanged(latestNumber(await databases.list()));
+    const [[verdict] = []] = await closing(sql, () => sql.query('PRAGMA integrity_check(1)', []));
+    return verdict === 'ok';
+  }
+
+  const explained = (failure: unknown): never => {
+    throw explainStorageError(failure);
+  };
+
+  return {
+    isDamaged: async () => !(await passesCheck().catch(explained).catch(ifDamaged(false))),
+    offer: async () => (await backups()).backups[0] ?? null,
+    recover: (options = {}) => runWork(ports, options, recover).catch(explained),
+    keptFiles,
+    async saveFiles(which, sink) {
+      const output = bufferedOutput(sink);
+      const zip = zipWriter(output);
+      try {
+        const all = filesBefore(await databases.list(), Infinity);
+        for (const name of which === 'all' ? all : await keptFiles()) {
+          await zip.addFile(await databases.file(name), localNow(clock));
+        }
+        await zip.finish();
+        await output.flush();
+        await sink.close();
+      } catch (failure) {
+        await sink.abort();
+        throw failure;
+      }
+    },
+    async removeKeptFiles() {
+      for (const name of await keptFiles()) await databases.remove(name);
+    },
+  };
+}

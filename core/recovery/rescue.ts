@@ -1,0 +1,142 @@
+import { getTableColumns } from 'drizzle-orm';
+import * as z from 'zod/mini';
+import { fromRecord, toRecord } from '../backup/note-record';
+import { noteRecord } from '../backup/records';
+import type { Work } from '../backup/work';
+import { isMediaName } from '../media';
+import type { Note, NoteFields } from '../model/note';
+import { writeDeviceValue } from '../store/device-values';
+import { notes } from '../store/schema';
+import type { SqlValue } from '../store/sql';
+import type { Db } from '../store/store';
+import { insertNotes } from '../store/write-notes';
+import type { Clock } from '../time/clock';
+import { writeAttachments } from './attachments';
+import type { DamagedDatabase } from './damaged-database';
+
+/**
+ * What the user chose, bought or began to write, and what has already rung or been ticked. Sync's
+ * state is left behind, since it would take each lost note for one that the cloud need not send.
+ * So is that of the automatic backups, so that the new ones push none of the old ones out.
+ */
+const KEPT_VALUES = [
+  'settings',
+  'entitlement',
+  'draft',
+  'draft-photos',
+  'reminders',
+  'reminders-asked',
+  'last-queued-tick',
+  'last-export',
+];
+
+const COLUMNS = Object.entries(getTableColumns(notes)).filter(([name]) => name !== 'shelf');
+
+const [text, instant, size] = [z.string(), z.iso.datetime(), z.int().check(z.positive())];
+const file = text.check(z.refine(isMediaName));
+const ROWS = {
+  tombstones: z.tuple([text, z.enum(['note', 'tag']), instant], z.unknown()),
+  tags: z.tuple([text, text, text, instant, instant], z.unknown()),
+  note_tags: z.tuple([text, text], z.unknown()),
+  photos: z.tuple([text, text, file, size, size, instant], z.unknown()),
+};
+const tick = z.tuple([text, z.iso.date(), instant]);
+const onThisDevice = z.object({
+  deletedAt: z.nullable(instant),
+  editedFrom: z.nullable(text),
+  linkThumbPath: z.nullable(file),
+});
+
+/** SQLite does not notice garbled values, so a note is checked like one from a file. */
+function checkedNote(row: readonly SqlValue[], clock: Clock): NoteFields | null {
+  try {
+    const fields = COLUMNS.map(([name, column], at) => {
+      return [name, row[at] === null ? null : column.mapFromDriverValue(row[at])];
+    });
+    const note = { ...Object.fromEntries(fields), tags: [], photos: [] } as Note;
+    const record = noteRecord.parse(toRecord(note, undefined));
+    return { ...fromRecord(record, clock), ...onThisDevice.parse(note) };
+  } catch {
+    return null;
+  }
+}
+
+async function checkedRows(
+  damaged: DamagedDatabase,
+  table: keyof typeof ROWS,
+  columns: string,
+): Promise<SqlValue[][]> {
+  const names = columns.split(' ');
+  const good: SqlValue[][] = [];
+  for await (const rows of damaged.scan(table, names)) {
+    for (const row of rows) {
+      if (ROWS[table].safeParse(row).success) good.push(row.slice(0, names.length));
+      else damaged.noteLoss();
+    }
+  }
+  return good;
+}
+
+async function rescueNotes(
+  tx: Db,
+  damaged: DamagedDatabase,
+  clock: Clock,
+  work: Work,
+): Promise<void> {
+  const seen = new Set<string>();
+  const names = COLUMNS.map(([name]) => name);
+  for await (const rows of damaged.scan('notes', names)) {
+    const checked = rows.flatMap((row) => checkedNote(row, clock) ?? []);
+    if (checked.length < rows.length) damaged.noteLoss();
+    await insertNotes(
+      tx,
+      checked.filter(({ id }) => !seen.has(id) && seen.add(id)),
+    );
+    await work.advance(rows.length);
+  }
+}
+
+/** Copies into the new database whatever can still be read of the damaged one. */
+export async function rescue(
+  tx: Db,
+  damaged: DamagedDatabase,
+  clock: Clock,
+  work: Work,
+): Promise<void> {
+  await rescueNotes(tx, damaged, clock, work);
+  await tx.driver.runEach(
+    'INSERT INTO tombstones (id, kind, deletedAt) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
+    await checkedRows(damaged, 'tombstones', 'id kind deletedAt'),
+  );
+  const ticks = await damaged.rows('SELECT noteId, occurrence, doneAt FROM completions');
+  await writeAttachments(tx, {
+    tags: await checkedRows(damaged, 'tags', 'id name key createdAt updatedAt'),
+    taggings: await checkedRows(damaged, 'note_tags', 'noteId tagId'),
+    photos: await checkedRows(damaged, 'photos', 'noteId id localPath width height createdAt'),
+    ticks: (ticks ?? []).filter((row) => tick.safeParse(row).success),
+  });
+}
+
+async function storedValue(damaged: DamagedDatabase, key: string): Promise<unknown> {
+  const rows = await damaged.rows(
+    'SELECT value FROM device_values WHERE key = ? AND json_valid(value)',
+    [key],
+  );
+  return rows && (rows[0] ? JSON.parse(String(rows[0][0])) : undefined);
+}
+
+/** Whether the settings could be read, and whether sync was on. Null if that cannot be told. */
+export async function rescueValues(
+  tx: Db,
+  damaged: DamagedDatabase,
+): Promise<{ settingsKept: boolean; syncWasOn: boolean | null }> {
+  for (const key of KEPT_VALUES) {
+    const value = await storedValue(damaged, key);
+    if (value !== null && value !== undefined) await writeDeviceValue(tx, key, value);
+  }
+  const syncOn = await storedValue(damaged, 'sync-on');
+  return {
+    settingsKept: (await storedValue(damaged, 'settings')) !== null,
+    syncWasOn: syncOn === null ? null : syncOn === true,
+  };
+}
