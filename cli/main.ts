@@ -10,10 +10,9 @@ import { printPages, type ListOptions } from './commands/print-pages';
 import type { ServeOptions } from './commands/serve';
 import { sync, type SyncOptions } from './commands/sync';
 import { today } from './commands/today';
-import { parseCategory, parseLocalTime, wholeNumber } from './options';
+import { DEFAULT_PORT, parseCategory, parseLocalTime, wholeNumber } from './options';
 import { reportFailure } from './output';
-import { DEFAULT_PORT } from './server/web-server';
-import { withCore, withPreviews, withSettledCore } from './with-core';
+import { withCore } from './with-core';
 
 const ABOUT = `Write anything. It is saved at once and sorted on this machine.
 
@@ -58,26 +57,30 @@ command<AddOptions>(
 ).option('--jsonl', 'read one {"text": …} object a line');
 
 command('list', 'print every note, newest first', (_, options) =>
-  withPreviews(options, (core) => printPages((page) => core.notes.list({}, page), options)),
+  withCore(options, (core) => printPages((page) => core.notes.list({}, page), options), 'links'),
 ).addOption(limit());
 
 command('today', 'print the tasks that are overdue or due today, then habits', (_, options) =>
-  withSettledCore(options, (core) => today(core, options)),
+  withCore(options, (core) => today(core, options), 'sorting'),
 ).addOption(limit());
 
 command('search <words...>', 'print the notes that hold every word', (words, options) =>
-  withPreviews(options, (core) =>
-    printPages((page) => core.search.find(words.join(' '), page), options),
+  withCore(
+    options,
+    (core) => printPages((page) => core.search.find(words.join(' '), page), options),
+    'links',
   ),
 ).addOption(limit());
 
 command('done <id>', 'tick a task; one that repeats moves to its next date', ([id = ''], options) =>
-  withSettledCore(options, (core) => changeNote(core, id, options, (note) => done(core, note))),
+  withCore(options, (core) => changeNote(core, id, options, (note) => done(core, note)), 'sorting'),
 );
 
 command('delete <id>', 'delete a note', ([id = ''], options) =>
-  withSettledCore(options, (core) =>
-    changeNote(core, id, options, (note) => core.notes.remove([note.id])),
+  withCore(
+    options,
+    (core) => changeNote(core, id, options, (note) => core.notes.remove([note.id])),
+    'sorting',
   ),
 );
 
@@ -86,8 +89,10 @@ command(
   'choose the category of a note',
   ([id = '', typed = ''], options) => {
     const category = parseCategory(typed);
-    return withSettledCore(options, (core) =>
-      changeNote(core, id, options, (note) => core.notes.file([note.id], category)),
+    return withCore(
+      options,
+      (core) => changeNote(core, id, options, (note) => core.notes.file([note.id], category)),
+      'sorting',
     );
   },
 );
@@ -98,6 +103,12 @@ command(
   'export <file>',
   'write a backup: .json for JSON, .zip for Markdown',
   ([file = ''], options) => exportFile(file, options),
+);
+
+command(
+  'recover',
+  'rebuild damaged notes from what can be read and the latest backup',
+  async (_, options) => (await import('./commands/recover')).recover(options),
 );
 
 command<SyncOptions>('sync <url>', 'sync once with a CouchDB database', ([url = ''], options) =>

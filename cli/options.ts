@@ -1,6 +1,9 @@
 import { CATEGORIES, type Category, type LocalTime } from '@notesort/core';
 import { InvalidArgumentError } from 'commander';
 
+/** Browser storage belongs to an origin, so at another port the notes would seem gone. */
+export const DEFAULT_PORT = 4680;
+
 /** The options that every command takes. */
 export interface SharedOptions {
   readonly data: string;
