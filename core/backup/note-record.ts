@@ -1,7 +1,8 @@
+import { MAX_LINK_TITLE_LENGTH, toLinkTitle } from '../links/link-title';
 import { linkOf } from '../model/address';
 import type { Due } from '../model/due';
 import type { Note, NoteFields } from '../model/note';
-import { dateOf, type Instant } from '../model/time';
+import { clampedInstant, dateOf, isInOurTime, type Instant } from '../model/time';
 import type { Clock } from '../time/clock';
 import type { DueRecord, NoteRecord } from './records';
 
@@ -46,8 +47,10 @@ export function toRecord(note: Note, completions: Completions | undefined): Note
 
 /** In the one spelling that sorts by time. */
 export function toInstant(written: string): Instant {
-  if (written[10] === 'T' && written[23] === 'Z') return written;
-  return new Date(written.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')).toISOString();
+  if (written[10] === 'T' && written[23] === 'Z' && isInOurTime(written)) return written;
+  return clampedInstant(
+    Date.parse(written.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')),
+  );
 }
 
 function toDue({ dueDate, dueTime, repeat }: DueRecord): Due {
@@ -63,7 +66,7 @@ function toDue({ dueDate, dueTime, repeat }: DueRecord): Due {
 
 /** The note that a record gives on this device. */
 export function fromRecord(record: NoteRecord, clock: Clock): NoteFields {
-  const { dueDate, dueReading: reading } = record;
+  const { dueDate, dueReading: reading, linkTitle = null } = record;
   const createdAt = toInstant(record.createdAt);
   const due = dueDate ? toDue({ dueDate, dueTime: record.dueTime, repeat: record.repeat }) : null;
   const category = record.category ?? (record.done || due ? 'task' : null);
@@ -79,7 +82,7 @@ export function fromRecord(record: NoteRecord, clock: Clock): NoteFields {
     archivedAt: record.archivedAt ? toInstant(record.archivedAt) : null,
     pinned: record.pinned ?? false,
     category,
-    categorySource: record.categorySource ?? (category ? 'user' : 'none'),
+    categorySource: category ? (record.categorySource ?? 'user') : 'none',
     classifyState: record.classifyState ?? (category ? 'done' : 'pending'),
     confidence: record.confidence ?? null,
     sortFailures: 0,
@@ -98,7 +101,8 @@ export function fromRecord(record: NoteRecord, clock: Clock): NoteFields {
     postponedFrom: record.postponedFrom ?? null,
     snoozedUntil: record.snoozedUntil ? toInstant(record.snoozedUntil) : null,
     url: record.url === undefined ? linkOf(record.text) : record.url,
-    linkTitle: record.linkTitle ?? null,
+    linkTitle:
+      linkTitle && linkTitle.length > MAX_LINK_TITLE_LENGTH ? toLinkTitle(linkTitle) : linkTitle,
     linkTitleEdited: record.linkTitleEdited ?? false,
     linkThumbUrl: record.linkThumbUrl ?? null,
     linkThumbPath: null,

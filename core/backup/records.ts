@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { CATEGORIES } from '../model/category';
 import { FREQUENCIES } from '../model/due';
+import { day, dueDay, id, interval, localTime, webAddress, weekday } from '../model/field-schemas';
 import { PRIORITIES } from '../model/note';
 import { UserError } from '../model/user-error';
 import { notABackup } from './not-a-backup';
@@ -9,34 +10,27 @@ import { notABackup } from './not-a-backup';
 
 export const BACKUP_VERSION = 1;
 
-const MAX_INTERVAL = 1000;
-
 /** ISO 8601 with a zone, also as databases and scripts spell it: `2027-01-06 10:00:00+0100`. */
 const CLOCK = '(?:[01]\\d|2[0-3]):?[0-5]\\d';
 const INSTANT = new RegExp(
   `${z.regexes.date.source.slice(0, -1)}[T ](?=..:)${CLOCK}(?::[0-5]\\d(?:\\.\\d+)?)?(?:Z|[+-]${CLOCK})$`,
 );
 
-const id = z.string().check(z.regex(/^[\w-]{1,64}$/));
-const day = z.iso.date();
 const instant = z.string().check(z.regex(INSTANT));
-const localTime = z.iso.datetime({ local: true });
 const timeOfDay = z.iso.time();
-const webAddress = z.string().check(z.regex(/^https?:\/\//i));
 const category = z.enum(CATEGORIES);
-const wholeNumber = (least: number, most: number): z.ZodMiniInt =>
-  z.int().check(z.gte(least), z.lte(most));
+const pixels = z.int().check(z.gte(1), z.lte(1e6));
 
 const repeat = z.object({
   freq: z.enum(FREQUENCIES),
-  weekdays: z.nullish(z.readonly(z.array(wholeNumber(0, 6)))),
-  interval: z.nullish(wholeNumber(1, MAX_INTERVAL)),
-  anchor: z.nullish(day),
-  until: z.nullish(day),
+  weekdays: z.nullish(z.readonly(z.array(weekday))),
+  interval: z.nullish(interval),
+  anchor: z.nullish(dueDay),
+  until: z.nullish(dueDay),
 });
 
 export const dueRecord = z.object({
-  dueDate: day,
+  dueDate: dueDay,
   dueTime: z.nullish(timeOfDay),
   repeat: z.nullish(repeat),
 });
@@ -59,13 +53,13 @@ export const noteRecord = z.object({
   priority: z.nullish(z.enum(PRIORITIES)),
   done: z.nullish(z.boolean()),
   doneAt: z.nullish(instant),
-  dueDate: z.nullish(day),
+  dueDate: z.nullish(dueDay),
   dueTime: z.nullish(timeOfDay),
   repeat: z.nullish(repeat),
   dueSource: z.nullish(z.enum(['none', 'text', 'user'])),
   dueReading: z.nullish(z.extend(dueRecord, { phrase: z.string(), writtenAt: localTime })),
   dueUnreadAt: z.nullish(localTime),
-  postponedFrom: z.nullish(day),
+  postponedFrom: z.nullish(dueDay),
   snoozedUntil: z.nullish(instant),
   url: z.nullish(webAddress),
   linkTitle: z.nullish(z.string()),
@@ -88,8 +82,8 @@ export const tagRecord = z.object({
 
 export const photoRecord = z.object({
   id,
-  width: wholeNumber(1, 1e6),
-  height: wholeNumber(1, 1e6),
+  width: pixels,
+  height: pixels,
   createdAt: instant,
 });
 

@@ -2,6 +2,11 @@ import type { LocalDate, LocalTime, TimeOfDay } from './time';
 
 export const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'] as const;
 
+export const MAX_INTERVAL = 365;
+/** The days on which a task can be due. */
+export const FIRST_DAY = '1900-01-01';
+export const LAST_DAY = '2999-12-31';
+
 export interface RepeatRule {
   readonly freq: (typeof FREQUENCIES)[number];
   /** Ascending, with Sunday as 0. Empty unless the rule is weekly. */

@@ -10,6 +10,18 @@ export type TimeOfDay = string;
 /** A wall-clock day and time with no zone: `2027-01-06T15:00`. */
 export type LocalTime = string;
 
+const [EARLIEST_MS, LATEST_MS] = [Date.UTC(1001, 0), Date.UTC(8999, 0)];
+
+/** A moment from outside, kept to years that have four digits in any zone and after any edit. */
+export function clampedInstant(ms: number): Instant {
+  return new Date(Math.min(Math.max(ms, EARLIEST_MS), LATEST_MS)).toISOString();
+}
+
+/** Quicker than `clampedInstant`, and true of any real date. */
+export function isInOurTime(moment: Instant): boolean {
+  return moment > '19' && moment < '3';
+}
+
 export function dateOf(time: LocalTime): LocalDate {
   return time.slice(0, 10);
 }

@@ -1,29 +1,36 @@
 import * as z from 'zod/mini';
+import { MAX_LINK_TITLE_LENGTH } from '../links/link-title';
 import { CATEGORIES } from '../model/category';
 import { FREQUENCIES } from '../model/due';
+import { day, dueDay, id, interval, localTime, webAddress, weekday } from '../model/field-schemas';
 import { PRIORITIES } from '../model/note';
-import { isBlank } from '../model/note-text';
+import { isTooLong } from '../model/note-text';
+import { MAX_TAG_LENGTH } from '../model/tag';
+import { clampedInstant, isInOurTime } from '../model/time';
 import type { RemoteRecord } from './remote';
 
 // What a record's body holds. A change that an older app could not read needs a new format.
 
 export const FORMAT = 1;
 
-const id = z.string().check(z.regex(/^[\w-]{1,64}$/));
-const day = z.iso.date();
-const instant = z.iso.datetime({ precision: 3 });
+const instant = z.pipe(
+  z.iso.datetime({ precision: 3 }),
+  z.transform((at) => (isInOurTime(at) ? at : clampedInstant(Date.parse(at)))),
+);
 const category = z.enum(CATEGORIES);
 const size = z.int().check(z.gte(1));
-const tagName = z.string().check(z.refine((name) => !isBlank(name)));
+const tagName = z
+  .string()
+  .check(z.refine((name) => name.trim() !== '' && [...name].length <= MAX_TAG_LENGTH));
 
 const dueTime = z.nullable(z.iso.time({ precision: -1 }));
 const repeat = z.nullable(
   z.object({
     freq: z.enum(FREQUENCIES),
-    weekdays: z.readonly(z.array(z.int().check(z.gte(0), z.lte(6)))),
-    interval: z.int().check(z.gte(1), z.lte(10_000)),
-    anchor: day,
-    until: z.optional(day),
+    weekdays: z.readonly(z.array(weekday).check(z.maxLength(7))),
+    interval,
+    anchor: dueDay,
+    until: z.optional(dueDay),
   }),
 );
 
@@ -37,7 +44,7 @@ const photo = z.object({
 });
 
 const note = z.object({
-  text: z.string(),
+  text: z.string().check(z.refine((text) => !isTooLong(text))),
   createdAt: instant,
   createdOn: day,
   updatedAt: instant,
@@ -50,23 +57,23 @@ const note = z.object({
   priority: z.nullable(z.enum(PRIORITIES)),
   done: z.boolean(),
   doneAt: z.nullable(instant),
-  dueDate: z.nullable(day),
+  dueDate: z.nullable(dueDay),
   dueTime,
   repeat,
   dueSource: z.enum(['none', 'text', 'user']),
   dueReading: z.nullable(
     z.object({
-      dueDate: day,
+      dueDate: dueDay,
       dueTime,
       repeat,
       phrase: z.string(),
-      writtenAt: z.iso.datetime({ local: true }),
+      writtenAt: localTime,
     }),
   ),
-  postponedFrom: z.nullable(day),
+  postponedFrom: z.nullable(dueDay),
   snoozedUntil: z.nullable(instant),
-  url: z.nullable(z.string().check(z.regex(/^https?:\/\//i))),
-  linkTitle: z.nullable(z.string()),
+  url: z.nullable(webAddress),
+  linkTitle: z.nullable(z.string().check(z.maxLength(MAX_LINK_TITLE_LENGTH))),
   linkTitleEdited: z.boolean(),
   linkThumbUrl: z.nullable(z.string()),
   /** A visit that is under way or has failed is one device's business. */
@@ -89,7 +96,10 @@ const noteRecord = z
     /** Null once the note has been erased. */
     note: z.nullable(note),
   })
-  .check(z.refine((record) => record.note !== null || record.deletedAt !== null));
+  .check(
+    z.refine(({ note, deletedAt }) => note !== null || deletedAt !== null),
+    z.refine(({ note }) => note?.categorySource !== 'user' || note.category !== null),
+  );
 
 /** Notes name their tags, so a tag's own record only settles its spelling. Null once it is gone. */
 const tagRecord = z.object({

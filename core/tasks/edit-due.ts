@@ -1,13 +1,16 @@
 import * as z from 'zod/mini';
-import { FREQUENCIES, type Due, type RepeatRule } from '../model/due';
+import {
+  FIRST_DAY,
+  FREQUENCIES,
+  LAST_DAY,
+  MAX_INTERVAL,
+  type Due,
+  type RepeatRule,
+} from '../model/due';
 import type { LocalDate } from '../model/time';
 import { UserError } from '../model/user-error';
 import { weekdayOf } from '../time/calendar-days';
 import { firstOccurrenceFrom, isPastEnd } from './repeat';
-
-export const MAX_INTERVAL = 365;
-export const FIRST_DAY = '1900-01-01';
-export const LAST_DAY = '2999-12-31';
 
 const BAD_DAY = 'Choose a date between the years 1900 and 2999.';
 const BAD_INTERVAL = `A task can repeat every 1 to ${MAX_INTERVAL} days, weeks, months or years.`;

@@ -1,12 +1,6 @@
+export { FIRST_DAY, LAST_DAY, MAX_INTERVAL } from '../model/due';
 export * from '../time/calendar-days';
-export {
-  FIRST_DAY,
-  LAST_DAY,
-  MAX_INTERVAL,
-  withDay,
-  withRepeat,
-  type RepeatPattern,
-} from './edit-due';
+export { withDay, withRepeat, type RepeatPattern } from './edit-due';
 export { isOverdue, occurrenceToTick } from './occurrences';
 export type { HabitRecord } from './streaks';
 export { SCREENFUL, TODAY_SECTIONS, type TaskList } from './task-lists';

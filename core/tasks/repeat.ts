@@ -1,4 +1,4 @@
-import type { RepeatRule } from '../model/due';
+import { LAST_DAY, type RepeatRule } from '../model/due';
 import type { LocalDate } from '../model/time';
 import {
   addDays,
@@ -50,6 +50,6 @@ export function occurrenceAfter(rule: RepeatRule, day: LocalDate): LocalDate {
 }
 
 /** The two above go on for ever. A day that they give is an occurrence only if this is false. */
-export function isPastEnd({ until }: RepeatRule, day: LocalDate): boolean {
-  return until !== undefined && day > until;
+export function isPastEnd({ until = LAST_DAY }: RepeatRule, day: LocalDate): boolean {
+  return day > until;
 }

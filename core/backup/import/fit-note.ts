@@ -6,6 +6,9 @@ import type { NoteRecord } from '../records';
 import { derivedId } from './derived-id';
 import type { Remarks } from './summary';
 
+/** Each part of a split note repeats its tags, so their number must not grow with the file. */
+export const MAX_TAGS = 200;
+
 /** Where a long text is best broken. */
 const BREAKS = ['\n\n', '\n', '. ', ' '];
 
@@ -45,7 +48,8 @@ export function fitNote(record: NoteRecord, notKept: Remarks): NoteRecord[] {
   const excess = texts.length > 1 ? '20,000 characters' : `${MAX_PHOTOS} photos`;
   notKept.add({ reason: `Notes with over ${excess} were split into several`, what: record.text });
 
-  const { id, createdAt, createdOn, updatedAt, archivedAt, tags, tagIds } = record;
+  const { id, createdAt, createdOn, updatedAt, archivedAt } = record;
+  const [tags, tagIds] = [record.tags?.slice(0, MAX_TAGS), record.tagIds?.slice(0, MAX_TAGS)];
   const { category, categorySource, classifyState, done, doneAt } = record;
   const filing = { category, categorySource, classifyState, done, doneAt, archivedAt };
   return Array.from({ length }, (_, part) => ({

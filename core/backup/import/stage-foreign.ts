@@ -3,7 +3,7 @@ import { toLinkTitle } from '../../links/link-title';
 import { isBareAddress, linkOf } from '../../model/address';
 import { hashtagsOf } from '../../model/hashtags';
 import { isBlank } from '../../model/note-text';
-import { dateOf, type Instant } from '../../model/time';
+import { clampedInstant, dateOf, type Instant } from '../../model/time';
 import { UserError } from '../../model/user-error';
 import type { ImageSource } from '../../photos';
 import { prepareImage } from '../../photos/prepare-image';
@@ -11,6 +11,7 @@ import type { Clock } from '../../time/clock';
 import type { ForeignImage, ForeignItem, ForeignNote } from '../foreign-note';
 import { dueRecord, type NoteRecord } from '../records';
 import { derivedId } from './derived-id';
+import { MAX_TAGS } from './fit-note';
 import type { SourceStage, Stage } from './stage';
 import type { PhotoContent } from './staged-photos';
 
@@ -29,8 +30,9 @@ export interface ForeignTarget {
 
 /** Nothing, for a date that a backup could not hold. */
 function usable(moment: Instant | undefined): Instant | undefined {
-  const instant = moment === undefined ? null : new Date(moment).toJSON();
-  return instant && /^[1-8]\d{3}-/.test(instant) ? instant : undefined;
+  const ms = Date.parse(moment ?? '');
+  const instant = Number.isNaN(ms) ? undefined : clampedInstant(ms);
+  return instant && Date.parse(instant) === ms ? instant : undefined;
 }
 
 function filingOf(note: ForeignNote): Partial<NoteRecord> {
@@ -59,7 +61,7 @@ function toRecord(id: string, note: ForeignNote, clock: Clock): NoteRecord {
     archivedAt: note.archived ? updatedAt : undefined,
     pinned: note.pinned,
     priority: note.priority,
-    tags: [...(note.tags ?? []), ...hashtagsOf(text)],
+    tags: [...new Set([...(note.tags ?? []), ...hashtagsOf(text)])],
   };
 }
 
@@ -108,6 +110,9 @@ export async function stageForeign(
     item.notKept?.forEach(stage.notKept.add);
     if (item.due && !record.dueDate) {
       stage.notKept.add({ reason: 'Due dates that are not valid were left out', what: item.text });
+    }
+    if (record.tags && record.tags.splice(MAX_TAGS).length > 0) {
+      stage.notKept.add({ reason: `A note keeps its first ${MAX_TAGS} tags`, what: item.text });
     }
     for (const [at, image] of (item.images ?? []).entries()) {
       const id = derivedId(record.id, 'photo', at, image.name);

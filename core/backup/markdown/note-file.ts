@@ -1,4 +1,4 @@
-import { CORE_SCHEMA, dump, load } from 'js-yaml';
+import { CORE_SCHEMA, dump } from 'js-yaml';
 import * as z from 'zod/mini';
 import { notABackup } from '../not-a-backup';
 import {
@@ -9,6 +9,7 @@ import {
   photoRecord,
   type NoteRecord,
 } from '../records';
+import { loadYaml } from './load-yaml';
 
 /** The ids and dates of the tags. Obsidian does not show a folder whose name starts with a dot. */
 export const TAGS_FILE = '.notesort/tags.json';
@@ -55,7 +56,7 @@ export function parseNoteFile(content: string, path: string): NoteFile {
   if (!matched || !yaml) throw notABackup(`${path} is cut short`);
   let fields: Record<string, unknown>;
   try {
-    fields = Object(load(yaml, { schema: CORE_SCHEMA }));
+    fields = Object(loadYaml(yaml, { schema: CORE_SCHEMA }));
   } catch (cause) {
     throw notABackup(`the front matter of ${path} is damaged`, cause);
   }

@@ -1,4 +1,4 @@
-import type { Due, DueReading } from '../../model/due';
+import { FIRST_DAY, LAST_DAY, type Due, type DueReading } from '../../model/due';
 import { dateOf, timeOf, type LocalDate, type LocalTime } from '../../model/time';
 import { addDays } from '../../time/calendar-days';
 import { chooseDay, dayNames, type DaySetting } from './choose-day';
@@ -134,7 +134,9 @@ export function readDue(
   const named = decide(parts, plain.lower, { today, minutes: minutesOf(timeOf(writtenAt)) });
   const decided = named && shifted(named, parts);
   if (!decided || decided.dueDate < today) return null;
-  if (parseInt(decided.dueDate) - parseInt(today) > MAX_YEARS_AHEAD) return null;
+  const lastDay = decided.repeat?.until ?? decided.dueDate;
+  if (parseInt(lastDay) - parseInt(today) > MAX_YEARS_AHEAD) return null;
+  if (decided.dueDate < FIRST_DAY || lastDay > LAST_DAY) return null;
 
   const { parts: used, ...due } = decided;
   const timeWords: readonly Part[] = ofKind(used, 'time', 'minutes-ahead', 'day-part');

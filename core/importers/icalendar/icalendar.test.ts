@@ -101,6 +101,21 @@ test.each(['FREQ=HOURLY', 'FREQ=MONTHLY;BYDAY=2TU', 'FREQ=MONTHLY;BYMONTHDAY=1,1
   },
 );
 
+test.each([
+  ['DUE;VALUE=DATE:20270111', 'FREQ=WEEKLY;UNTIL=20270301', '2027-03-01'],
+  ['DUE;VALUE=DATE:20270111', 'FREQ=WEEKLY;UNTIL=20270301T000000Z', '2027-03-01'],
+  ['DUE:20270111T090000', 'FREQ=DAILY;UNTIL=20270301T140000Z', '2027-03-01'],
+  ['DUE:20270111T090000', 'FREQ=DAILY;UNTIL=20270301T135959Z', '2027-02-28'],
+  ['DTSTART:20270111T090000\nDUE:20270113T080000', 'FREQ=WEEKLY;UNTIL=20270201', '2027-02-03'],
+  ['DUE;VALUE=DATE:20270111', 'FREQ=WEEKLY;BYDAY=MO,TH;COUNT=4', '2027-01-21'],
+  ['DUE;VALUE=DATE:20270131', 'FREQ=MONTHLY;COUNT=2', '2027-02-28'],
+  ['DUE;VALUE=DATE:20270111', 'FREQ=DAILY;UNTIL=99991231', undefined],
+])('%s with %s ends on %s', async (due, rule, until) => {
+  const { note, reasons } = await bring(todo(`${due}\nRRULE:${rule}`));
+  expect(note.repeat).not.toBeNull();
+  expect([note.repeat?.until, reasons]).toEqual([until, []]);
+});
+
 test.each(['COUNT=3', 'UNTIL=20260301'])(
   'a repeat that ended by %s does not ring again',
   async (end) => {

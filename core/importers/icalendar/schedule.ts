@@ -7,15 +7,14 @@ import { occurrenceAfter } from '../../tasks/repeat';
 import { addDays, daysBetween, weekdayOf } from '../../time/calendar-days';
 import { dueAt } from '../reading/moments';
 import { REASONS } from '../reading/remarks';
-import { lastDayRule, repeatRule } from '../reading/repeat-rule';
+import { endingOn, lastDayRule, repeatRule } from '../reading/repeat-rule';
 import { UNREAD_RULE } from './mend-lines';
+import { lastCounted, lastUntil } from './repeat-end';
 import type { CalendarTime, TaskProperties } from './properties';
 
 export const OCCURRENCES_NOT_KEPT = 'Changes to single occurrences are not kept';
 
 const WEEKDAYS = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'] as const;
-/** A repeat with more occurrences than this is taken to be still going. */
-const MAX_COUNTED = 400;
 const MAX_DURATION_SECONDS = 100 * 365 * 86_400;
 
 /** The parts of a rule that a repeat here can follow. Any other part fails it. */
@@ -63,16 +62,6 @@ function toRepeat(rule: Rule, dates: readonly LocalDate[], due: LocalDate): Repe
   const fitsFrequency =
     freq === 'yearly' ? !bymonthday || !!bymonth : !bymonth && (freq === 'monthly' || !bymonthday);
   return namesOwnDay && fitsFrequency ? repeatRule(freq, interval, due) : null;
-}
-
-function hasEnded(rule: Rule, repeat: RepeatRule, first: LocalDate, today: LocalDate): boolean {
-  if (rule.until) return dateOf(rule.until) < today;
-  if (!rule.count || rule.count > MAX_COUNTED) return false;
-  let last = first;
-  for (let left = rule.count - 1; left > 0 && last < today; left--) {
-    last = occurrenceAfter(repeat, last);
-  }
-  return last < today || rule.count === 1;
 }
 
 function afterDuration(task: TaskProperties, start: CalendarTime, moment: ImportMoment): Due {
@@ -126,10 +115,14 @@ export function scheduleOf(
   let { dueDate } = first;
   while (passed.delete(dueDate)) dueDate = occurrenceAfter(repeat, dueDate);
   if (passed.size > 0) task.problems.push(OCCURRENCES_NOT_KEPT);
-  if (hasEnded(rule, repeat, first.dueDate, today)) {
+  const until = rule.until
+    ? lastUntil(rule.until, (start ?? end)?.here.dueTime ?? null, lead, moment)
+    : lastCounted(rule.count, repeat, first.dueDate);
+  if (until && (until < today || until < dueDate || rule.count === 1)) {
     task.problems.push(REASONS.repeatEnded);
-    return { due: { ...first, dueDate } };
+    return { due: { ...first, dueDate: until < dueDate ? first.dueDate : dueDate } };
   }
-  if (rule.until || rule.count) task.problems.push(REASONS.repeatEnd);
-  return { due: { ...first, dueDate, repeat } };
+  const isEndless = !(rule.until || rule.count) || rule.until?.startsWith('9');
+  if (!until && !isEndless) task.problems.push(REASONS.repeatEnd);
+  return { due: { ...first, dueDate, repeat: endingOn(repeat, until) } };
 }

@@ -1,4 +1,5 @@
-import { FAILSAFE_SCHEMA, load, YAMLException } from 'js-yaml';
+import { FAILSAFE_SCHEMA, YAMLException } from 'js-yaml';
+import { loadYaml } from '../../backup/markdown/load-yaml';
 
 /** Longer than this, what stands between two rules is text. */
 const MAX_LENGTH = 64 * 1024;
@@ -14,15 +15,8 @@ export interface FrontMatter {
 
 function parseYaml(yaml: string): unknown {
   try {
-    return load(yaml, {
-      schema: FAILSAFE_SCHEMA,
-      // A key that occurs twice takes its last value.
-      json: true,
-      listener(event, { kind, result }) {
-        // Only an alias has a value and no kind. A few of them can stand for gigabytes.
-        if (event === 'close' && !kind && result) throw new YAMLException('an alias');
-      },
-    });
+    // With `json`, a key that occurs twice takes its last value.
+    return loadYaml(yaml, { schema: FAILSAFE_SCHEMA, json: true });
   } catch (error) {
     if (error instanceof YAMLException) return error;
     throw error;

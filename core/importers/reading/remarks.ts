@@ -14,7 +14,7 @@ export const REASONS = {
   unreadableDate: 'A date that could not be read is not set',
   ambiguousDate: 'A date whose day and month could be either way round is not set',
   repeat: 'This kind of repeat cannot be set, and is kept as text',
-  repeatEnd: 'A repeat’s end is not kept',
+  repeatEnd: 'A repeat’s end could not be worked out, and is not set',
   repeatEnded: 'A repeat that has ended is not set',
   repeatFromDone: 'A repeat counts from its due date, not from when it is done',
 } as const;

@@ -1,6 +1,5 @@
-import type { RepeatRule } from '../../model/due';
+import { LAST_DAY, MAX_INTERVAL, type RepeatRule } from '../../model/due';
 import type { LocalDate } from '../../model/time';
-import { MAX_INTERVAL } from '../../tasks/edit-due';
 import { weekdayOf } from '../../time/calendar-days';
 
 /** Null for an interval that a repeat here cannot have. */
@@ -13,6 +12,11 @@ export function repeatRule(
   if (!Number.isInteger(interval) || interval < 1 || interval > MAX_INTERVAL) return null;
   const days = weekdays.length > 0 ? [...new Set(weekdays)].sort() : [weekdayOf(anchor)];
   return { freq, interval, anchor, weekdays: freq === 'weekly' ? days : [] };
+}
+
+/** Some apps write the year 9999 for a repeat that never ends. */
+export function endingOn(rule: RepeatRule, until: LocalDate | undefined): RepeatRule {
+  return until === undefined || until > LAST_DAY ? rule : { ...rule, until };
 }
 
 /** Monthly from a 31st falls on the last day of every month. */

@@ -3,13 +3,15 @@ import { readDue } from '../../dates/reader/read-due';
 import type { Due, RepeatRule } from '../../model/due';
 import type { LocalDate } from '../../model/time';
 import { firstOccurrenceFrom } from '../../tasks/repeat';
+import { addMonths } from '../../time/calendar-days';
 import { toDue } from '../reading/moments';
 import { REASONS } from '../reading/remarks';
-import { lastDayRule } from '../reading/repeat-rule';
+import { endingOn, lastDayRule } from '../reading/repeat-rule';
 import { readWrittenDate } from '../reading/written-date';
 import { toEnglish } from './to-english';
 
 const MAX_LENGTH = 150;
+const YEAR_OF_EXPORT = 'A date with no year is given the year of the export';
 const FILLERS = new Set(['at', 'on', 'the', 'of', 'and', 'in']);
 
 const HOURS = new Map([
@@ -48,7 +50,7 @@ function readOnce(phrase: string, { exportedOn, moment }: Days, dayFirst: boolea
   if (reading.written) {
     return {
       due: toDue(reading.written, moment),
-      problems: reading.lacksYear ? ['A date with no year is given the year of the export'] : [],
+      problems: reading.lacksYear ? [YEAR_OF_EXPORT] : [],
     };
   }
   const isAmbiguous = reading.problem === REASONS.ambiguousDate;
@@ -80,28 +82,47 @@ function readRule(rule: string, from: LocalDate, dayFirst: boolean): Due | undef
   return { ...daily, repeat };
 }
 
+/** The last day that `ending 5 Feb` gives, or `for 3 weeks` if it is known when they begin. */
+function readEnd(
+  end: string,
+  start: LocalDate | undefined,
+  days: Days,
+  dayFirst: boolean,
+): LocalDate | undefined {
+  if (end.startsWith('for ')) {
+    return start && readWhole(`every day ${end}`, start, dayFirst)?.repeat?.until;
+  }
+  const { due, problems } = readOnce(end.slice('ending '.length), days, dayFirst);
+  // The task was still open when it was exported, so its end was yet to come.
+  const isNextYear = due && problems.includes(YEAR_OF_EXPORT) && due.dueDate < days.exportedOn;
+  return isNextYear ? addMonths(due.dueDate, 12) : due?.dueDate;
+}
+
 function readRepeat(phrase: string, days: Days, dayFirst: boolean): TodoistDate {
-  const [unended = '', end] = phrase.split(/ (?:ending|for) /);
-  const lastDay = end && readOnce(end, days, dayFirst).due?.dueDate;
-  if (lastDay && lastDay < days.today) return { problems: [REASONS.repeatEnded] };
-  const [rule = '', start] = unended.replace('!', '').split(' starting ');
+  const [rule = '', ...clauses] = phrase.replace('!', '').split(/ (?=(?:starting|ending|for) )/);
+  const start = clauses.find((clause) => clause.startsWith('starting '))?.slice('starting '.length);
+  const end = clauses.find((clause) => !clause.startsWith('starting '));
   const from = start === undefined ? undefined : readOnce(start, days, dayFirst).due;
+  const lastDay = end && readEnd(end, from?.dueDate, days, dayFirst);
+  if (lastDay && lastDay < days.today) return { problems: [REASONS.repeatEnded] };
   const first = readRule(rule, from?.dueDate ?? days.today, dayFirst);
   if (!first?.repeat || (start !== undefined && !from)) {
     return { problems: [REASONS.repeat] };
   }
+  const dueDate = firstOccurrenceFrom(first.repeat, days.today);
+  if (lastDay && lastDay < dueDate) return { problems: [REASONS.repeatEnded] };
   const isUnanchored = !from && (first.repeat.interval > 1 || NAMES_NO_DAY.test(rule));
   return {
     due: {
-      dueDate: firstOccurrenceFrom(first.repeat, days.today),
+      dueDate,
       dueTime: first.dueTime ?? from?.dueTime ?? null,
-      repeat: first.repeat,
+      repeat: endingOn(first.repeat, lastDay),
     },
     problems: [
       ...(isUnanchored
         ? ['The export has no next date for a repeat, so it starts from today']
         : []),
-      ...(end ? [REASONS.repeatEnd] : []),
+      ...(end && !lastDay ? [REASONS.repeatEnd] : []),
       ...(phrase.includes('!') ? [REASONS.repeatFromDone] : []),
     ],
   };

@@ -110,6 +110,28 @@ test.each([
   expect(reasons).toHaveLength(1);
 });
 
+test.each([
+  ['en', 'every day until 2027-03-01', '2027-03-01'],
+  ['en', 'every mon ending 1 Mar starting 11 Jan', '2027-03-01'],
+  ['en', 'every day starting 2027-01-04 for 3 weeks', '2027-01-24'],
+  ['de', 'jeden Tag bis 1.3.2027', '2027-03-01'],
+])('%s: %s ends on %s', async (language, date, until) => {
+  const { note } = await importText('a.csv', dated(date, language));
+  expect(note).toMatchObject({ text: 'Task', repeat: { until } });
+});
+
+test('an end with no year comes after the export', async () => {
+  const file = memoryFile('a.csv', dated('every day until 5 Feb', 'en'));
+  const { note } = await importFiles({ ...file, modifiedAt: '2026-12-18T12:00:00.000Z' });
+  expect(note.repeat?.until).toBe('2027-02-05');
+});
+
+test('an end that is counted from an unknown day stays as text, and is reported', async () => {
+  const { note, reasons } = await importText('a.csv', dated('every day for 3 weeks', 'en'));
+  expect(note.text).toBe('Task\n\nDate: every day for 3 weeks');
+  expect(reasons).toEqual(['A repeat’s end could not be worked out, and is not set']);
+});
+
 test('a repeat that has ended does not ring again', async () => {
   const { note } = await importText('a.csv', dated('every day until 2026-05-01', 'en'));
   expect(note).toMatchObject({ text: 'Task\n\nDate: every day until 2026-05-01', repeat: null });

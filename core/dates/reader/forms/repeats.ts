@@ -1,9 +1,6 @@
-import type { RepeatRule } from '../../../model/due';
+import { MAX_INTERVAL, type RepeatRule } from '../../../model/due';
 import type { Form, Meaning, Surroundings, Trust } from '../part';
 import { endsPhrase, MONTH, ORDINAL, startsClause, WEEKDAY } from '../vocabulary';
-
-/** The most that the repeat editor would show with any sense. */
-const MAX_INTERVAL = 365;
 
 const UNITS: Readonly<Record<string, readonly [RepeatRule['freq'], number]>> = {
   d: ['daily', 1],
