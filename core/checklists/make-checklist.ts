@@ -19,10 +19,11 @@ interface List {
 /** Splits at commas that are outside brackets, and at the "and" before the last entry. */
 function splitLine(line: string): string[] {
   const entries: string[] = [];
+  let isInBrackets = false;
   for (const part of line.split(BARE_COMMAS.test(line) ? ',' : SEPARATOR)) {
-    const open = entries[entries.length - 1] ?? '';
-    if (open.lastIndexOf('(') > open.lastIndexOf(')')) entries[entries.length - 1] += `, ${part}`;
+    if (isInBrackets) entries[entries.length - 1] += `, ${part}`;
     else if (part.trim() !== '') entries.push(part.trim());
+    if (/[()]/.test(part)) isInBrackets = part.lastIndexOf('(') > part.lastIndexOf(')');
   }
   if (entries.length < 2) return [line];
   const last = (entries.pop() ?? '').replace(/([^.])\.$/, '$1');

@@ -76,7 +76,7 @@ export function isBareAddress(text: string): boolean {
   return NO_WORDS.test(text.slice(0, address.start) + text.slice(address.end));
 }
 
-const PARTS = /^https?:\/\/(?:[^/?#\\]*@)?(?:www\.)?([^/?#\\]*)([^?#]*)(?:\?([^#]*))?(#.*)?$/i;
+const PARTS = /^https?:\/\/(?:[^/?#\\]*@)?(?:www\.)?([^/?#\\]*)([^?#]*)(?:\?([^#]*))?(#[^]*)?$/i;
 
 /** What tells one page from another. The scheme, a login and a leading `www.` do not. */
 export interface AddressParts {

@@ -8,9 +8,11 @@ export function hashtagsOf(text: string): string[] {
   if (!text.includes('#')) return [];
   const addresses = findAddresses(text);
   const names: string[] = [];
+  let next = 0;
   for (const { 1: name = '', index } of text.matchAll(HASHTAG)) {
     if (!/\p{L}/u.test(name) || [...name].length > MAX_TAG_LENGTH) continue;
-    if (!addresses.some(({ start, end }) => index >= start && index < end)) names.push(name);
+    while ((addresses[next]?.end ?? Infinity) <= index) next++;
+    if (index < (addresses[next]?.start ?? Infinity)) names.push(name);
   }
   return names;
 }

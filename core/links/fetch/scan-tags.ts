@@ -25,7 +25,7 @@ const OG_CUE = /og(?::|&[#\w]+;?)(?:title|image)/gi;
 const LONGEST_CUE = 32;
 
 export function charsetIn(contentType: string): string | undefined {
-  return /charset\s*=\s*["']?\s*([^\s"';,]+)/i.exec(contentType)?.[1];
+  return /charset\s*=\s*(?:["']\s*)?([^\s"';,]+)/i.exec(contentType)?.[1];
 }
 
 function readMeta(tags: PageTags, attributes: Record<string, string>): void {
