@@ -67,8 +67,8 @@ export async function ask(
         if (!lastTry && (await system.isAvailable())) throw failure;
       }
     }
-    if (!reading) return { kind: 'failed' };
-    const answer = weighSchedule(answerOf(reading), note);
+    if (!builtIn || !reading) return { kind: 'failed' };
+    const answer = await weighSchedule(answerOf(reading), note, builtIn);
     return answered(followOwner(answer, reading.vector, examples));
   } catch (failure) {
     if (failure instanceof SorterBusyError) throw failure;
