@@ -34,6 +34,14 @@ describe('draining', () => {
     });
   });
 
+  test('a task whose day passes before the app is opened is overdue', async () => {
+    const { app, clock, share, foreground } = await intakeApp();
+    share({ text: 'call the dentist tomorrow 3pm' });
+    clock.advanceTo('2027-01-09T12:00');
+    await foreground();
+    expect(await app.texts('overdue')).toEqual(['call the dentist tomorrow 3pm']);
+  });
+
   test('a replay neither doubles a note, nor undoes an edit, nor revives an erased one', async () => {
     const { app, share, foreground, files, texts } = await intakeApp();
     const [kept, erased] = [share({ text: 'one' }), share({ text: 'two' })];

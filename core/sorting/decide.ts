@@ -2,7 +2,7 @@ import { dueFromText } from '../dates/due-from-text';
 import type { Category } from '../model/category';
 import { suggest } from '../model/filing';
 import type { NoteFields, NotePatch } from '../model/note';
-import type { LocalDate } from '../model/time';
+import { dateOf, type LocalDate } from '../model/time';
 import type { Answer } from './sorter';
 
 /** An answer with exactly this confidence passes. */
@@ -22,10 +22,19 @@ export function categoryOf(answer: Answer | null): Category {
   return answer && answer.confidence >= CONFIDENCE_THRESHOLD ? answer.category : 'unclassified';
 }
 
+/**
+ * A new note can wait days for its first sorting, as when it was shared with the app closed. A
+ * task whose day passed meanwhile is overdue, and must not go missing from Today.
+ */
+function earliestDue({ category, dueReading }: NoteFields, today: LocalDate): LocalDate {
+  return category === null && dueReading ? dateOf(dueReading.writtenAt) : today;
+}
+
 /** A date in the text tips an unsure note to task, and a note that becomes a task takes it. */
 function fileByAnswer(note: NoteFields, answer: Answer | null, today: LocalDate): NotePatch {
   const category = categoryOf(answer);
-  const due = category === 'task' || category === 'unclassified' ? dueFromText(note, today) : null;
+  if (category !== 'task' && category !== 'unclassified') return suggest(note, category);
+  const due = dueFromText(note, category === 'task' ? earliestDue(note, today) : today);
   return due ? { ...suggest(note, 'task'), ...due } : suggest(note, category);
 }
 
