@@ -21,7 +21,7 @@ export function interruptible(remote: SyncRemote, signal: AbortSignal): SyncRemo
     account: () => call(() => remote.account()),
     create: () => call(() => remote.create()),
     pull: (token) => call(() => remote.pull(token)),
-    push: (records) => call(() => remote.push(records, signal)),
+    push: (records) => call(() => remote.push(records)),
     uploadPhoto: (name, bytes) => call(() => remote.uploadPhoto(name, bytes)),
     downloadPhoto: (name) => call(() => remote.downloadPhoto(name)),
     removePhoto: (name) => call(() => remote.removePhoto(name)),

@@ -43,11 +43,8 @@ export interface SyncRemote {
   create(): Promise<void>;
   /** One page of what has changed since a token, this device's own saves included. */
   pull(token: string | null): Promise<PulledPage>;
-  /**
-   * One outcome for each record, in order. The adapter splits a list that is past its limits, and
-   * sends no further part of it once the signal is given.
-   */
-  push(records: readonly OutgoingRecord[], signal?: AbortSignal): Promise<PushOutcome[]>;
+  /** One outcome for each record, in order. The adapter splits a list that is past its limits. */
+  push(records: readonly OutgoingRecord[]): Promise<PushOutcome[]>;
   /** A name (`isMediaName`) always means the same bytes, so a second upload succeeds unchanged. */
   uploadPhoto(name: string, bytes: Uint8Array): Promise<void>;
   /** Null if there is no such file. */

@@ -32,7 +32,9 @@ export function createRemotes({ icloud, syncPassword, syncFetch }: SyncPorts): R
 
   function open(login: SyncLogin, signal: AbortSignal): SyncRemote {
     const remote =
-      login.kind === 'icloud' ? icloud : createCouchRemote(login, { fetch: syncFetch, signal });
+      login.kind === 'icloud'
+        ? icloud?.(signal)
+        : createCouchRemote(login, { fetch: syncFetch, signal });
     if (!remote) throw new SyncError('login-refused', { message: 'This device has no iCloud.' });
     return interruptible(remote, signal);
   }

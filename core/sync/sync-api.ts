@@ -11,8 +11,8 @@ export interface PasswordStore {
 }
 
 export interface SyncPorts {
-  /** Where the platform has iCloud. It is not called while sync is off. */
-  readonly icloud?: SyncRemote | null | undefined;
+  /** Where the platform has iCloud. Its remote makes no request once the signal is given. */
+  readonly icloud?: ((signal: AbortSignal) => SyncRemote) | null | undefined;
   /** Without one, the password lasts until the core closes. */
   readonly syncPassword?: PasswordStore | undefined;
   /** For CouchDB, in place of the global `fetch`. It has to send and receive bytes. */

@@ -11,7 +11,7 @@ const failing = (code: SyncFailure, only?: string, retryAfterMs?: number) => (ca
 /** One device whose timers run. */
 async function timedDevice() {
   const { cloud, remote } = createMemoryCloud();
-  const device = await createTestCore({ icloud: remote });
+  const device = await createTestCore({ icloud: () => remote });
   /** Lets time pass, and any sync that it starts end. */
   async function pass(ms: number) {
     await device.core.settled();

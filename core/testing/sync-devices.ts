@@ -44,7 +44,7 @@ export async function twoDevices(tabletPorts: Partial<Omit<Ports, 'clock'>> = {}
   const clock = createFakeClock();
   async function newDevice(ports: typeof tabletPorts = {}, on = true) {
     const timeless = { ...clock, after: () => () => {} };
-    const device = await createTestCore({ icloud: remote, clock: timeless, ...ports });
+    const device = await createTestCore({ icloud: () => remote, clock: timeless, ...ports });
     onTestFinished(device.core.close);
     if (on) await device.core.sync.turnOn({ kind: 'icloud' });
     if (on) await sync(device);

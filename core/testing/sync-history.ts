@@ -120,7 +120,7 @@ export async function playHistory(seed: number): Promise<void> {
     const newId = () => `id${++ids}`;
     const icloud = unreliable(remote, line, random);
     const sorter = count === 2 && random(2) ? { systemSorter: null } : {};
-    const device = await createTestCore({ sql, clock, newId, icloud, ...sorter });
+    const device = await createTestCore({ sql, clock, newId, icloud: () => icloud, ...sorter });
     const actor = { device, line, life, known: new Set<object>(), syncing: false };
     actors.push(actor);
     await device.core.sync.turnOn({ kind: 'icloud' });

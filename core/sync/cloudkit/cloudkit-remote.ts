@@ -4,7 +4,7 @@ import { SyncError } from '../sync-error';
 import { BATCH_ITEMS } from './batches';
 import { failed, REPLIES, type CloudKitBridge, type ErrorCode } from './bridge';
 import { succeeded } from './failures';
-import { pushRecords, type RecordCalls } from './push';
+import { pushRecords } from './push';
 import { RECORD_TYPES, recordName, toRemoteRecord } from './records';
 
 const photoName = (id: string): string => recordName({ kind: 'photo', id });
@@ -15,8 +15,19 @@ async function done(call: Promise<unknown>, ...harmless: ErrorCode[]): Promise<v
   if (!failed(reply, ...harmless)) succeeded(reply);
 }
 
-/** The user's private iCloud database as a remote. */
-export function createCloudKitRemote(bridge: CloudKitBridge): SyncRemote {
+/** One call of the remote can be several requests, and sync may be turned off between them. */
+function untilStopped(native: CloudKitBridge, signal: AbortSignal | undefined): CloudKitBridge {
+  return new Proxy({} as CloudKitBridge, {
+    get(_, call: keyof CloudKitBridge) {
+      if (signal?.aborted) throw new Interrupted();
+      return native[call].bind(native);
+    },
+  });
+}
+
+/** The user's private iCloud database as a remote, for one sync or command. */
+export function createCloudKitRemote(native: CloudKitBridge, signal?: AbortSignal): SyncRemote {
+  const bridge = untilStopped(native, signal);
   const signedIn = async (): Promise<string> =>
     succeeded(REPLIES.account.parse(await bridge.account())).account;
 
@@ -40,16 +51,8 @@ export function createCloudKitRemote(bridge: CloudKitBridge): SyncRemote {
     account: async () => (toldAccount = await signedIn()),
     create: () => done(bridge.saveZone()),
     pull: (token) => pull(token, BATCH_ITEMS),
-    async push(records, signal) {
-      const unlessStopped = (): CloudKitBridge => {
-        if (signal?.aborted) throw new Interrupted();
-        return bridge;
-      };
-      const stoppable: RecordCalls = {
-        fetchRecords: (...given) => unlessStopped().fetchRecords(...given),
-        saveRecords: (...given) => unlessStopped().saveRecords(...given),
-      };
-      const outcomes = await pushRecords(stoppable, records, keepToAccount);
+    async push(records) {
+      const outcomes = await pushRecords(bridge, records, keepToAccount);
       // A conflict brings a record back, and it must not be another account's.
       await keepToAccount();
       return outcomes;

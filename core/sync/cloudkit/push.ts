@@ -10,7 +10,6 @@ const RECORD_OVERHEAD = 2000;
 /** UTF-8 takes at most three bytes for each unit of a string. */
 const mostBytes = ({ body }: OutgoingRecord): number => RECORD_OVERHEAD + body.length * 3;
 
-export type RecordCalls = Pick<CloudKitBridge, 'fetchRecords' | 'saveRecords'>;
 type Found = Map<OutgoingRecord, FetchedRecord>;
 
 /**
@@ -20,7 +19,7 @@ type Found = Map<OutgoingRecord, FetchedRecord>;
  * fetched just before the save, so that the device keeps only a short version for each note.
  */
 export async function pushRecords(
-  bridge: RecordCalls,
+  bridge: CloudKitBridge,
   records: readonly OutgoingRecord[],
   beforeSave: () => Promise<void>,
 ): Promise<PushOutcome[]> {
@@ -63,7 +62,7 @@ export async function pushRecords(
 }
 
 async function lookUp(
-  bridge: RecordCalls,
+  bridge: CloudKitBridge,
   records: readonly OutgoingRecord[],
   withBodies: boolean,
 ): Promise<Found> {

@@ -13,7 +13,7 @@ async function phoneAndTablet() {
   async function signIn() {
     const device = icloud.addDevice();
     const app = await createTestCore({
-      icloud: createCloudKitRemote(device.bridge),
+      icloud: (signal) => createCloudKitRemote(device.bridge, signal),
       loadWeights: realWeights,
     });
     onTestFinished(app.core.close);
@@ -166,15 +166,30 @@ test('signing out erases nothing, and another account gets nothing unasked', asy
   expect(await textsOf(phone)).toEqual(['Gate B12', 'Old door code', 'Seat 14C']);
 });
 
-test('turning sync off during a push sends no more of it', async () => {
-  const { phone, id } = await phoneAndTablet();
-  await edit(phone, id, 'New door code');
-  phone.device.calls.length = 0;
-  phone.device.before = async (call) => {
-    if (call === 'fetchRecords') await phone.core.sync.turnOff();
-  };
-  await phone.sync();
-  await new Promise((resolve) => setTimeout(resolve));
-  expect(phone.device.calls).toContain('fetchRecords');
-  expect(phone.device.calls).not.toContain('saveRecords');
+test('whichever request sync is turned off during, it is the last', async () => {
+  const last = new Set<string | undefined>();
+  for (let count = 1, stopped = true; stopped; count++) {
+    const { phone, id } = await phoneAndTablet();
+    await phone.core.photos.add({ noteId: id }, [fakeImage()]);
+    const { calls } = phone.device;
+    calls.length = 0;
+    phone.device.before = async () => {
+      if (calls.length === count) await phone.core.sync.turnOff();
+    };
+    await phone.sync();
+    await new Promise((resolve) => setTimeout(resolve));
+    expect(calls.slice(count)).toEqual([]);
+    stopped = calls.length === count;
+    last.add(calls.at(-1));
+  }
+  expect([...last]).toEqual(expect.arrayContaining(['account', 'saveAsset', 'fetchRecords']));
+});
+
+test('sync that was turned off can be turned on under another account', async () => {
+  const { icloud, phone } = await phoneAndTablet();
+  await phone.core.sync.turnOff();
+  phone.device.account = 'bob';
+  await phone.core.sync.turnOn({ kind: 'icloud' });
+  expect(await phone.sync()).toMatchObject({ on: true, waiting: 0, problem: null });
+  expect(icloud.records('bob')?.size).toBe(1);
 });

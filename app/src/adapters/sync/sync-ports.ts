@@ -12,7 +12,7 @@ const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVIC
 const cloudKit = requireOptionalNativeModule<CloudKitBridge>('CloudKitSync');
 
 export const syncPorts: SyncPorts = {
-  icloud: cloudKit && createCloudKitRemote(cloudKit),
+  icloud: cloudKit && ((signal) => createCloudKitRemote(cloudKit, signal)),
   syncPassword: {
     read: () => SecureStore.getItemAsync(KEY, KEYCHAIN),
     write: (password) => SecureStore.setItemAsync(KEY, password, KEYCHAIN),

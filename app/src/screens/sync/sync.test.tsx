@@ -15,7 +15,9 @@ async function press(app: App, role: string, name: string | RegExp) {
 async function iPhone() {
   const icloud = createFakeCloudKit();
   const device = icloud.addDevice();
-  const app = await createTestCore({ icloud: createCloudKitRemote(device.bridge) });
+  const app = await createTestCore({
+    icloud: (signal) => createCloudKitRemote(device.bridge, signal),
+  });
   await app.add('old door code');
   async function syncNow() {
     await act(() => app.core.sync.syncNow());
