@@ -18,7 +18,7 @@ export async function readBytes(file: SourceFile): Promise<Uint8Array> {
 }
 
 /** UTF-8, unless a byte order mark says UTF-16, as files saved on Windows may. */
-function decoderFor(start: Uint8Array, fatal: boolean): InstanceType<typeof TextDecoder> {
+export function decoderFor(start: Uint8Array, fatal: boolean): InstanceType<typeof TextDecoder> {
   return new TextDecoder(getBOMEncoding(start) ?? 'utf-8', { fatal });
 }
 

@@ -5,8 +5,9 @@ import { MAX_PHOTOS, TOO_MANY_PHOTOS, type Photo } from '../model/photo';
 import { UserError } from '../model/user-error';
 import type { Context } from '../store/context';
 import { notesById } from '../store/read-notes';
+import { readTextFile } from './read-text-file';
 import { knownIds, saveArrivals, storePhoto } from './save-arrivals';
-import { sharedNote, type Share } from './shared-note';
+import { joinSharedParts, sharedNote, type Share } from './shared-note';
 
 export interface Receipt {
   readonly noteId: string;
@@ -18,7 +19,7 @@ export interface Receipt {
 
 export async function receiveShare(
   context: Context & MediaPort,
-  { text, images }: Share,
+  { text: caption, images, textFile }: Share,
   replayKey?: string,
 ): Promise<Receipt> {
   const { store, clock, newId } = context;
@@ -27,6 +28,8 @@ export async function receiveShare(
   if (before?.deletedAt === null) return { noteId, isNew: false, problems: [] };
   if ((await store.read((db) => knownIds(db, [noteId]))).size > 0) noteId = newId();
 
+  const text = joinSharedParts([caption, textFile ? await readTextFile(textFile) : '']);
+  if (!text && images.length === 0) throw new UserError('blank-text', 'There was nothing to save.');
   const refusal = textProblem(text, images.length > 0);
   if (refusal) throw refusal;
   if (images.length > MAX_PHOTOS) throw new UserError('bad-input', TOO_MANY_PHOTOS);

@@ -4,6 +4,7 @@ import { isBlank } from '../model/note-text';
 import type { Instant, LocalTime } from '../model/time';
 import { newNote } from '../notes/new-note';
 import type { ImageSource } from '../photos';
+import type { TextFile } from './read-text-file';
 
 /** What another app handed over. A part that it left out is empty. */
 export interface SharedWords {
@@ -15,9 +16,13 @@ export interface SharedWords {
 export interface Share {
   readonly text: string;
   readonly images: readonly ImageSource[];
+  /** Its words follow the text. */
+  readonly textFile?: TextFile | undefined;
 }
 
 const LONGEST_TITLE = 300;
+/** Comparing each part with every other is slow for the thousands that a link can carry. */
+const MAX_COMPARED_PARTS = 20;
 
 function couldBeTitle(words: string): boolean {
   return words.length <= LONGEST_TITLE && !words.trim().includes('\n');
@@ -34,6 +39,7 @@ function isTitledAddress(text: string): boolean {
 /** Each part once: apps often repeat the address or the title in the text. */
 export function joinSharedParts(parts: readonly string[]): string {
   const distinct = [...new Set(parts)].filter((part) => !isBlank(part));
+  if (distinct.length > MAX_COMPARED_PARTS) return distinct.join('\n');
   return distinct
     .filter((part) => !distinct.some((other) => other !== part && other.includes(part)))
     .join('\n');

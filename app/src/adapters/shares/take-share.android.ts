@@ -1,9 +1,9 @@
 import { MAX_PHOTOS, TOO_MANY_PHOTOS, UserError, type ImageSource } from '@notesort/core';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
-import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 
 import { imageFromFile } from '../photos/image-from-file';
+import { takeIntent } from './share-intent';
 import type { IncomingShare } from './take-share';
 
 /** The core refuses it as it does a damaged photo, so that the rest of the share is saved. */
@@ -27,18 +27,23 @@ async function copyOf(uri: string): Promise<ImageSource> {
   }
 }
 
-/** What was just shared, once. It is read as given, since resolving it would visit its link. */
+/** A browser may add a picture of the page to its address. That is no text file. */
+function textFileAt(uri: string | undefined): IncomingShare['textFile'] {
+  if (!uri) return undefined;
+  const file = new File(uri);
+  if (file.type?.startsWith('image/')) return undefined;
+  return { byteLength: file.size, bytes: () => file.bytes() };
+}
+
+/** What was just shared, once. */
 export async function takeShare(): Promise<IncomingShare | null> {
-  const payloads = getSharedPayloads();
-  clearSharedPayloads();
-  if (payloads.length === 0) return null;
-  const valuesOf = (...types: string[]): string[] =>
-    payloads.flatMap(({ shareType = '', value }) =>
-      value && types.includes(shareType) ? value : [],
-    );
+  const intent = takeIntent();
+  if (!intent) return null;
+  const { type, text } = intent;
   // A file: address would be opened with this app's rights, and could name one of its own files.
-  const uris = valuesOf('image').filter((uri) => uri.startsWith('content://'));
+  const uris = intent.files.filter((uri) => uri.startsWith('content://'));
+  const key = JSON.stringify([text, uris]);
+  if (!type.startsWith('image/')) return { key, text, images: [], textFile: textFileAt(uris[0]) };
   if (uris.length > MAX_PHOTOS) throw new UserError('bad-input', TOO_MANY_PHOTOS);
-  const text = valuesOf('text', 'url').join('\n');
-  return { key: JSON.stringify([text, uris]), text, images: await Promise.all(uris.map(copyOf)) };
+  return { key, text, images: await Promise.all(uris.map(copyOf)) };
 }

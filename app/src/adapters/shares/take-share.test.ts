@@ -1,11 +1,11 @@
 import { jpegHeader } from '@notesort/core/testing/fake-image';
 import { createTestCore } from '@notesort/core/testing/test-core';
 import { File, Paths } from 'expo-file-system';
-import { getSharedPayloads } from 'expo-sharing';
 
+import { takeIntent, type SharedIntent } from './share-intent';
 import { takeShare } from './take-share.android';
 
-jest.mock('expo-sharing', () => ({ getSharedPayloads: jest.fn(), clearSharedPayloads: jest.fn() }));
+jest.mock('./share-intent');
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 // Only the decoder is a stand-in. It takes the size from the copy's header.
 jest.mock('../photos/image-from-file', () => ({
@@ -38,13 +38,15 @@ beforeEach(() => {
 
 async function phone() {
   const { core } = await createTestCore();
+  async function receive(intent: SharedIntent) {
+    jest.mocked(takeIntent).mockReturnValue(intent);
+    const share = (await takeShare())!;
+    return core.intake.receive(share, share.key);
+  }
   return {
-    async share(...uris: string[]) {
-      const payloads = uris.map((value) => ({ value, shareType: 'image' as const }));
-      jest.mocked(getSharedPayloads).mockReturnValue(payloads);
-      const share = (await takeShare())!;
-      return core.intake.receive(share, share.key);
-    },
+    receive,
+    share: (...files: string[]) => receive({ type: 'image/*', text: '', files }),
+    textOf: async (noteId: string) => (await core.notes.get(noteId))?.text,
     widths: async (noteId: string) =>
       (await core.photos.list({ noteId })).map(({ width }) => width),
   };
@@ -78,4 +80,44 @@ test('more than ten photos are refused before any is copied', async () => {
   const { share } = await phone();
   await expect(share(...Array<string>(11).fill(GALLERY))).rejects.toThrow('10');
   expect(Paths.cache.list()).toEqual([]);
+});
+
+test('a caption and its photo become one note', async () => {
+  const { receive, textOf, widths } = await phone();
+  const { noteId } = await receive({ type: 'image/jpeg', text: 'Our view', files: [GALLERY] });
+  expect([await textOf(noteId), await widths(noteId)]).toEqual(['Our view', [400]]);
+});
+
+describe('a text file', () => {
+  const FILE = 'content://com.android.externalstorage.documents/document/primary%3Alist.txt';
+  function lend(bytes: Uint8Array, type = 'text/plain'): SharedIntent {
+    const file = new File(FILE);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+    jest.spyOn(File.prototype, 'type', 'get').mockReturnValue(type);
+    return { type: 'text/plain', text: '', files: [FILE] };
+  }
+
+  test.each(['utf8', 'utf16le'] as const)('in %s is saved after its caption', async (encoding) => {
+    const { receive, textOf } = await phone();
+    const intent = lend(Buffer.from('\ufeffCrème\nbrûlée', encoding));
+    const { noteId } = await receive({ ...intent, text: 'From Zoë' });
+    expect(await textOf(noteId)).toBe('From Zoë\nCrème\nbrûlée');
+  });
+
+  test.each([
+    ['is too long', Buffer.alloc(100_000, 'a'), 'Use Import'],
+    ['is not Unicode', Buffer.from('Café', 'latin1'), 'could not be read as text'],
+    ['is blank', Buffer.from(' \n'), 'nothing to save'],
+  ])('that %s says so', async (_, bytes, reason) => {
+    const { receive } = await phone();
+    await expect(receive(lend(bytes))).rejects.toThrow(reason);
+  });
+
+  test('is not what a browser’s picture of a shared page is', async () => {
+    const { receive, textOf } = await phone();
+    const picture = lend(jpegHeader({ width: 400, height: 300 }), 'image/jpeg');
+    const { noteId } = await receive({ ...picture, text: 'https://example.org/post' });
+    expect(await textOf(noteId)).toBe('https://example.org/post');
+  });
 });

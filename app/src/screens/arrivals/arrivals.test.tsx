@@ -1,13 +1,13 @@
 import { createTestCore, realWeights } from '@notesort/core/testing/test-core';
 import * as QuickActions from 'expo-quick-actions';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { getSharedPayloads } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { takeIntent } from '../../adapters/shares/share-intent';
 import { redirectSystemPath } from '../../app/+native-intent';
 import { renderApp, settle } from '../../testing/render-app';
 
-jest.mock('expo-sharing', () => ({ getSharedPayloads: jest.fn(), clearSharedPayloads: jest.fn() }));
+jest.mock('../../adapters/shares/share-intent');
 jest.mock('expo-quick-actions', () => ({
   setItems: jest.fn(),
   addListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -40,7 +40,7 @@ test('the shortcut on the app’s icon leads to the field from another screen', 
 });
 
 test('the share address alone saves nothing', async () => {
-  jest.mocked(getSharedPayloads).mockReturnValue([]);
+  jest.mocked(takeIntent).mockReturnValue(null);
   const app = await renderApp(undefined, '/shared?text=buy%20milk');
   expect(screen.getByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
   expect(await saved(app)).toEqual([]);
@@ -53,8 +53,8 @@ test('the Paywall offers the Lock Screen card on iOS only', async () => {
 
 if (Platform.OS === 'android') {
   const launch = redirectSystemPath({ path: 'notesort://expo-sharing', initial: true });
-  const share = (value: string, shareType: 'text' | 'image' = 'text') =>
-    jest.mocked(getSharedPayloads).mockReturnValue([{ value, shareType }]);
+  const share = (text: string, type = 'text/plain', ...files: string[]) =>
+    jest.mocked(takeIntent).mockReturnValue({ type, text, files });
 
   test('a share is saved, and only once if Android launches the app with it again', async () => {
     share('Notes on sleep https://example.org/post');
@@ -73,9 +73,9 @@ if (Platform.OS === 'android') {
   });
 
   test('a photo that is named by a path on the device is not read', async () => {
-    share('file:///data/user/0/app.notesort/files/media/photo.jpg', 'image');
+    share('', 'image/jpeg', 'file:///data/user/0/app.notesort/files/media/photo.jpg');
     const app = await renderApp(undefined, launch);
-    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+    expect(screen.getByText('Not saved. There was nothing to save.')).toBeOnTheScreen();
     expect(await saved(app)).toEqual([]);
   });
 }
