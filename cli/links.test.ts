@@ -37,7 +37,7 @@ describe('the command line', () => {
   });
 
   test.each([['list'], ['search', 'sleep'], ['add', 'buy milk']])(
-    'acceptance 4: a link saved offline gets its headline at the next %s',
+    'a link saved offline gets its headline at the next %s',
     async (...command) => {
       const [site, { json }] = [await newSite(), newDevice()];
       const waiting = [{ linkState: 'fetching', linkTitle: null }];

@@ -5,6 +5,7 @@ import { createInterface } from 'node:readline';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { expectSummary, exportAs, importFile } from './backing-up';
 import { expect, NotesortPage, test } from './notesort-page';
 
 const NOTESORT = process.env.E2E_NOTESORT ?? 'dist/notesort.js';
@@ -24,34 +25,6 @@ function notesort(...args: string[]) {
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const sheet = (page: Page) => page.getByRole('dialog');
 
-async function exportAs(app: NotesortPage, format: 'JSON' | 'Markdown') {
-  await app.goTo('Settings');
-  const downloading = app.page.waitForEvent('download');
-  await button(app.page, `Export as ${format}`).click();
-  const download = await downloading;
-  const path = test.info().outputPath(download.suggestedFilename());
-  await download.saveAs(path);
-  return path;
-}
-
-async function importFile(app: NotesortPage, file: string | { name: string; text: string }) {
-  await app.goTo('Settings');
-  const choosing = app.page.waitForEvent('filechooser');
-  await button(app.page, /^Import/).click();
-  await (
-    await choosing
-  ).setFiles(
-    typeof file === 'string'
-      ? file
-      : { name: file.name, mimeType: '', buffer: Buffer.from(file.text) },
-  );
-}
-
-async function expectSummary(page: Page, words: string) {
-  await expect(sheet(page).getByText(words, { exact: true })).toBeVisible({ timeout: 40_000 });
-  await button(page, 'Done').click();
-}
-
 function manyNotes(count: number) {
   const at = '2026-05-01T09:00:00Z';
   const note = (_: unknown, id: number) => ({
@@ -66,34 +39,6 @@ function manyNotes(count: number) {
     text: JSON.stringify({ version: 1, notes: Array.from({ length: count }, note) }),
   };
 }
-
-test('acceptance 9: importing an export brings back two deleted notes and removes none', async ({
-  app,
-  page,
-}) => {
-  const texts = ['note alpha', 'note bravo', 'note charlie', 'note delta', 'note echo'];
-  for (const text of texts) await app.capture(text);
-  const file = await exportAs(app, 'JSON');
-  await expect(page.getByText(/^Last export: Today, .* 5 notes as JSON/)).toBeVisible();
-
-  await app.goTo('Inbox');
-  for (const text of ['note bravo', 'note delta']) {
-    await app.open(text);
-    await button(page, /^Delete/).click();
-    await expect(app.card(text)).toHaveCount(0);
-  }
-  await importFile(app, file);
-  await expectSummary(page, '2 restored, 3 unchanged');
-  await app.goTo('Inbox');
-  for (const text of texts) await expect(app.card(text)).toBeVisible();
-  await expect(app.cards).toHaveCount(5);
-
-  await app.capture('note foxtrot');
-  await importFile(app, file);
-  await expectSummary(page, '5 unchanged');
-  await app.goTo('Inbox');
-  await expect(app.cards).toHaveCount(6);
-});
 
 for (const [format, name] of [
   ['JSON', 'moved.json'],

@@ -1,69 +1,13 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-
-import { png } from '../core/links/testing/png';
-import { article, file, html, startSite, type Site } from '../core/links/testing/site';
+import { article, html } from '../core/links/testing/site';
 import { expectNoViolations } from './expect-no-violations';
-import { expect, test as base, type NotesortPage } from './notesort-page';
-
-/** The shared server is `--offline`. These tests have one that fetches, and a site on loopback. */
-const test = base.extend<{ site: Site }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
-  baseURL: async ({}, use, info) => {
-    const root = process.env.E2E_WEB_ROOT;
-    const command = process.env.E2E_NOTESORT ?? 'dist/notesort.js';
-    const options = ['--data', info.outputPath('data'), '--port', '0', '--no-open', '--json'];
-    const server = spawn(process.execPath, [command, ...options], {
-      env: { ...process.env, ...(root && { NOTESORT_WEB_ROOT: root }) },
-    });
-    await use(JSON.parse((await once(createInterface(server.stdout), 'line'))[0]).url);
-    server.kill();
-  },
-  // eslint-disable-next-line no-empty-pattern -- as above
-  site: async ({}, use) => {
-    const site = await startSite({
-      '/post': html(article('Notes on sleep', '/cover.png')),
-      '/cover.png': file('image/png', png()),
-    });
-    await use(site);
-    await site.close();
-  },
-});
+import { expect, type NotesortPage } from './notesort-page';
+import { picture, withSite as test } from './with-site';
 
 async function save(app: NotesortPage, text: string) {
   await app.field.fill(text);
   await app.field.press('Enter');
   await expect(app.field).toHaveValue('');
 }
-
-const picture = (app: NotesortPage) => app.cards.first().locator('img');
-
-test('acceptance 4: a link saved offline shows its host, then its headline and thumbnail', async ({
-  app,
-  site,
-  context,
-  page,
-}) => {
-  await app.capture('buy milk');
-  await context.grantPermissions(['clipboard-write']);
-  await context.setOffline(true);
-  await page.evaluate((url) => navigator.clipboard.writeText(url), site.url('/post'));
-  await app.field.press('ControlOrMeta+V');
-  await app.field.press('Enter');
-  await expect(app.card(`127.0.0.1:${site.port}`)).toContainText(/reference.*offline/);
-  expect(site.requests).toEqual([]);
-
-  await page.goto('about:blank');
-  await context.setOffline(false);
-  await app.launch();
-  await expect(app.card('Notes on sleep')).toContainText(`127.0.0.1:${site.port}`);
-  await expect(picture(app)).toHaveJSProperty('naturalWidth', 120);
-
-  await app.launch();
-  await expect(picture(app)).toHaveJSProperty('naturalWidth', 120);
-  expect(site.paths()).toEqual(['/post', '/cover.png']);
-});
 
 test('a preview loads on reconnecting, without a relaunch', async ({ app, site, context }) => {
   await app.capture('buy milk');

@@ -1,24 +1,6 @@
 import { expect, test } from './notesort-page';
 import { quarters } from './sample-photos';
 
-test('acceptance 7: a completed note is found by its tag', async ({ app, page }) => {
-  await app.capture('buy milk');
-  await app.capture('send the invoice');
-  await app.open('send the invoice');
-  await page.getByRole('textbox', { name: 'Add a tag' }).fill('work');
-  await page.keyboard.press('Enter');
-  await page.getByRole('switch', { name: 'Done' }).click();
-  await expect(page.getByRole('switch', { name: 'Done' })).toBeChecked();
-  await app.back();
-
-  await app.search('work');
-  await expect(app.cards).toHaveText([/send the invoice/]);
-  await expect(page.getByTestId('match')).toHaveText('work');
-
-  await page.getByRole('switch', { name: 'Include completed' }).click();
-  await expect(page.getByText('No notes match')).toBeVisible();
-});
-
 test('words match in any order, and are marked on the original text', async ({ app, page }) => {
   await app.capture('Crème brûlée at Zoë’s café');
   await app.search('CAFE creme');

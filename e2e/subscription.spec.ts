@@ -1,4 +1,4 @@
-import { expect, test as base, type NotesortPage } from './notesort-page';
+import { expect } from './notesort-page';
 import {
   actOnSelection,
   button,
@@ -8,69 +8,15 @@ import {
   subscribeToBoard,
   toast,
 } from './organising';
-
-const CORAL = 'rgb(187, 58, 40)';
-const PURPLE = 'rgb(116, 67, 196)';
-
-const test = base.extend({
-  app: async ({ unlaunched, page }, use) => {
-    await page.clock.setSystemTime('2027-01-06T10:00Z');
-    await unlaunched.launch();
-    await use(unlaunched);
-  },
-});
-
-const radio = ({ page }: NotesortPage, name: string | RegExp) =>
-  page.getByRole('radio', { name, exact: true });
-
-/** The open tab's icon is drawn in the accent. */
-async function expectAccent({ page }: NotesortPage, color: string) {
-  await expect(page.getByRole('tab', { selected: true }).locator('svg')).toHaveCSS('stroke', color);
-}
-
-async function relaunchAfterLapse(app: NotesortPage) {
-  await app.page.clock.setSystemTime('2027-02-07T10:00Z');
-  await app.launch();
-}
-
-async function subscribeToPurpleBoard(app: NotesortPage) {
-  await subscribeToBoard(app);
-  await app.goTo('Settings');
-  await radio(app, 'Purple').click();
-  await expectAccent(app, PURPLE);
-}
-
-test('acceptance 10: purple opens the Paywall, and a test purchase applies it and unlocks the board', async ({
-  app,
-  page,
-}) => {
-  await app.goTo('Settings');
-  await expectAccent(app, CORAL);
-  await radio(app, 'Purple, locked').click();
-  await expect(radio(app, /^Yearly/)).toContainText(/Free trial.*\d/);
-  await expect(radio(app, /^Monthly/)).not.toContainText('trial');
-  await expect(page.getByText('This is a test purchase. It charges nothing.')).toBeVisible();
-  await expect(page.getByText('Lock Screen')).toBeHidden();
-  await button(app, 'Start free trial').click();
-
-  await expect(radio(app, 'Purple')).toBeChecked();
-  await expectAccent(app, PURPLE);
-  await expect(button(app, /^Notesort Pro/)).toContainText('Active until 6 Jan 2028');
-  await app.goTo('Inbox');
-  await radio(app, 'Board').click();
-  await expect(page.getByRole('group', { name: 'Task column' })).toBeVisible();
-});
-
-test('acceptance 11: after a lapse and a relaunch, the layout is grid and the theme coral', async ({
-  app,
-  page,
-}) => {
-  await subscribeToPurpleBoard(app);
-  await relaunchAfterLapse(app);
-  await expect(radio(app, 'Grid')).toBeChecked();
-  await expect(page.getByTestId('grid-paper')).toBeVisible();
-  await expectAccent(app, CORAL);
-});
+import {
+  CORAL,
+  expectAccent,
+  inJanuary as test,
+  PURPLE,
+  radio,
+  relaunchAfterLapse,
+  subscribeToPurpleBoard,
+} from './subscribing';
 
 test('renewing offers no trial, and brings the theme and the board back', async ({ app, page }) => {
   await subscribeToPurpleBoard(app);

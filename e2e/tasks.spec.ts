@@ -1,78 +1,15 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { expect, test, type NotesortPage } from './notesort-page';
-
-/** Launches on Wednesday 6 January 2027 at 10:00, with a clock that runs and can be moved. */
-async function launch(app: NotesortPage) {
-  await app.page.clock.install({ time: new Date('2027-01-06T10:00Z') });
-  await app.launch();
-}
+import { expect, test } from './notesort-page';
+import { launch, tick } from './passing-time';
 
 async function jumpTo(page: Page, time: string) {
   await page.clock.setSystemTime(new Date(`${time}Z`));
   await page.clock.fastForward(60_000);
 }
 
-/** Lists the page's notifications, which are the browser's own. */
-async function watchNotifications(page: Page) {
-  await page.context().grantPermissions(['notifications']);
-  await page.addInitScript(() => {
-    const banners: Notification[] = [];
-    class Watched extends Notification {
-      constructor(title: string, options?: NotificationOptions) {
-        super(title, options);
-        banners.push(this);
-      }
-    }
-    Object.assign(window, { Notification: Watched, banners });
-  });
-  return {
-    titles: () => page.evaluate<string[]>('banners.map(({ title }) => title)'),
-    click: () => page.evaluate('banners[0].dispatchEvent(new Event("click"))'),
-  };
-}
-
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const tick = (page: Page, title: string) =>
-  page.getByRole('checkbox', { name: `Done: ${title}` }).click();
-
-test('acceptance 5: a task due in two minutes rings and is on Today', async ({
-  unlaunched: app,
-  page,
-}) => {
-  const notifications = await watchNotifications(page);
-  await launch(app);
-  await app.capture('call the dentist today at 10:02am');
-  await app.goTo('Today');
-  await expect(app.card('call the dentist')).toContainText('10:02');
-  await page.clock.fastForward(60_000);
-  expect(await notifications.titles()).toEqual([]);
-  await page.clock.fastForward(60_000);
-  await expect.poll(notifications.titles).toEqual(['call the dentist today at 10:02am']);
-
-  await notifications.click();
-  await expect(app.editor).toHaveValue('call the dentist today at 10:02am');
-  await expect(page.getByText('reminders ring only while this page is open')).toBeVisible();
-});
-
-test('acceptance 6: a ticked daily task moves to tomorrow and leaves Today', async ({
-  unlaunched: app,
-  page,
-}) => {
-  await launch(app);
-  await app.capture('water the plants every day');
-  await app.goTo('Today');
-  await tick(page, 'water the plants');
-  await expect(page.getByText('Nothing due today.')).toBeVisible();
-
-  await button(page, 'Undo').click();
-  await page.getByRole('checkbox', { name: 'Done: water' }).dblclick();
-  await expect(page.getByText('Done. Next: Tomorrow')).toBeVisible();
-  await app.goTo('Inbox');
-  await expect(app.card('water the plants')).toContainText('Tomorrow');
-});
-
 test('Today turns over at midnight, and keeps a habit’s streak', async ({
   unlaunched: app,
   page,
@@ -87,7 +24,8 @@ test('Today turns over at midnight, and keeps a habit’s streak', async ({
     await jumpTo(page, midnight);
   }
   await expect(app.card('water the plants')).toContainText('2 in a row');
-  await expect(app.cards.first()).toContainText('Overdue · 6 Jan');
+  const overdue = app.cards.first().getByText('Overdue · 6 Jan');
+  await expect(overdue).toHaveCSS('color', 'rgb(179, 38, 30)');
 
   await button(page, 'Postpone to tomorrow: post the parcel').click();
   await expect(app.card('post the parcel')).toBeHidden();

@@ -61,7 +61,7 @@ test('one habit is found behind many that fall on other days', async () => {
 });
 
 describe('device events', () => {
-  test('acceptance 8: without permission there are none, and the dots stay', async () => {
+  test('without permission there are none, and the dots stay', async () => {
     const app = await withCalendars(false);
     await app.testCore.add('slept badly again');
     expect((await overlay(app.core)).state).toBe('off');

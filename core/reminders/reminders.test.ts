@@ -20,7 +20,7 @@ describe('the fake notifier', () => {
 });
 
 describe('what rings', () => {
-  test('acceptance 5: a task two minutes ahead rings, and is on Today', async () => {
+  test('a task two minutes ahead rings, and is on Today', async () => {
     const { app, device, until } = await phone('2027-01-06T10:00');
     const id = await app.task('Take the bread out\n220°C, top shelf', '2027-01-06T10:02');
     await app.task('No time', '2027-01-06');

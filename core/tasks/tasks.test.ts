@@ -6,7 +6,7 @@ import { dueAt, every, taskApp } from './testing/task-app';
 const on = (time: string) => taskApp(createFakeClock(time));
 
 describe('ticking', () => {
-  test('acceptance 6: a daily task moves to tomorrow and leaves Today', async () => {
+  test('a daily task moves to tomorrow and leaves Today', async () => {
     const app = await on('2027-01-06T10:00');
     const id = await app.task('Stretch', '2027-01-06', every('daily'));
     expect(await app.texts(...TODAY_SECTIONS)).toEqual(['Stretch']);

@@ -96,3 +96,8 @@ test('a task’s words on the Lock Screen are marked as private', () => {
     expect.stringMatching(/\.privacySensitive\(\)$/),
   ]);
 });
+
+test('without a subscription the Lock Screen card says so, before any task', () => {
+  const card = swift('targets/widgets/LockScreenCard');
+  expect(card).toMatch(/if !glance\.subscribed \{\s+Label\("Subscription needed".*\s+\} else /);
+});

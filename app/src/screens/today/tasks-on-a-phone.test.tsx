@@ -1,87 +1,12 @@
-import { resetCalendars } from '../../adapters/device-calendar/testing/fake-expo-calendar';
-import { resetNotifications } from '../../adapters/notifier/testing/fake-expo-notifications';
+import { phoneApp } from '../../testing/phone-app';
 
-import { every, taskApp } from '@notesort/core/tasks/testing/task-app';
-import { createFakeClock } from '@notesort/core/testing/fake-clock';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Alert, Linking, Platform } from 'react-native';
-
-import { createDeviceCalendar } from '../../adapters/device-calendar/device-calendar';
-import { createNotifier } from '../../adapters/notifier/notifier';
-import { capture, renderApp, settle } from '../../testing/render-app';
 
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ firstWeekday: 7 }] }));
 
 const isAndroid = Platform.OS === 'android';
-
-/** The whole app on the phone's own adapters, on Wednesday 6 January 2027 at 10:00. */
-async function phoneApp({ calendarAnswer = true } = {}) {
-  const clock = createFakeClock();
-  const phone = resetNotifications(clock);
-  resetCalendars(clock, calendarAnswer);
-  const ports = { notifier: createNotifier(clock), deviceCalendar: createDeviceCalendar(clock) };
-  const app = await taskApp(clock, ports);
-  async function after(action: () => unknown) {
-    await act(async () => void (await action()));
-    await settle(app.testCore);
-    await settle(app.testCore);
-  }
-  return {
-    app,
-    clock,
-    phone,
-    after,
-    open: (url: string) => renderApp(app.testCore, url),
-    press: (role: string, name: string | RegExp) =>
-      after(() => fireEvent.press(screen.getByRole(role, { name }))),
-  };
-}
-
-test('acceptance 5: a task due in two minutes rings, is on Today, and opens from its banner', async () => {
-  const { clock, phone, open, after, press } = await phoneApp();
-  await open('/');
-  capture('call the dentist today at 10:02am');
-  await after(() => {});
-  await after(() => clock.advanceTo('2027-01-06T10:02'));
-  expect(phone.rung).toEqual(['call the dentist today at 10:02am']);
-
-  await press('tab', 'Today');
-  expect(screen.getByRole('heading', { name: 'Due today' })).toBeOnTheScreen();
-  expect(screen.getByRole('checkbox', { name: /call the dentist/ })).not.toBeChecked();
-  await after(() => phone.press(null));
-  expect(screen.getByLabelText('Note text')).toHaveDisplayValue(/call the dentist/);
-});
-
-test('acceptance 6: a ticked daily task leaves Today and rings tomorrow', async () => {
-  const { app, clock, phone, open, after, press } = await phoneApp();
-  const id = await app.task('Stretch', '2027-01-06T17:00', every('daily'));
-  await open('/today');
-  await press('checkbox', 'Done: Stretch');
-  expect(screen.getByText('Nothing due today.')).toBeOnTheScreen();
-  expect((await app.get(id)).dueDate).toBe('2027-01-07');
-
-  await after(() => clock.advanceTo('2027-01-07T16:59'));
-  expect(phone.rung).toEqual([]);
-  expect(screen.getByText('last done yesterday')).toBeOnTheScreen();
-  await after(() => clock.advanceTo('2027-01-07T17:00'));
-  await after(() => phone.press('done'));
-  expect(await app.log(id)).toEqual(['2027-01-06', '2027-01-07']);
-});
-
-test('acceptance 8: with calendar access denied, the reason and the dots show, and no events', async () => {
-  const { app, open, press } = await phoneApp({ calendarAnswer: false });
-  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  await app.testCore.add('slept badly again');
-  await open('/calendar');
-  await press('switch', 'Show device events');
-  expect(screen.getByText('Calendar access is off')).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: /January 6, today, notes written$/ })).toBeChecked();
-  expect(screen.getByText('slept badly again')).toBeOnTheScreen();
-  expect(screen.queryByText('Stand-up')).toBeNull();
-  await press('button', 'Open Settings');
-  expect(openSettings).toHaveBeenCalled();
-});
 
 test('events show for the chosen calendars, in weeks that start as the device’s do', async () => {
   const { open, press } = await phoneApp();
@@ -89,6 +14,7 @@ test('events show for the chosen calendars, in weeks that start as the device’
   expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName(/^Saturday, December 26/);
   await press('switch', 'Show device events');
   expect(screen.getByText('Stand-up')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Stand-up/ })).toBeNull();
   await press('button', /^Calendars/);
   await press('checkbox', /^Work/);
   await press('button', 'Close');
@@ -112,6 +38,17 @@ test('the chip says when reminders are off or may be late, and leads to the sett
   expect(screen.queryAllByText('May be late')).toHaveLength(isAndroid ? 1 : 0);
   if (isAndroid) await press('button', 'May be late');
   expect(phone.openExactSettings).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+});
+
+test('Settings says whether reminders are allowed', async () => {
+  const { app, phone, open, after } = await phoneApp();
+  phone.answer = 'refused';
+  await app.task('Call Sam', '2027-01-07T09:00');
+  await open('/settings');
+  expect(screen.getByText('Reminders off')).toBeOnTheScreen();
+  Object.assign(phone, { permission: 'granted', exact: true });
+  await after(() => app.core.wake('foreground'));
+  expect(screen.getByText('Reminders on')).toBeOnTheScreen();
 });
 
 test('the system’s pickers set a wall-clock date and time', async () => {

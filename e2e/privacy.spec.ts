@@ -1,0 +1,56 @@
+import { exportAs } from './backing-up';
+import { expect, test } from './notesort-page';
+
+test('saving, sorting and searching make no network request', async ({
+  app,
+  context,
+  page,
+  baseURL,
+}) => {
+  // The app's own files, the model among them, have all loaded once a note is sorted.
+  await app.capture('call the plumber');
+  const requests: string[] = [];
+  context.on('request', (request) => requests.push(request.url()));
+  page.on('websocket', (socket) => requests.push(socket.url()));
+
+  await app.capture('buy milk');
+  await expect(app.badge('buy milk')).toHaveText('task');
+  await app.search('milk');
+  await expect(app.cards).toHaveCount(1);
+
+  // The automatic backup goes by the clock, to the server on this machine.
+  expect(requests.filter((url) => url !== `${baseURL}/backup-copies`)).toEqual([]);
+});
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a visit to every tab sends only the requests that docs/privacy.md lists', async ({
+    unlaunched: app,
+    context,
+    page,
+    baseURL,
+  }) => {
+    const requests = new Set<string>();
+    context.on('request', (request) => requests.add(`${request.method()} ${request.url()}`));
+    page.on('websocket', (socket) => requests.add(socket.url()));
+    await app.launch();
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await app.capture('call the plumber tomorrow 3pm #home');
+    await app.open('call the plumber');
+    await app.back();
+    for (const tab of ['Today', 'Calendar']) await app.goTo(tab);
+    await app.search('plumber');
+    await exportAs(app, 'JSON');
+
+    const listed = [
+      `GET ${baseURL}/`,
+      `POST ${baseURL}/backup-copies`,
+      `PUT ${baseURL}/backup-copies/`,
+    ];
+    expect(requests).toContain(`GET ${baseURL}/service-worker.js`);
+    expect([...requests].filter((one) => !listed.some((start) => one.startsWith(start)))).toEqual(
+      [],
+    );
+  });
+});
