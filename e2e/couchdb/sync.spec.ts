@@ -148,12 +148,13 @@ test('after Remove from cloud, the other profile keeps its notes and asks first'
   expect(await exists()).toBe(true);
 });
 
-test('the password outlasts a reload, is in no export, and goes with the switch', async ({
+test('the password outlasts a reload, is stored encrypted, is in no export, and goes with the switch', async ({
   app,
+  context,
   page,
   login,
 }) => {
-  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  const stored = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
   await app.capture('old door code 4471');
   await turnOn(app, login);
   await app.launch();
@@ -170,10 +171,11 @@ test('the password outlasts a reload, is in no export, and goes with the switch'
 
   await app.launch();
   await app.goTo('Settings');
-  expect(await stored()).toContain(login.password);
+  expect(await stored()).toContain('ciphertext');
+  expect(await stored()).not.toContain(login.password);
   await syncSwitch(app).click();
   await expect(syncSwitch(app)).not.toBeChecked();
-  await expect.poll(stored).not.toContain(login.password);
+  await expect.poll(stored).not.toContain('ciphertext');
 
   const requests: string[] = [];
   page.on('request', (request) => requests.push(request.url()));
