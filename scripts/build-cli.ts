@@ -15,7 +15,6 @@ export async function buildCli(folder: string): Promise<string> {
     splitting: true,
     bundle: true,
     minify: true,
-    keepNames: true,
     platform: 'node',
     target: 'node20',
     format: 'esm',

@@ -1,6 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import ky from 'ky';
 import type * as z from 'zod/mini';
 import type { CouchLogin } from '../sync-api';
 import { SyncError } from '../sync-error';
@@ -94,8 +93,8 @@ export function createCouchHttp(login: CouchLogin, options: CouchOptions): Couch
       const type = bytes ? 'application/octet-stream' : 'application/json';
       const body = (bytes as Uint8Array<ArrayBuffer> | undefined) ?? JSON.stringify(json) ?? null;
       const headers = { Accept: 'application/json', ...authorization };
-      // These go straight to the platform: React Native's `Request`, which ky builds, drops
-      // `redirect`, and a redirect could take notes to plain http or to another host.
+      // A redirect could take notes to plain http or to another host. These options go straight to
+      // `fetch`, because React Native's `Request` drops `redirect`.
       const init: RequestInit = {
         ...{ method, body, signal, redirect: 'manual', credentials: 'omit', cache: 'no-store' },
         headers: body ? { ...headers, 'Content-Type': type } : headers,
@@ -103,14 +102,7 @@ export function createCouchHttp(login: CouchLogin, options: CouchOptions): Couch
       const offline = (): never => {
         throw new SyncError('offline');
       };
-      const response = await ky(url, {
-        method,
-        fetch: () => (options.fetch ?? fetch)(url, init),
-        throwHttpErrors: false,
-        // ky's time limit would end with the headers, and retries are the client's.
-        timeout: false,
-        retry: 0,
-      }).catch(offline);
+      const response = await (options.fetch ?? fetch)(url, init).catch(offline);
       const received = new Uint8Array(await response.arrayBuffer().catch(offline));
       if (!response.ok && !expect.includes(response.status)) throw failureOf(response);
       return {
