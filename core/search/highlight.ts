@@ -6,15 +6,19 @@ export interface Highlight {
   readonly end: number;
 }
 
-/** A character with whatever may compose with it: marks, and the later letters of a Hangul block. */
-const CLUSTER = /[^](?:\p{M}|[\u1160-\u11ff])*/gu;
+/**
+ * A run of ASCII with which nothing composes, or one character with whatever may compose with it:
+ * marks, and the later letters of a Hangul block.
+ */
+const PIECE = /([ -~]+)(?=[ -~]|$)|[^](?:\p{M}|[\u1160-\u11ff])*/gu;
 
 /** For each unit of the folded text, the stretch of the original that it came from. */
 function originsOf(text: string): Highlight[] {
   const origins: Highlight[] = [];
-  for (const { 0: cluster, index: start } of text.matchAll(CLUSTER)) {
-    const origin = { start, end: start + cluster.length };
-    for (let left = fold(cluster).length; left > 0; left--) origins.push(origin);
+  for (const { 0: piece, 1: plain, index: start } of text.matchAll(PIECE)) {
+    const end = start + piece.length;
+    if (plain) for (let at = start; at < end; at++) origins.push({ start: at, end: at + 1 });
+    else for (let left = fold(piece).length; left > 0; left--) origins.push({ start, end });
   }
   return origins;
 }

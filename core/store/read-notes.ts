@@ -33,13 +33,21 @@ const SELECT_NOTES = sql.raw(
     notes.confidence FROM notes`,
 );
 
+// An object that gains so many keys one by one becomes a slow dictionary.
+const BLANK = Object.fromEntries(FIELDS.map(([name]) => [name, null]));
+
 function toNote([json, confidence]: readonly unknown[]): Note {
   const values = JSON.parse(json as string) as readonly unknown[];
-  const note: Record<string, unknown> = { tags: values[0], photos: values[1], confidence };
+  const note: Record<string, unknown> = {
+    ...BLANK,
+    confidence,
+    tags: values[0],
+    photos: values[1],
+  };
   let at = 2;
   for (const [name, column] of FIELDS) {
     const value = values[at++];
-    note[name] = value === null ? null : column.mapFromDriverValue(value);
+    if (value !== null) note[name] = column.mapFromDriverValue(value);
   }
   return note as unknown as Note;
 }
