@@ -1,9 +1,14 @@
 import { once } from 'node:events';
-import type { Note } from '@notesort/core';
+import { isOverdue, type LocalDate, type Note } from '@notesort/core';
 import type { SharedOptions } from './options';
 
 /** Enough of an id to tell a note from a lifetime of others. Commands accept any unique start. */
 const SHORT_ID_LENGTH = 8;
+
+export interface PrintOptions extends SharedOptions {
+  /** Given by the list that names overdue tasks. */
+  readonly today?: LocalDate;
+}
 
 function toRecord(note: Note): object {
   return {
@@ -39,16 +44,25 @@ function toRecord(note: Note): object {
   };
 }
 
-/** Control characters in a note or a page's title would otherwise drive the terminal. */
-function oneLine(text: string): string {
-  return text.replace(/\s*\n\s*/g, ' ↵ ').replace(/\p{Cc}/gu, ' ');
+/** Characters that would drive the terminal, or turn the rest of the line back to front. */
+const CONTROLS = /[\p{Cc}\u202d\u202e]/gu;
+
+/** Text from a note, a page or a file as one line that a terminal only shows. */
+export function oneLine(text: string): string {
+  return text.replace(/\s+/g, (gap) => (gap.includes('\n') ? ' ↵ ' : gap)).replace(CONTROLS, ' ');
 }
 
-function toLine(note: Note): string {
+/** `JSON.stringify` escapes only the first 32 of those characters. */
+export function jsonLine(value: object): string {
+  const escape = (char: string): string => `\\u${char.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return JSON.stringify(value).replace(CONTROLS, escape);
+}
+
+function toLine(note: Note, today: LocalDate | undefined): string {
   const due = [note.dueDate, note.dueTime, note.repeat?.freq].filter(Boolean).join(' ');
   const facts = [
     note.linkTitle && `“${note.linkTitle}”`,
-    due && `due ${due}`,
+    due && `${today && isOverdue(note, today) ? 'overdue since' : 'due'} ${due}`,
     note.photos.length > 0 &&
       (note.photos.length === 1 ? '1 photo' : `${note.photos.length} photos`),
     note.done && 'done',
@@ -59,8 +73,11 @@ function toLine(note: Note): string {
   return `${note.id.slice(0, SHORT_ID_LENGTH)}  ${category}  ${oneLine(words)}`;
 }
 
-export async function printNotes(notes: readonly Note[], { json }: SharedOptions): Promise<void> {
-  const lines = notes.map((note) => `${json ? JSON.stringify(toRecord(note)) : toLine(note)}\n`);
+export async function printNotes(
+  notes: readonly Note[],
+  { json, today }: PrintOptions,
+): Promise<void> {
+  const lines = notes.map((note) => `${json ? jsonLine(toRecord(note)) : toLine(note, today)}\n`);
   if (process.stdout.write(lines.join('')) || process.stdout.destroyed) return;
   // A reader that has gone away ends the wait with an error, which `main.ts` hears of too.
   await once(process.stdout, 'drain').catch(() => undefined);
@@ -68,6 +85,7 @@ export async function printNotes(notes: readonly Note[], { json }: SharedOptions
 
 /** Says what went wrong on standard error, and makes the exit status say so too. */
 export function reportFailure(failure: unknown): void {
-  process.stderr.write(`notesort: ${failure instanceof Error ? failure.message : failure}\n`);
+  const message = failure instanceof Error ? failure.message : String(failure);
+  process.stderr.write(`notesort: ${oneLine(message)}\n`);
   process.exitCode = 1;
 }

@@ -1,13 +1,14 @@
 import { summaryInWords, type ImportSummary, type RemarkGroup } from '@notesort/core';
 import { pickedFile } from '../adapters/disk-files';
 import type { SharedOptions } from '../options';
+import { jsonLine, oneLine } from '../output';
 import { withIdleCore } from '../with-core';
 import { longWork } from './long-work';
 
 function listed(heading: string, groups: readonly RemarkGroup[]): string[] {
   const lines = groups.map(({ reason, count, examples }) => {
     const shown = examples.map((example) => `“${example}”`).join(', ');
-    return `  ${reason} (${count})${shown && `: ${shown}`}`.replace(/\p{Cc}/gu, ' ');
+    return oneLine(`  ${reason} (${count})${shown && `: ${shown}`}`);
   });
   return lines.length > 0 ? [heading, ...lines] : [];
 }
@@ -26,6 +27,6 @@ export async function importFiles(paths: readonly string[], options: SharedOptio
   const files = await Promise.all(paths.map(pickedFile));
   await withIdleCore(options, async (core) => {
     const summary = await longWork((work) => core.backup.import(files, work));
-    if (summary) console.log(options.json ? JSON.stringify(summary) : inWords(summary));
+    if (summary) console.log(options.json ? jsonLine(summary) : inWords(summary));
   });
 }
