@@ -7,6 +7,8 @@ export const LIMITS = {
   wholeFileBytes: 128 * MB,
   /** One note, tag or photo of a JSON backup. */
   recordBytes: 64 * MB,
+  /** Lines, cells, elements or objects in what is parsed in one piece. */
+  parts: 4_000_000,
   nesting: 64,
   notes: 1_000_000,
   zipEntries: 1_000_000,

@@ -1,7 +1,16 @@
 import * as z from 'zod/mini';
-import { CATEGORIES } from '../model/category';
 import { FREQUENCIES } from '../model/due';
-import { day, dueDay, id, interval, localTime, webAddress, weekday } from '../model/field-schemas';
+import {
+  category,
+  day,
+  dueDay,
+  guesses,
+  id,
+  interval,
+  localTime,
+  webAddress,
+  weekday,
+} from '../model/field-schemas';
 import { PRIORITIES } from '../model/note';
 import { UserError } from '../model/user-error';
 import { notABackup } from './not-a-backup';
@@ -18,7 +27,6 @@ const INSTANT = new RegExp(
 
 const instant = z.string().check(z.regex(INSTANT));
 const timeOfDay = z.iso.time();
-const category = z.enum(CATEGORIES);
 const pixels = z.int().check(z.gte(1), z.lte(1e6));
 
 const repeat = z.object({
@@ -49,7 +57,7 @@ export const noteRecord = z.object({
   categorySource: z.nullish(z.enum(['model', 'user', 'none'])),
   classifyState: z.nullish(z.enum(['pending', 'done', 'unavailable', 'failed'])),
   confidence: z.nullish(z.number().check(z.gte(0), z.lte(1))),
-  guesses: z.nullish(z.readonly(z.array(category))),
+  guesses: z.nullish(guesses),
   priority: z.nullish(z.enum(PRIORITIES)),
   done: z.nullish(z.boolean()),
   doneAt: z.nullish(instant),

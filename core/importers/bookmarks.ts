@@ -1,10 +1,10 @@
 import type { SourceFile } from '../backup/import-source';
 import { notABackup } from '../backup/not-a-backup';
-import { readText } from '../backup/read-file';
-import { oneLine } from './reading/compose-text';
+import { asLabel, oneLine } from './reading/compose-text';
 import { fileImporter, MARKDOWN_NAME } from './reading/file-importer';
 import { scanHtml } from './reading/markup';
 import { savedLink } from './reading/saved-link';
+import { readWholeText } from './reading/whole-text';
 import { readTimestamp } from './reading/written-date';
 
 interface Entry {
@@ -94,7 +94,7 @@ function scanBookmarks(html: string, file: SourceFile): Bookmark[] {
 
 function folderTag(folder: Entry | undefined): string[] {
   if (!folder || BROWSER_MARKS.some((mark) => mark in folder.attributes)) return [];
-  const name = oneLine(folder.title);
+  const name = oneLine(asLabel(folder.title));
   return BROWSER_NAMES.test(name) ? [] : [name];
 }
 
@@ -103,7 +103,7 @@ export const bookmarks = fileImporter({
   inZip: /\.html?$/i,
   begins: (head, { path }) => /^\s*</.test(head) && MARKS.test(head) && !MARKDOWN_NAME.test(path),
   async *read(file, moment) {
-    const found = scanBookmarks(await readText(file), file);
+    const found = scanBookmarks(await readWholeText(file), file);
     // Browsers part tags with commas. Some of the services, which mark each link as private or
     // not, use spaces throughout.
     const usesSpaces = found.every(

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { ForeignImage, ForeignItem, Remark } from '../backup/foreign-note';
 import type { Importer, ImportMoment, ImportSource, SourceFile } from '../backup/import-source';
 import { readHead } from '../backup/read-file';
-import { linkOf } from '../model/address';
+import { findAddresses, linkOf } from '../model/address';
 import { checkbox, oneLine, paragraphs } from './reading/compose-text';
 import { htmlToText } from './reading/html-to-text';
 import { fileImage, isImageName, isImageType } from './reading/images';
@@ -83,9 +83,9 @@ function textOf(note: KeepNote, file: SourceFile): string {
   );
   const body = note.textContent || htmlToText(note.textContentHtml ?? '', file.path);
   const written = paragraphs([note.title?.trim(), body, items.join('\n')]);
-  const words = new Set(written.split(/[\s<>]+/).map(linkOf));
+  const inText = new Set(findAddresses(written).map(({ url }) => url));
   const links = (note.annotations ?? []).flatMap(({ url }) =>
-    url && !words.has(url) ? [url] : [],
+    url && !inText.has(url) ? [url] : [],
   );
   return paragraphs([written, [...new Set(links)].join('\n')]);
 }

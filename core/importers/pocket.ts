@@ -37,10 +37,13 @@ export const pocket = fileImporter({
     const highlights = highlightsBySource.get(source) ?? (await readHighlights(source));
     highlightsBySource.set(source, highlights);
     for (const cell of await readCsv(file, COLUMNS)) {
+      // A page that is listed again does not get its passages again.
+      const description = highlights.get(cell('url')) ?? '';
+      highlights.delete(cell('url'));
       yield savedLink({
         url: cell('url'),
         title: cell('title'),
-        description: highlights.get(cell('url')) ?? '',
+        description,
         added: readTimestamp(cell('time_added'), moment),
         // A Pocket tag cannot hold a comma, and some exports part tags with one.
         tags: cell('tags').split(/[|,]/).filter(Boolean),

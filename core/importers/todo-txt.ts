@@ -1,6 +1,5 @@
 import type { ForeignItem } from '../backup/foreign-note';
 import type { ImportMoment, SourceFile } from '../backup/import-source';
-import { readText } from '../backup/read-file';
 import type { Due, RepeatRule } from '../model/due';
 import { PRIORITIES, type Priority } from '../model/note';
 import { isBlank } from '../model/note-text';
@@ -11,6 +10,7 @@ import { readYearFirst, toDue, toInstant } from './reading/moments';
 import { isPlainText } from './reading/plain-text';
 import { REASONS, remarks } from './reading/remarks';
 import { repeatRule } from './reading/repeat-rule';
+import { readWholeText } from './reading/whole-text';
 import { readWrittenDate } from './reading/written-date';
 
 const OWN_NAME = /(?:^|[/._ -])(?:todo|done)\.txt$/i;
@@ -64,9 +64,9 @@ const priorityOf = (letter: string): Priority => PRIORITIES['ABC'.indexOf(letter
 
 /** An `@` or a `+` makes a tag only at the start of a word, and without closing punctuation. */
 function tagsOf(text: string): string[] {
-  return text
-    .split(/\s+/)
-    .flatMap((word) => /^[+@]((?![+@]).*[\p{L}\p{M}\p{N}\p{So}_+#])/u.exec(word)?.[1] ?? []);
+  return (text.match(/(?<!\S)[+@]\S+/g) ?? []).flatMap(
+    (word) => /^[+@]((?![+@]).*[\p{L}\p{M}\p{N}\p{So}_+#])/u.exec(word)?.[1] ?? [],
+  );
 }
 
 function readTask(written: string, moment: ImportMoment): ForeignItem {
@@ -122,7 +122,7 @@ export const todoTxt = fileImporter({
   inZip: OWN_NAME,
   begins: isTaskList,
   async *read(file, moment) {
-    for (const line of withLineFeeds(await readText(file)).split('\n')) {
+    for (const line of withLineFeeds(await readWholeText(file)).split('\n')) {
       if (!isBlank(line)) yield readTask(line.trim(), moment);
     }
   },

@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
+import { CATEGORIES } from './category';
 import { FIRST_DAY, LAST_DAY, MAX_INTERVAL } from './due';
+import { MAX_TEXT_LENGTH } from './note-text';
 
 // What a backup or another device may say of a note. The ranges leave room to count days in both
 // directions, since a year of more or fewer than four digits would no longer sort as text.
@@ -13,4 +15,9 @@ export const dueDay = dayWithin(FIRST_DAY, LAST_DAY);
 export const localTime = z.iso.datetime({ local: true }).check(z.regex(/^[1-8]/));
 export const weekday = z.int().check(z.gte(0), z.lte(6));
 export const interval = z.int().check(z.gte(1), z.lte(MAX_INTERVAL));
-export const webAddress = z.string().check(z.regex(/^https?:\/\//i));
+export const category = z.enum(CATEGORIES);
+export const guesses = z.readonly(z.array(category).check(z.maxLength(CATEGORIES.length)));
+/** It comes from the text, where a character may take two units, and may have gained a scheme. */
+export const webAddress = z
+  .string()
+  .check(z.regex(/^https?:\/\//i), z.maxLength(3 * MAX_TEXT_LENGTH));

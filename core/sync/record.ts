@@ -1,8 +1,17 @@
 import * as z from 'zod/mini';
 import { MAX_LINK_TITLE_LENGTH } from '../links/link-title';
-import { CATEGORIES } from '../model/category';
 import { FREQUENCIES } from '../model/due';
-import { day, dueDay, id, interval, localTime, webAddress, weekday } from '../model/field-schemas';
+import {
+  category,
+  day,
+  dueDay,
+  guesses,
+  id,
+  interval,
+  localTime,
+  webAddress,
+  weekday,
+} from '../model/field-schemas';
 import { PRIORITIES } from '../model/note';
 import { isTooLong } from '../model/note-text';
 import { MAX_TAG_LENGTH } from '../model/tag';
@@ -17,7 +26,6 @@ const instant = z.pipe(
   z.iso.datetime({ precision: 3 }),
   z.transform((at) => (isInOurTime(at) ? at : clampedInstant(Date.parse(at)))),
 );
-const category = z.enum(CATEGORIES);
 const size = z.int().check(z.gte(1));
 const tagName = z
   .string()
@@ -53,7 +61,7 @@ const note = z.object({
   category: z.nullable(category),
   categorySource: z.enum(['model', 'user', 'none']),
   confidence: z.nullable(z.number().check(z.gte(0), z.lte(1))),
-  guesses: z.nullable(z.readonly(z.array(category))),
+  guesses: z.nullable(guesses),
   priority: z.nullable(z.enum(PRIORITIES)),
   done: z.boolean(),
   doneAt: z.nullable(instant),

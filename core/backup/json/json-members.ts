@@ -37,7 +37,7 @@ function endOfString(text: string, start: number): number {
 /** Just past the value that begins at `start`, or -1 if the text ends first. */
 function endOfValue(text: string, start: number): number {
   if (!'"[{'.includes(text.charAt(start))) return search(END_OF_WORD, text, start);
-  let [at, depth] = [start, 0];
+  let [at, depth, parts] = [start, 0, 0];
   do {
     at = search(MARK, text, at);
     if (at < 0) return -1;
@@ -46,6 +46,7 @@ function endOfValue(text: string, start: number): number {
     if (depth > LIMITS.nesting) {
       throw notABackup(`it is nested more than ${LIMITS.nesting} levels deep`);
     }
+    if (++parts > LIMITS.parts) throw notABackup('one of its records has too many fields');
   } while (depth > 0 && at >= 0);
   return at;
 }

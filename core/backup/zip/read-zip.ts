@@ -12,12 +12,17 @@ import * as zip from './zip-format';
 const WINDOW_BYTES = 128 * 1024;
 /** Deflate expands about a thousandfold at most, which bounds what one slice can become. */
 const INFLATE_SLICE = 8 * 1024;
+/** A small file is read whole by each importer that looks at its start. */
+const READINGS = 4;
 const END_BYTES = 22;
 const LOCATOR_BYTES = 20;
 
 type ReadExactly = (start: number, length: number) => Promise<Uint8Array>;
 
 const damaged = (cause?: unknown): Error => notABackup('the zip is damaged or cut short', cause);
+
+const expandsTooFar = (): Error =>
+  notABackup(`the zip expands to more than ${LIMITS.zipExpansion} times its size`);
 
 function windowOn(file: PickedFile): ReadExactly {
   let window: Uint8Array = new Uint8Array(0);
@@ -44,6 +49,8 @@ interface Listing {
 interface Archive {
   readonly read: ReadExactly;
   readonly clock: Clock;
+  /** How many more bytes may be unpacked. A picture is, for each note that shows it. */
+  room: number;
 }
 
 /** A class, so that a hundred thousand entries share their methods. */
@@ -61,6 +68,7 @@ class ZipEntry implements SourceFile {
 
   /** Never yields more than the size that the directory states. */
   async *chunks(): AsyncGenerator<Uint8Array> {
+    if (this.size > this.archive.room) throw expandsTooFar();
     let [length, crc] = [0, 0];
     for await (const chunk of this.unpacked()) {
       length += chunk.length;
@@ -71,6 +79,7 @@ class ZipEntry implements SourceFile {
     if (length !== this.size || crc !== this.listing.crc) {
       throw notABackup(`${this.path} is damaged`);
     }
+    this.archive.room -= length;
   }
 
   private async *unpacked(): AsyncGenerator<Uint8Array> {
@@ -129,11 +138,11 @@ export function looksLikeZip(head: string): boolean {
 /** The files of a zip, in its own order. One past a limit is refused before any is unpacked. */
 export async function readZip(file: PickedFile, clock: Clock): Promise<SourceFile[]> {
   const read = windowOn(file);
-  const archive = { read, clock };
   const [start, length] = await findDirectory(file.size, read);
   const entries: SourceFile[] = [];
   let room = Math.max(LIMITS.zipAllowanceBytes, file.size * LIMITS.zipExpansion);
   let packedRoom = file.size;
+  const archive = { read, clock, room: READINGS * room };
 
   for (let at = start, count = 1; at < start + length; count++) {
     if (count > LIMITS.zipEntries) throw notABackup('the zip holds more than a million files');
@@ -150,9 +159,7 @@ export async function readZip(file: PickedFile, clock: Clock): Promise<SourceFil
       extra,
     );
     room -= size;
-    if (room < 0) {
-      throw notABackup(`the zip expands to more than ${LIMITS.zipExpansion} times its size`);
-    }
+    if (room < 0) throw expandsTooFar();
     // Entries that share their bytes would be read over and over.
     packedRoom -= packedSize;
     if (packedRoom < 0) throw damaged();

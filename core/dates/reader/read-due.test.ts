@@ -81,3 +81,7 @@ test('the phrase is the words as they were typed', () => {
   const text = 'Café  with Zoë 🎂 TMRW, at half past three';
   expect(readDue(text, WEDNESDAY_AT_TEN, () => false)?.reading.phrase).toBe('TMRW half past three');
 });
+
+test('a repeat that ends in some far year is doubtful', () => {
+  expect(read('water ferns weekly until feb 1 9999')).toBe('none');
+});

@@ -9,12 +9,24 @@ import { fileImporter } from '../reading/file-importer';
 import { htmlToText } from '../reading/html-to-text';
 import { base64Image, isImageType } from '../reading/images';
 import { REASONS, remarks, skipped } from '../reading/remarks';
+import { withinLimit } from '../reading/whole-text';
 import { mendLines, unfolded } from './mend-lines';
 import { TaskProperties } from './properties';
 import { OCCURRENCES_NOT_KEPT, scheduleOf } from './schedule';
 import { zonesOf } from './zones';
 
 const NOT_TASKS = new Set(['vevent', 'vjournal']);
+
+/** The parser searches the rest of the line once for each of a property's parameters. */
+const MAX_PARAMETERS = 1000;
+
+function refuseIfOverloaded(text: string, { path }: SourceFile): void {
+  for (const line of text.split('\n')) {
+    if (line.length < MAX_PARAMETERS || line.split(/(?<!\\);[^;=:]*=/).length <= MAX_PARAMETERS)
+      continue;
+    throw notABackup(`in ${path}, ${line.slice(0, 20)}… has over ${MAX_PARAMETERS} parameters`);
+  }
+}
 
 /** The parser ends a component at any `END`, so a line that is lost would join two tasks. */
 function refuseIfUnbalanced(text: string, { path }: SourceFile): void {
@@ -146,7 +158,9 @@ export const icalendar = fileImporter({
   ownsName: true,
   begins: (head) => /^\s*BEGIN:V(?:CALENDAR|TODO)\b/i.test(head),
   async *read(file, moment) {
-    const text = mendLines(withLineFeeds(decodeText(unfolded(await readBytes(file)), file)));
+    const written = withinLimit(decodeText(unfolded(await readBytes(file)), file), file.path);
+    const text = mendLines(withLineFeeds(written));
+    refuseIfOverloaded(text, file);
     refuseIfUnbalanced(text, file);
     try {
       yield* itemsIn(text, moment);

@@ -1,24 +1,32 @@
 import type { ImportMoment } from '../../backup/import-source';
 import { LAST_DAY, type RepeatRule } from '../../model/due';
 import type { LocalDate, TimeOfDay } from '../../model/time';
-import { occurrenceAfter } from '../../tasks/repeat';
-import { addDays } from '../../time/calendar-days';
+import { firstOccurrenceFrom, occurrenceAfter } from '../../tasks/repeat';
+import { addDays, addMonths, daysBetween, startOfMonth } from '../../time/calendar-days';
 import { readYearFirst, toDue } from '../reading/moments';
 
-/** Occurrences are counted one by one. */
-const MAX_COUNTED = 1000;
+const DAYS_IN = { daily: 1, weekly: 7, monthly: 31, yearly: 366 } as const;
 
-/** The day of the last occurrence under `COUNT`. */
+/** The day of the last occurrence under `COUNT`. Whole rounds of the rule are jumped over. */
 export function lastCounted(
   count: number | undefined,
   repeat: RepeatRule,
   first: LocalDate,
 ): LocalDate | undefined {
-  if (!count || count > MAX_COUNTED) return undefined;
-  let last = first;
-  for (let left = count - 1; left > 0 && last <= LAST_DAY; left--) {
-    last = occurrenceAfter(repeat, last);
-  }
+  if (!count || count < 2) return count === 1 ? first : undefined;
+  const { freq, interval, weekdays } = repeat;
+  const perRound = weekdays.length || 1;
+  const steps = Math.floor((count - 2) / perRound) * interval;
+  if (steps * DAYS_IN[freq] > daysBetween(first, LAST_DAY)) return undefined;
+
+  // The first day need not be one on which the rule falls.
+  const second = occurrenceAfter(repeat, first);
+  const reached =
+    freq === 'daily' || freq === 'weekly'
+      ? addDays(second, steps * DAYS_IN[freq])
+      : addMonths(startOfMonth(second), freq === 'yearly' ? 12 * steps : steps);
+  let last = firstOccurrenceFrom(repeat, reached);
+  for (let left = (count - 2) % perRound; left > 0; left--) last = occurrenceAfter(repeat, last);
   return last;
 }
 

@@ -122,7 +122,7 @@ export function scheduleOf(
     task.problems.push(REASONS.repeatEnded);
     return { due: { ...first, dueDate: until < dueDate ? first.dueDate : dueDate } };
   }
-  const isEndless = !(rule.until || rule.count) || rule.until?.startsWith('9');
-  if (!until && !isEndless) task.problems.push(REASONS.repeatEnd);
+  // An end in the year 9999 stands for none.
+  if (!until && rule.until?.startsWith('9') === false) task.problems.push(REASONS.repeatEnd);
   return { due: { ...first, dueDate, repeat: endingOn(repeat, until) } };
 }

@@ -1,12 +1,13 @@
 import type { ForeignItem } from '../../backup/foreign-note';
 import type { Importer, ImportMoment, ImportSource, SourceFile } from '../../backup/import-source';
 import { notABackup } from '../../backup/not-a-backup';
-import { readHead, readText } from '../../backup/read-file';
+import { readHead } from '../../backup/read-file';
 import { isBlank } from '../../model/note-text';
 import { oneLine, paragraphs, withLineFeeds } from '../reading/compose-text';
 import { MARKDOWN_NAME, stemOf } from '../reading/file-importer';
 import { isPlainText } from '../reading/plain-text';
 import { REASONS, remarks, skipped } from '../reading/remarks';
+import { readWholeText } from '../reading/whole-text';
 import { takeImages } from './embedded-images';
 import { readFields } from './fields';
 import { hasFrontMatter, splitFrontMatter } from './front-matter';
@@ -41,7 +42,7 @@ async function readNote(
   place: Place,
   moment: ImportMoment,
 ): Promise<ForeignItem> {
-  const content = withLineFeeds(await readText(file));
+  const content = withLineFeeds(await readWholeText(file));
   if (content.includes('\0')) throw notABackup(`${file.path} is not text`);
   if (isBlank(content)) return skipped(REASONS.empty, file.path);
 

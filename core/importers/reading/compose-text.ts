@@ -22,6 +22,14 @@ export function oneLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
+/** Far more than a tag holds. */
+const LONGEST_LABEL = 200;
+
+/** A folder's or a section's name, which is repeated on every note in it. */
+export function asLabel(name: string): string {
+  return name.slice(0, LONGEST_LABEL);
+}
+
 export function checkbox(isChecked: boolean): string {
   return isChecked ? '- [x] ' : '- [ ] ';
 }

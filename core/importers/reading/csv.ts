@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 import type { SourceFile } from '../../backup/import-source';
 import { notABackup } from '../../backup/not-a-backup';
-import { readText } from '../../backup/read-file';
 import { withLineFeeds } from './compose-text';
 import { MARKDOWN_NAME } from './file-importer';
+import { readWholeText } from './whole-text';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How far into a file its header may begin, below a title or blank rows. */
@@ -48,7 +48,7 @@ const isFilled = (cell: string): boolean => cell.trim() !== '';
 
 /** The rows below the header that are not blank. */
 export async function readCsv(file: SourceFile, required: readonly string[]): Promise<CsvRow[]> {
-  const text = withLineFeeds(await readText(file));
+  const text = withLineFeeds(await readWholeText(file));
   const header = findHeader(text, required);
   if (!header) throw notABackup(`${file.path} has no columns named ${required.join(' and ')}`);
   const { columns, delimiter, line, offset } = header;

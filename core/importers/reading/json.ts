@@ -1,14 +1,14 @@
 import * as z from 'zod/mini';
 import type { SourceFile } from '../../backup/import-source';
 import { notABackup } from '../../backup/not-a-backup';
-import { readText } from '../../backup/read-file';
+import { readWholeText } from './whole-text';
 
 export const optionalText = z.nullish(z.string());
 export const optionalFlag = z.nullish(z.boolean());
 export const optionalTimestamp = z.nullish(z.union([z.number(), z.string()]));
 
 export async function readJson(file: SourceFile): Promise<unknown> {
-  const text = await readText(file);
+  const text = await readWholeText(file);
   try {
     return JSON.parse(text);
   } catch (cause) {

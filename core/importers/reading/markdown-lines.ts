@@ -17,10 +17,12 @@ export class MarkdownLines {
 
   /** Runs of white space count as one space, as they do on a page. */
   writeWords(text: string): void {
-    text.split(/[ \t\n\f]+/).forEach((word, at) => {
-      if (at > 0) this.hasSpace = true;
-      if (word) this.write(word);
-    });
+    const spaced = text.replace(/[ \t\n\f]{2,}|[\t\n\f]/g, ' ');
+    const [starts, ends] = [spaced.startsWith(' '), spaced.endsWith(' ')];
+    const words = spaced.slice(starts ? 1 : 0, ends ? -1 : undefined);
+    if (starts) this.hasSpace = true;
+    if (words) this.write(words);
+    if (ends) this.hasSpace = true;
   }
 
   /** Ends the line, if it has begun or if `evenIfEmpty`. There is one blank line at most. */

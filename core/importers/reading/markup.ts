@@ -1,6 +1,7 @@
 import { Parser, type Handler } from 'htmlparser2';
 import { notABackup } from '../../backup/not-a-backup';
 import { withLineFeeds } from './compose-text';
+import { withinLimit } from './whole-text';
 
 /** Clipped web pages nest a few hundred deep. The parser slows with every level. */
 export const MAX_HTML_DEPTH = 1000;
@@ -24,6 +25,6 @@ export function scanHtml(html: string, where: string, events: Events): void {
     },
   };
   new Parser(handler, { recognizeSelfClosing: true, recognizeCDATA: true }).end(
-    withLineFeeds(html),
+    withLineFeeds(withinLimit(html, where)),
   );
 }

@@ -2,7 +2,7 @@ import type { ForeignItem } from '../../backup/foreign-note';
 import type { ImportMoment, SourceFile } from '../../backup/import-source';
 import { PRIORITIES } from '../../model/note';
 import { dateOf } from '../../model/time';
-import { paragraphs } from '../reading/compose-text';
+import { asLabel, paragraphs } from '../reading/compose-text';
 import { hasColumns, readCsv, type CsvRow } from '../reading/csv';
 import { fileImporter, stemOf } from '../reading/file-importer';
 import { REASONS, remarks, skipped } from '../reading/remarks';
@@ -93,14 +93,14 @@ export const todoist = fileImporter({
   begins: (head, file) => hasColumns(head, file, COLUMNS),
   async *read(file, moment, { isZip }) {
     // A backup names each file after its project: `Home [2203306141].csv`.
-    const project = isZip ? stemOf(file.path).replace(/ \[\w+\]$/, '') : '';
+    const project = isZip ? asLabel(stemOf(file.path).replace(/ \[\w+\]$/, '')) : '';
     let section = '';
     const tasks: Task[] = [];
     for (const cell of await readCsv(file, COLUMNS)) {
       const type = cell('type').normalize('NFKC').toLowerCase().replace(/\W/g, '');
       const above = tasks.at(-1);
       if (type === 'task') tasks.push({ cell, project, section, comments: [] });
-      else if (type === 'section') section = cell('content');
+      else if (type === 'section') section = asLabel(cell('content'));
       else if (type === 'note' && above) above.comments.push(cell('content'));
       else if (type !== 'meta' && cell('content')) {
         yield skipped('Rows that belong to no task are not imported', cell('content'));
