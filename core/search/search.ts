@@ -13,6 +13,7 @@ import {
 import { listOf, selectNotes } from '../store/read-notes';
 import type { Db } from '../store/store';
 import { queryWords } from './fold';
+import { askForPieces } from './pieces';
 
 const MAX_QUERY_LENGTH = 1000;
 
@@ -25,19 +26,11 @@ const COMMON = 25;
 /** With more hits than this, walking the notes by age finds a page sooner than sorting the hits. */
 const MOST_HITS_SORTED = 1000;
 
-/** More would hardly narrow the hits further. */
-const MOST_TRIGRAMS = 32;
-
 export type SearchOptions = NoteFilter & PageRequest;
 
 export interface Search {
   /** Notes, newest first, in whose text, link or tags every word of the query occurs. */
   find(query: string, options?: SearchOptions): Promise<NotePage>;
-}
-
-function trigramsOf(word: string): string[] {
-  const chars = [...word];
-  return chars.slice(2).map((_, at) => chars.slice(at, at + 3).join(''));
 }
 
 /** `LIKE` ignores ASCII case, which is all that a note without a folded copy needs. */
@@ -48,21 +41,6 @@ function containsAll(words: readonly string[]): SQL {
     patterns.map((pattern) => sql`${folded} LIKE ${pattern} ESCAPE '\\'`),
     sql` AND `,
   );
-}
-
-/**
- * The notes that may match: those with the words' trigrams in any order, since the index keeps no
- * positions, or, if no word is long enough for one, those with the longest word.
- */
-function candidates(words: readonly string[]): SQL {
-  const trigrams = [...new Set(words.flatMap(trigramsOf))].slice(0, MOST_TRIGRAMS);
-  if (trigrams.length > 0) {
-    const all = trigrams.map((trigram) => `"${trigram.replaceAll('"', '""')}"`).join(' ');
-    return sql`SELECT rowid AS hit FROM search_index WHERE search_index MATCH ${all}`;
-  }
-  const word = words.reduce((best, next) => (next.length >= best.length ? next : best));
-  return sql`SELECT DISTINCT doc AS hit FROM search_trigrams
-    WHERE term >= ${word} AND term <= ${word + '\u{10ffff}\u{10ffff}'}`;
 }
 
 /** The `seq` of the newest `count` notes that match. */
@@ -91,7 +69,8 @@ async function findMatches(
     if (found.length < scanned / COMMON) break;
   }
   const [hitCount, hits] = await db.get<[number, string]>(
-    sql`SELECT count(*), json_group_array(hit) FROM (${candidates(words)})`,
+    sql`SELECT count(*), json_group_array(rowid) FROM search_index
+      WHERE search_index MATCH ${askForPieces(words)}`,
   );
   const source =
     hitCount > MOST_HITS_SORTED

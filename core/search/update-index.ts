@@ -1,12 +1,10 @@
 import type { SqlValue } from '../store/sql';
 import type { Db } from '../store/store';
 import { fold, isPlainAscii } from './fold';
+import { createCutter } from './pieces';
 
 /** Notes indexed at a time, which bounds memory when a large import commits. */
 const BATCH = 500;
-
-/** With two more characters at its end, every one- or two-character substring starts a trigram. */
-const PADDING = '  ';
 
 // A tag is indexed as `#name`, so that both `work` and `#work` find it.
 const STALE_NOTES = `
@@ -19,6 +17,7 @@ const STALE_NOTES = `
 async function indexBatch({ driver }: Db, stale: readonly SqlValue[][]): Promise<void> {
   const indexed: SqlValue[][] = [];
   const folds: SqlValue[][] = [];
+  const cut = createCutter();
   for (const [seq = null, text, ...others] of stale) {
     if (typeof text !== 'string') {
       await driver.query('DELETE FROM search_index WHERE rowid = ?', [seq]);
@@ -26,12 +25,12 @@ async function indexBatch({ driver }: Db, stale: readonly SqlValue[][]): Promise
     }
     const words = [text, ...others.filter((field) => field !== null)].join('\n');
     const folded = fold(words);
-    indexed.push([seq, folded + PADDING]);
+    indexed.push([seq, cut(folded)]);
     // Most notes need no folded copy: a scan applies `lower()` to their text.
     if (words !== text || !isPlainAscii(text)) folds.push([seq, folded]);
   }
   await driver.runEach('INSERT INTO search_folds VALUES (?, ?)', folds);
-  await driver.runEach('REPLACE INTO search_index (rowid, folded) VALUES (?, ?)', indexed);
+  await driver.runEach('REPLACE INTO search_index (rowid, pieces) VALUES (?, ?)', indexed);
 }
 
 /** Indexes the notes whose words this transaction changed. */

@@ -161,10 +161,8 @@ const markStale = (where: string): string =>
 // Triggers list the notes whose words changed, and the write path indexes them before it commits.
 const SEARCH = `
 CREATE VIRTUAL TABLE search_index USING fts5 (
-  folded, content = '', contentless_delete = 1, detail = none,
-  tokenize = 'trigram case_sensitive 1'
+  pieces, content = '', contentless_delete = 1, detail = none, tokenize = ascii
 );
-CREATE VIRTUAL TABLE search_trigrams USING fts5vocab (search_index, instance);
 CREATE TABLE search_folds (seq INTEGER PRIMARY KEY, folded TEXT NOT NULL);
 CREATE INDEX search_ages ON notes (seq, createdAt) WHERE deletedAt IS NULL;
 CREATE TABLE search_stale (seq INTEGER PRIMARY KEY);

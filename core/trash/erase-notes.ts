@@ -45,7 +45,7 @@ async function merge({ driver }: Db, pages: number): Promise<boolean> {
 }
 
 /**
- * The index only marks a row as deleted: its trigrams stay until their segment is rewritten. A
+ * The index only marks a row as deleted: its pieces stay until their segment is rewritten. A
  * negative merge starts rewriting every segment, and a positive one carries on with it.
  */
 async function rewriteSomeIndex(tx: Db): Promise<boolean> {
