@@ -1,10 +1,9 @@
 import type { Cursor, NotePage, PageRequest } from '@notesort/core';
-import type { SharedOptions } from '../options';
-import { printNotes } from '../output';
+import { printNotes, type PrintOptions } from '../output';
 
 const PAGE_SIZE = 2000;
 
-export interface ListOptions extends SharedOptions {
+export interface ListOptions extends PrintOptions {
   readonly limit?: number;
 }
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { newDevice } from '../testing/notesort';
 
 test('today prints overdue tasks, today’s and habits, and done moves a repeat on', async () => {
-  const { json } = newDevice();
+  const { json, run } = newDevice();
   const lines = [
     'take vitamins every day 8am',
     'call the dentist tomorrow 3pm',
@@ -16,6 +16,9 @@ test('today prints overdue tasks, today’s and habits, and done moves a repeat 
     (await json(['today', ...now, ...args])).map(({ text }) => text);
 
   expect(await today()).toEqual([lines[2], lines[1], lines[0]]);
+  expect((await run(['today', ...now])).stdout).toMatch(
+    /gas bill today {2}\(overdue since 2027-01-06\)\n.*\(due 2027-01-07 15:00\)\n/,
+  );
   expect(await today('--limit', '2')).toEqual([lines[2], lines[1]]);
   expect(await json(['done', habit.id, ...now])).toMatchObject([
     { done: false, dueDate: '2027-01-08', dueTime: '08:00' },

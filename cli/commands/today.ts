@@ -1,4 +1,4 @@
-import { TODAY_SECTIONS, type Core } from '@notesort/core';
+import { dateOf, localNow, TODAY_SECTIONS, type Core } from '@notesort/core';
 import { printPages, type ListOptions } from './print-pages';
 
 /** Prints what the Today tab shows, in its order: overdue tasks, today's, then habits. */
@@ -11,7 +11,7 @@ export async function today(core: Core, options: ListOptions): Promise<void> {
         left -= page.notes.length;
         return page;
       },
-      { ...options, limit: left },
+      { ...options, limit: left, today: dateOf(localNow(core.clock)) },
     );
   }
 }
