@@ -10,6 +10,12 @@ import { MAX_EXAMPLES, type Example } from './learning/follow-owner';
 
 const BATCH = 8;
 
+/** A restored library can hold thousands of filed notes, of which few would ever be consulted. */
+const MOST_UNREAD_IN_A_CATEGORY = 100;
+const FORGET_OLDER_UNREAD = sql`DELETE FROM sort_examples WHERE seq IN (SELECT seq FROM (
+  SELECT seq, row_number() OVER (PARTITION BY category ORDER BY seq DESC) AS place
+  FROM sort_examples WHERE model IS NULL) WHERE place > ${MOST_UNREAD_IN_A_CATEGORY})`;
+
 /** Corrections come first, so that a run of ticked tasks never crowds them out. */
 export async function readExamples(db: Db, model: BuiltInModel): Promise<Example[]> {
   const rows = await db.values<[Example['category'], Uint8Array, Example['predicted']]>(
@@ -46,11 +52,12 @@ export async function studyExamples(store: Store, model: BuiltInModel): Promise<
     const predicted = categoryOf(answerOf(reading));
     studied.push([model.version, new Uint8Array(reading.vector), predicted, noteId, text]);
   }
-  await store.write((tx) =>
-    tx.driver.runEach(
+  await store.write(async (tx) => {
+    await tx.run(FORGET_OLDER_UNREAD);
+    await tx.driver.runEach(
       `UPDATE sort_examples SET model = ?, vector = ?, predicted = ?
        WHERE noteId = ? AND (SELECT text FROM notes WHERE id = noteId) = ?`,
       studied,
-    ),
-  );
+    );
+  });
 }
