@@ -13,6 +13,7 @@ import {
   type PageRequest,
 } from '../store/note-pages';
 import { notesById, selectNotes } from '../store/read-notes';
+import type { Db } from '../store/store';
 
 /** `all` also counts the notes that are still waiting for a category. */
 export type NoteCounts = Readonly<Record<Category | 'all', number>>;
@@ -33,10 +34,35 @@ export interface NoteLists {
 
 type CountRow = [category: Category | '', count: number];
 
+/** With more carriers than this, walking a shelf finds a page sooner than sorting them all. */
+const MOST_CARRIERS_SORTED = 1000;
+
+/** The index that SQLite makes for `id`, which leads from a tag or a photo to its notes. */
+const BY_ID = sql`INDEXED BY sqlite_autoindex_notes_1`;
+
+/** A row for each note that has the filter's tag, or for each photo. */
+function carriersOf({ tagId, has }: NoteFilter): SQL | null {
+  if (tagId !== undefined) return sql`SELECT 1 FROM note_tags WHERE tagId = ${tagId}`;
+  return has === 'photo' ? sql`SELECT 1 FROM photos` : null;
+}
+
+/** Left to itself, SQLite walks a whole shelf to find the few notes with a tag, photo or link. */
+function narrowestIndex(filter: NoteFilter): SQL {
+  if (carriersOf(filter)) return BY_ID;
+  return filter.shelf && filter.has === 'link' ? sql`INDEXED BY notes_shelved_with_link` : sql``;
+}
+
+async function indexForPage(db: Db, filter: NoteFilter): Promise<SQL> {
+  const carriers = carriersOf(filter);
+  const beyond =
+    carriers && (await db.values(sql`${carriers} LIMIT 1 OFFSET ${MOST_CARRIERS_SORTED}`));
+  return beyond?.length ? sql`` : narrowestIndex(filter);
+}
+
 /** Whole shelves are counted by triggers; only a narrower filter goes through its notes. */
 function countsQuery(filter: NoteFilter): SQL {
   if (filter.tagId !== undefined || filter.has) {
-    return sql`SELECT coalesce(category, ''), count(*) FROM notes
+    return sql`SELECT coalesce(category, ''), count(*) FROM notes ${narrowestIndex(filter)}
       WHERE ${matchesFilter(filter)} GROUP BY 1`;
   }
   const shelves = filter.shelf ? sql`shelf = ${filter.shelf}` : sql`shelf <> 'deleted'`;
@@ -56,14 +82,16 @@ export function createNoteLists({ store }: Context): NoteLists {
             ORDER BY id LIMIT 2`,
         ),
       ),
-    async list(filter = {}, { after, limit = PAGE_SIZE } = {}) {
-      const order = filter.shelf ? PINNED_FIRST : NEWEST_FIRST;
-      const clauses = sql`WHERE ${matchesFilter(filter)} AND ${order.after(after)}
-        ${order.by} LIMIT ${limit + 1}`;
-      return toPage(await store.read((db) => selectNotes(db, clauses)), limit);
-    },
+    list: (filter = {}, { after, limit = PAGE_SIZE } = {}) =>
+      store.read(async (db) => {
+        const order = filter.shelf ? PINNED_FIRST : NEWEST_FIRST;
+        // Only numbers are sorted, so that no note is put together and then left off the page.
+        const onPage = sql`SELECT seq FROM notes ${await indexForPage(db, filter)}
+          WHERE ${matchesFilter(filter)} AND ${order.after(after)} ${order.by} LIMIT ${limit + 1}`;
+        return toPage(await selectNotes(db, sql`WHERE seq IN (${onPage}) ${order.by}`), limit);
+      }),
     async ids(filter) {
-      const query = sql`SELECT id FROM notes WHERE ${matchesFilter(filter)}`;
+      const query = sql`SELECT id FROM notes ${narrowestIndex(filter)} WHERE ${matchesFilter(filter)}`;
       return (await store.read((db) => db.values<[string]>(query))).flat();
     },
     async counts(shelf, narrowed) {

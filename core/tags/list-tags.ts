@@ -18,9 +18,16 @@ export interface TagLists {
 
 const SUGGESTIONS = 12;
 
-const CARRIERS = sql`FROM note_tags JOIN notes ON notes.id = noteId
-  WHERE tagId = tags.id AND deletedAt IS NULL`;
-const IN_USE = sql`FROM tags WHERE EXISTS (SELECT 1 ${CARRIERS})`;
+const IN_USE = sql`FROM tags WHERE EXISTS (SELECT 1 FROM note_tags JOIN notes ON notes.id = noteId
+  WHERE tagId = tags.id AND deletedAt IS NULL)`;
+
+// All carriers less the deleted ones: an index counts the first, and the second are few.
+const USES = sql`SELECT id, name,
+    (SELECT count(*) FROM note_tags WHERE tagId = tags.id) - coalesce(deleted, 0) AS uses
+  FROM tags LEFT JOIN (
+    SELECT tagId, count(*) AS deleted FROM notes CROSS JOIN note_tags ON noteId = notes.id
+    WHERE deletedAt IS NOT NULL GROUP BY tagId) ON tagId = id
+  WHERE uses > 0 ORDER BY key`;
 
 export function createTagLists({ store }: Context): TagLists {
   return {
@@ -31,11 +38,7 @@ export function createTagLists({ store }: Context): TagLists {
         )
       ).map(([id, name]) => ({ id, name })),
     async uses() {
-      const rows = await store.read((db) =>
-        db.values<[string, string, number]>(
-          sql`SELECT id, name, (SELECT count(*) ${CARRIERS}) ${IN_USE} ORDER BY key`,
-        ),
-      );
+      const rows = await store.read((db) => db.values<[string, string, number]>(USES));
       return rows.map(([id, name, count]) => ({ id, name, count }));
     },
     async suggest(typed) {
