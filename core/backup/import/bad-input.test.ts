@@ -198,3 +198,15 @@ describe('ordinary differences change nothing in the result', () => {
     expect(await app.contents()).toEqual(contents);
   });
 });
+
+test.each([
+  ['spaces', ' \n'],
+  ['CR alone', '\r'],
+  ['spaces and CRLF', ' \r\n'],
+])('a Markdown note whose lines end in %s is still the same note', async (_, lineEnd) => {
+  const app = await createBackupApp();
+  await app.add('pay rent every month');
+  const [note] = Object.values(unzipSync(await app.exported('markdown')));
+  const summary = await app.bringIn(textOf(note!).replaceAll('\n', lineEnd), 'rent.md');
+  expect(summary).toMatchObject({ formats: ['Notesort backup'], new: 0, unchanged: 1 });
+});

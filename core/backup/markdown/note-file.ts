@@ -28,7 +28,7 @@ export interface NoteFile {
   readonly photos: readonly PhotoFile[];
 }
 
-const FRONT_MATTER = /^---\n([^]*?)\n---(?:\n|$)/;
+const FRONT_MATTER = /^---[ \t]*\n([^]*?)\n---[ \t]*(?:\n|$)/;
 
 /** What follows the text: its photos, so that an editor shows them, and the last line break. */
 function endingFor(photos: readonly PhotoFile[]): string {
@@ -44,14 +44,19 @@ export function formatNoteFile({ record: { text, ...fields }, photos }: NoteFile
   return `---\n${dump(frontMatter, { lineWidth: -1, noRefs: true })}---\n${text}${endingFor(photos)}`;
 }
 
+/** A carriage return is the note's own, unless something has put one on every line. */
+function withOwnLineEnds(content: string): string {
+  const lineEnd = /^---[ \t]*(\r\n?)/.exec(content)?.[1];
+  return lineEnd ? content.replaceAll(lineEnd, '\n') : content;
+}
+
 /** Whether the text, or the start of it, has the front matter that an export writes. */
 export function looksLikeNoteFile(head: string): boolean {
-  return /^---\r?\n(?:(?!---).*\r?\n)*?notesort: *\d/.test(head.slice(0, 4096));
+  return /^---[ \t]*\n(?:(?!---).*\n)*?notesort: *\d/.test(withOwnLineEnds(head.slice(0, 4096)));
 }
 
 export function parseNoteFile(content: string, path: string): NoteFile {
-  // A carriage return is the note's own, unless something has put one on every line.
-  const plain = content.startsWith('---\r\n') ? content.replaceAll('\r\n', '\n') : content;
+  const plain = withOwnLineEnds(content);
   const [matched, yaml] = FRONT_MATTER.exec(plain) ?? [];
   if (!matched || !yaml) throw notABackup(`${path} is cut short`);
   let fields: Record<string, unknown>;

@@ -116,3 +116,9 @@ test('a note that opens with a link in quotes is not taken for JSON', async () =
   const { texts } = await importText('Untitled.md', '["On leeks"](https://a.example)');
   expect(texts).toEqual(['["On leeks"](https://a.example)']);
 });
+
+test('a bare year is not taken for seconds since 1970: it stays as text, and is reported', async () => {
+  const { note, reasons } = await importText('Soup.md', '---\ndate: 2024\n---\nLeeks');
+  expect(note).toMatchObject({ text: 'Soup\n\nLeeks\n\ndate: 2024', createdOn: '2027-01-06' });
+  expect(reasons).toEqual(['A date that could not be read is not set']);
+});

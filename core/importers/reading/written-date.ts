@@ -12,6 +12,8 @@ import {
 import { REASONS } from './remarks';
 
 const MAX_LENGTH = 100;
+/** March 1973, in seconds. Less is a bare year, or a spreadsheet's number for a day. */
+const LEAST_COUNT = 1e8;
 const NUMERIC = /^(\d\d?)([-/.])(\d\d?)(?:\2(\d{4}|\d\d))?\.?,?( .+)?$/;
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 /** A leap year, so that 29 February is read. */
@@ -88,6 +90,7 @@ export function readTimestamp(
     ? text.replace(/(\d)\D(?=\d{3})/g, '$1')
     : text;
   const count = /^(?:19|20)\d{6}$/.test(text) ? NaN : Number(digits.replace(',', '.'));
+  if (count > 0 && count < LEAST_COUNT) return { problem: REASONS.unreadableDate };
   if (!Number.isNaN(count)) return { at: instantFromCount(count) };
   const { written, problem } = readWrittenDate(text);
   return written ? { at: toInstant(written, localTime) } : { problem };
