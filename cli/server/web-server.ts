@@ -7,9 +7,24 @@ import { reportFailure } from '../output';
 import { answerBackups } from './backups-endpoint';
 import { answerPreview } from './preview-endpoint';
 
-// Browser storage belongs to an origin. At another host name or port the notes would seem gone.
+// Browser storage belongs to an origin. At another host name the notes would seem gone.
 const HOST = '127.0.0.1';
-export const DEFAULT_PORT = 4680;
+
+/** Should a note's text ever be taken for markup, it can still run no script and load no image. */
+const POLICY = [
+  "default-src 'self'",
+  // SQLite is WebAssembly.
+  "script-src 'self' 'wasm-unsafe-eval'",
+  // React Native for Web writes its styles into the page.
+  "style-src 'self' 'unsafe-inline'",
+  "img-src 'self' blob: data:",
+  // The user's CouchDB may be at any address.
+  'connect-src * blob: data:',
+  "object-src 'none'",
+  "base-uri 'none'",
+  "form-action 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
 
 export interface WebServerOptions {
   readonly port: number;
@@ -45,7 +60,7 @@ export async function startWebServer(options: WebServerOptions): Promise<Server>
   const server = createServer((request, response) => {
     const address = addressOf(server);
     response.setHeader('X-Content-Type-Options', 'nosniff');
-    response.setHeader('Content-Security-Policy', "frame-ancestors 'none'");
+    response.setHeader('Content-Security-Policy', POLICY);
     response.setHeader('Referrer-Policy', 'no-referrer');
     const breakOff = (failure: unknown): void => {
       reportFailure(failure);
