@@ -9,6 +9,8 @@ const WHOLE_PIECE = /(?=(.{4}))./gsu;
 const SEPARATOR = /[^a-z0-9\u0080-\uffff]/g;
 const PRIVATE_USE = 0xe000;
 
+const MOST_WORDS_KNOWN = 50_000;
+
 /** More would hardly narrow a search further. */
 const MOST_PIECES_ASKED = 32;
 
@@ -16,10 +18,14 @@ function asToken(word: string): string {
   return word.replace(SEPARATOR, (char) => String.fromCharCode(PRIVATE_USE + char.charCodeAt(0)));
 }
 
-/** Gives what to index for a folded text. It remembers the words that it has met. */
-export function createCutter(): (folded: string) => string {
+/** Gives what to index for a folded text. */
+export type Cutter = (folded: string) => string;
+
+/** A cutter that remembers the words that it has met. */
+export function createCutter(): Cutter {
   const known = new Map<string, string>();
   return (folded) => {
+    if (known.size > MOST_WORDS_KNOWN) known.clear();
     let all = '';
     for (const word of new Set(folded.split(/\s+/))) {
       let pieces = known.get(word);

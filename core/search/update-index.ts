@@ -1,7 +1,7 @@
 import type { SqlValue } from '../store/sql';
 import type { Db } from '../store/store';
 import { fold, isPlainAscii } from './fold';
-import { createCutter } from './pieces';
+import { createCutter, type Cutter } from './pieces';
 
 /** Notes indexed at a time, which bounds memory when a large import commits. */
 const BATCH = 500;
@@ -14,10 +14,13 @@ const STALE_NOTES = `
   FROM search_stale LEFT JOIN notes USING (seq)
   WHERE search_stale.seq > ? ORDER BY search_stale.seq LIMIT ${BATCH}`;
 
-async function indexBatch({ driver }: Db, stale: readonly SqlValue[][]): Promise<void> {
+async function indexBatch(
+  { driver }: Db,
+  stale: readonly SqlValue[][],
+  cut: Cutter,
+): Promise<void> {
   const indexed: SqlValue[][] = [];
   const folds: SqlValue[][] = [];
-  const cut = createCutter();
   for (const [seq = null, text, ...others] of stale) {
     if (typeof text !== 'string') {
       await driver.query('DELETE FROM search_index WHERE rowid = ?', [seq]);
@@ -40,8 +43,9 @@ export async function updateSearchIndex(tx: Db): Promise<void> {
   if (stale.length === 0) return;
   // Not once a batch: each deletion makes FTS5 write out what it holds, as one more piece to merge.
   await driver.query('DELETE FROM search_folds WHERE seq IN (SELECT seq FROM search_stale)', []);
+  const cut = createCutter();
   while (stale.length > 0) {
-    await indexBatch(tx, stale);
+    await indexBatch(tx, stale, cut);
     const last = stale[BATCH - 1]?.[0];
     stale = last ? await driver.query(STALE_NOTES, [last]) : [];
   }

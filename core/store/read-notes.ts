@@ -34,16 +34,16 @@ const SELECT_NOTES = sql.raw(
 );
 
 // An object that gains so many keys one by one becomes a slow dictionary.
-const BLANK = Object.fromEntries(FIELDS.map(([name]) => [name, null]));
+const BLANK = Object.fromEntries(
+  [...FIELDS.map(([name]) => name), 'confidence', 'tags', 'photos'].map((name) => [name, null]),
+);
 
 function toNote([json, confidence]: readonly unknown[]): Note {
   const values = JSON.parse(json as string) as readonly unknown[];
-  const note: Record<string, unknown> = {
-    ...BLANK,
-    confidence,
-    tags: values[0],
-    photos: values[1],
-  };
+  const note: Record<string, unknown> = { ...BLANK };
+  note.confidence = confidence;
+  note.tags = values[0];
+  note.photos = values[1];
   let at = 2;
   for (const [name, column] of FIELDS) {
     const value = values[at++];
