@@ -11,7 +11,8 @@ function titleOf(text: string): string {
     .normalize('NFC')
     .replace(/https?:\/\//gi, '')
     .replace(UNSAFE, ' ');
-  const characters = [...words.replace(/^[ .-]+/, '')];
+  // A character is one or two units, so this is enough to see whether there are too many.
+  const characters = [...words.replace(/^[ .-]+/, '').slice(0, 2 * MAX_TITLE_LENGTH + 1)];
   const short = characters.slice(0, MAX_TITLE_LENGTH).join('');
   const whole = characters.length > MAX_TITLE_LENGTH ? short.replace(/ \S{0,15}$/, '') : short;
   const title = whole.replace(/[ .]+$/, '') || 'Note';

@@ -25,10 +25,8 @@ export async function writeMarkdown(job: ExportJob): Promise<void> {
         photos.push({ id, file, width, height, createdAt });
       }
       const names = note.tags.map(({ name }) => name);
-      const content = formatNoteFile({
-        record: { ...record, tags: names, tagIds: null, photoIds: null },
-        photos,
-      });
+      Object.assign(record, { tags: names, tagIds: null, photoIds: null });
+      const content = formatNoteFile({ record, photos });
       const name = nameFor(note.linkTitle && note.text === note.url ? note.linkTitle : note.text);
       await zip.add(name, encoder.encode(content), localTime(note.updatedAt));
     }
