@@ -16,6 +16,15 @@ async function tagged(...texts: string[]) {
   };
 }
 
+test('a tag’s count leaves out deleted notes, and a tag that only they carry is not listed', async () => {
+  const { core, ids } = await tagged('a #work #old', 'b #work', 'c #work #home');
+  await core.notes.remove([ids[0]]);
+  expect(await core.tags.uses()).toMatchObject([
+    { name: 'home', count: 1 },
+    { name: 'work', count: 2 },
+  ]);
+});
+
 describe('suggestions', () => {
   test('put tags that start with the letters first, then the last used', async () => {
     const { core } = await tagged('a #work', 'b #Workshop', 'c #homework', 'd #garden');
