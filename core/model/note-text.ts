@@ -12,6 +12,11 @@ export function isTooLong(text: string): boolean {
   return text.length > 2 * MAX_TEXT_LENGTH || [...text].length > MAX_TEXT_LENGTH;
 }
 
+/** SQLite on an iPhone and in a browser ends a text at its first NUL, so none is ever stored. */
+export function storable(text: string): string {
+  return text.replaceAll('\0', '\ufffd');
+}
+
 /** Why this text cannot be saved, or null if it can. A note with a photo needs no words. */
 export function textProblem(text: string, hasPhoto = false): UserError | null {
   if (isTooLong(text)) {

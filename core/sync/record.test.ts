@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { parseTagName } from '../model/tag';
 import { HOSTILE_TEXTS } from '../testing/hostile-texts';
 import { everyNote, sync, twoDevices } from '../testing/sync-devices';
 
@@ -7,6 +8,7 @@ test.each([
   ['the user’s choice of no category', { category: null, categorySource: 'user' }],
   ['a day past the calendar’s end', { dueDate: '9999-12-31' }],
   ['too long a text', { text: 'a'.repeat(20_001) }],
+  ['a control character in a tag', { tags: ['a\0b'] }],
   ['too long a tag', { tags: ['a'.repeat(41)] }],
 ])('a record with %s is left out, and holds up no other', async (_, fields) => {
   const { cloud, remote, phone, tablet } = await twoDevices();
@@ -24,6 +26,6 @@ test('markup and SQL travel as text, and never in a record’s id', async () => 
   for (const text of HOSTILE_TEXTS) await phone.core.tags.add([(await phone.add(text)).id], text);
   await meet();
   const arrived = (await everyNote(tablet)).map(({ text, tags }) => [text, tags[0]?.name]);
-  expect(arrived.sort()).toEqual(HOSTILE_TEXTS.map((text) => [text, text]).sort());
+  expect(arrived.sort()).toEqual(HOSTILE_TEXTS.map((text) => [text, parseTagName(text)]).sort());
   for (const { id } of cloud.records.values()) expect(id).toMatch(/^[0-9a-f-]{36}$/);
 });

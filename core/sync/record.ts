@@ -14,7 +14,7 @@ import {
 } from '../model/field-schemas';
 import { PRIORITIES } from '../model/note';
 import { isTooLong } from '../model/note-text';
-import { MAX_TAG_LENGTH } from '../model/tag';
+import { MAX_TAG_LENGTH, tidyTagName } from '../model/tag';
 import { clampedInstant, isInOurTime } from '../model/time';
 import type { RemoteRecord } from './remote';
 
@@ -29,7 +29,11 @@ const instant = z.pipe(
 const size = z.int().check(z.gte(1));
 const tagName = z
   .string()
-  .check(z.refine((name) => name.trim() !== '' && [...name].length <= MAX_TAG_LENGTH));
+  .check(
+    z.refine(
+      (name) => name !== '' && name === tidyTagName(name) && [...name].length <= MAX_TAG_LENGTH,
+    ),
+  );
 
 const dueTime = z.nullable(z.iso.time({ precision: -1 }));
 const repeat = z.nullable(

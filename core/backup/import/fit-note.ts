@@ -1,6 +1,6 @@
 import { isBlank, isTooLong, MAX_TEXT_LENGTH } from '../../model/note-text';
 import { MAX_PHOTOS } from '../../model/photo';
-import { MAX_TAG_LENGTH } from '../../model/tag';
+import { MAX_TAG_LENGTH, tidyTagName } from '../../model/tag';
 import { toInstant } from '../note-record';
 import type { NoteRecord } from '../records';
 import { derivedId } from './derived-id';
@@ -28,10 +28,7 @@ export function splitText(text: string): string[] {
 
 /** A label as a tag's name. Empty if there is nothing to it. */
 export function fitTagName(label: string, notKept: Remarks): string {
-  const name = label
-    .trim()
-    .replace(/^#\s*(?=\S)/, '')
-    .replace(/\s+/g, ' ');
+  const name = tidyTagName(label).replace(/^# ?(?=\S)/, '');
   const characters = [...name.slice(0, 4 * MAX_TAG_LENGTH)];
   if (characters.length <= MAX_TAG_LENGTH) return name;
   notKept.add({ reason: `Labels were shortened to ${MAX_TAG_LENGTH} characters`, what: name });

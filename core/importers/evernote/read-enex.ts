@@ -32,6 +32,8 @@ export const isImage = (resource: Element): boolean =>
 
 /** The export, a note and its fields must be closed properly. Evernote is careless further in. */
 const STRICT_DEPTH = 3;
+/** Evernote itself allows a note 5 MB of text. */
+const MAX_TEXT = 16 * 1024 * 1024;
 /** What an element costs to hold, in characters. */
 const ELEMENT_COST = 64;
 
@@ -59,12 +61,12 @@ class NoteCollector {
 
   write(xml: string): void {
     this.unreported += xml.length;
-    if (this.unreported > LIMITS.recordBytes) throw this.tooLarge();
+    if (this.unreported > MAX_TEXT) throw this.tooLarge();
     this.parser.write(xml);
   }
 
   private tooLarge(): Error {
-    return this.refuse(`has more than ${sizeInWords(LIMITS.recordBytes)} of text`);
+    return this.refuse(`has more than ${sizeInWords(MAX_TEXT)} of text`);
   }
 
   private refuse(fault: string): Error {
@@ -73,7 +75,7 @@ class NoteCollector {
 
   private hold(characters: number): void {
     this.textHeld += characters;
-    if (this.textHeld > LIMITS.recordBytes) throw this.tooLarge();
+    if (this.textHeld > MAX_TEXT) throw this.tooLarge();
   }
 
   private begin(name: string): void {
