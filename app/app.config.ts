@@ -53,6 +53,7 @@ const config: ExpoConfig = {
       backgroundColor: '#18211B',
     },
   },
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',

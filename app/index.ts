@@ -1,4 +1,5 @@
 // Themes must be registered before any route creates a style sheet.
+import './src/adapters/styles/keep-styles';
 import './src/ui/register-themes';
 import './src/boot/background-reminders';
 import './src/boot/system-requests';

@@ -1,0 +1,2 @@
+// On a phone, Unistyles keeps its styles in native code.
+export {};
