@@ -1,6 +1,6 @@
 import type { Note } from '@notesort/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -11,6 +11,8 @@ import { ListCell } from '../ui/list-cell';
 import { Appear } from '../ui/motion';
 import { Column } from '../ui/screen';
 import { space } from '../ui/tokens';
+import { useDebounced } from '../ui/use-debounced';
+import { useLatest } from '../ui/use-latest';
 import { usePane } from '../ui/use-pane';
 import { SwipeableCard } from './organise/swipeable-card';
 
@@ -19,6 +21,13 @@ const GRID_COLUMN_WIDTH = 220;
 const ROOM_FOR_BAR = 88;
 // A browser would blur the capture field on any scroll, also the one that follows a save.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
+/** Other notes are drawn as far as the screen reaches, and further only once they have stayed. */
+const SETTLED_MS = 400;
+const DRAW_DISTANCE = 250;
+/** Cards that are kept for reuse are drawn again with every change of the list. */
+const SPARE_CARDS = 1;
+
+const halfGapOf = (grid: boolean): number => (grid ? space.md : space.sm) / 2;
 
 interface Props {
   pages: NotePages;
@@ -39,12 +48,16 @@ interface Props {
 }
 
 export function NoteList(props: Props): ReactNode {
-  const { pages, layout = 'list', query, topic, newNoteId, renderCard, empty } = props;
+  const { pages, layout = 'list', topic, newNoteId, renderCard, empty } = props;
   const pane = usePane();
-  const { gutter = pane.gutter } = props;
+  const gutter = props.gutter ?? pane.gutter;
   const grid = layout === 'grid';
-  const halfGap = (grid ? space.md : space.sm) / 2;
+  const halfGap = halfGapOf(grid);
   const columns = grid ? Math.max(2, Math.floor(pane.measure / GRID_COLUMN_WIDTH)) : 1;
+  // The old results keep their marks until the new ones come, which spares drawing them twice.
+  const query = useLatest(pages.stale ? undefined : (props.query ?? ''));
+  const scene = [topic, columns, pages.stale, !pages.notes?.length].join();
+  const settled = useDebounced(scene, SETTLED_MS) === scene;
 
   const list = useRef<FlashListRef<Note>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
@@ -53,7 +66,7 @@ export function NoteList(props: Props): ReactNode {
   }, [newNoteId]);
 
   return (
-    <View style={[styles.list, grid && styles.ruled]}>
+    <View testID={`notes:${query}`} style={[styles.list, grid && styles.ruled]}>
       {grid && <GridPaper />}
       <Column>
         <FieldError message={pages.problem} />
@@ -67,14 +80,10 @@ export function NoteList(props: Props): ReactNode {
         CellRendererComponent={ListCell}
         keyExtractor={(note) => note.id}
         renderItem={({ item }) => (
-          <Appear animate={item.id === newNoteId} fromY={-space.lg} style={{ padding: halfGap }}>
-            {renderCard ? (
-              renderCard(item)
-            ) : (
-              <SwipeableCard note={item} query={query} compact={grid} />
-            )}
-          </Appear>
+          <Row note={item} isNew={item.id === newNoteId} {...{ query, grid, renderCard }} />
         )}
+        drawDistance={settled ? DRAW_DISTANCE : 0}
+        maxItemsInRecyclePool={SPARE_CARDS}
         ListEmptyComponent={pages.notes && !pages.stale ? empty : null}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={1}
@@ -93,6 +102,20 @@ export function NoteList(props: Props): ReactNode {
     </View>
   );
 }
+
+interface RowProps extends Pick<Props, 'query' | 'renderCard'> {
+  note: Note;
+  isNew: boolean;
+  grid: boolean;
+}
+
+const Row = memo(function Row({ note, isNew, query, grid, renderCard }: RowProps): ReactNode {
+  return (
+    <Appear animate={isNew} fromY={-space.lg} style={{ padding: halfGapOf(grid) }}>
+      {renderCard ? renderCard(note) : <SwipeableCard note={note} query={query} compact={grid} />}
+    </Appear>
+  );
+});
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginTop: space.xs },

@@ -1,6 +1,8 @@
 import type { Core } from '@notesort/core';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+
+import { TodayContext } from './use-today';
 
 const CoreContext = createContext<Core | null>(null);
 
@@ -9,6 +11,9 @@ export function useCore(): Core {
   if (!core) throw new Error('useCore needs a CoreProvider above it');
   return core;
 }
+
+// An answer is drawn at once. After a timer it would wait behind the jobs that the same commit woke.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -19,18 +24,29 @@ function createQueryClient(): QueryClient {
 
 async function readAgain(client: QueryClient): Promise<void> {
   // A read that is under way may predate the commit, and invalidating would only join it.
-  await client.refetchQueries({ fetchStatus: 'fetching' }, { cancelRefetch: false });
+  const underWay = client.getQueryCache().findAll({ fetchStatus: 'fetching' });
+  await Promise.allSettled(underWay.map(({ promise }) => promise));
   await client.invalidateQueries();
 }
 
 /** Gives the screens the core, and keeps every live query current. */
 export function CoreProvider({ core, children }: { core: Core; children: ReactNode }): ReactNode {
   const [client] = useState(createQueryClient);
-  useEffect(() => core.watch(() => readAgain(client)), [core, client]);
+  const [today, setToday] = useState(core.tasks.today);
+  useEffect(
+    () =>
+      core.watch(() => {
+        setToday(core.tasks.today());
+        return readAgain(client);
+      }),
+    [core, client],
+  );
   useEffect(() => () => client.clear(), [client]);
   return (
     <CoreContext value={core}>
-      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+      <TodayContext value={today}>
+        <QueryClientProvider client={client}>{children}</QueryClientProvider>
+      </TodayContext>
     </CoreContext>
   );
 }

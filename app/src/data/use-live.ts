@@ -1,5 +1,6 @@
 import type { Core } from '@notesort/core';
 import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { useCore } from './core-provider';
 
@@ -11,6 +12,7 @@ interface LiveOptions {
 /**
  * What `read` gives, read again after every commit; undefined until the first answer. The key
  * holds everything that `read` depends on. A first read that fails goes to the error boundary.
+ * A covered screen reads nothing, and catches up when it comes back.
  */
 export function useLive<Value>(
   key: QueryKey,
@@ -21,6 +23,7 @@ export function useLive<Value>(
   return useQuery({
     queryKey: key,
     queryFn: () => read(core),
+    enabled: useIsFocused(),
     ...(options.fresh && { gcTime: 0 }),
     throwOnError: (_error, query) => query.state.data === undefined,
   }).data;

@@ -1,11 +1,9 @@
-import { dateOf, localNow, type LocalDate } from '@notesort/core';
-import { useQuery } from '@tanstack/react-query';
+import type { LocalDate } from '@notesort/core';
+import { createContext, use } from 'react';
 
-import { useCore } from './core-provider';
+export const TodayContext = createContext<LocalDate>('');
 
 /** The device's date. It turns over at midnight, when the core refreshes every live query. */
 export function useToday(): LocalDate {
-  const { clock } = useCore();
-  const today = (): LocalDate => dateOf(localNow(clock));
-  return useQuery({ queryKey: ['date'], queryFn: today, initialData: today }).data;
+  return use(TodayContext);
 }

@@ -7,9 +7,11 @@ import { useListFilter, type ListFiltering } from '../../components/filters/use-
 import { useAccess } from '../../data/use-access';
 import { useLive } from '../../data/use-live';
 import { useNoteCounts } from '../../data/use-note-counts';
+import { useShowAsNewest } from '../../data/use-note-pages';
 
 /** Long enough for a new card to arrive and settle. */
 const NEW_FOR_MS = 1000;
+const WHOLE_INBOX = filterKey({ shelf: 'inbox' });
 
 export interface Inbox {
   /** Undefined until it is known, so that the wrong one never flashes. */
@@ -33,7 +35,9 @@ export function useInbox(): Inbox {
   const filter =
     layout === 'board' ? { ...filtering.filter, category: undefined } : filtering.filter;
   const noteFilter = toNoteFilter(filter);
-  const kept = useLive(['kept-notes'], async ({ notes }) => (await notes.counts()).all);
+  const unfiltered = filterKey(filtering.filter) === WHOLE_INBOX;
+  const anyKept = useLive(['any-kept'], async ({ notes }) => (await notes.counts()).all > 0);
+  const showAsNewest = useShowAsNewest();
   const [saved, setSaved] = useState<{ id: string; isNew: boolean }>();
 
   useEffect(() => {
@@ -48,13 +52,14 @@ export function useInbox(): Inbox {
     noteFilter,
     topic: filterKey(filter),
     counts: useNoteCounts(noteFilter),
-    untouched: !kept && filterKey(filter) === filterKey({ shelf: 'inbox' }),
+    untouched: !anyKept && filterKey(filter) === WHOLE_INBOX,
     lastSavedId: saved?.id,
     newNoteId: saved?.isNew ? saved.id : undefined,
-    showSaved({ id }) {
+    showSaved(note) {
       feel('tick');
-      filtering.reset();
-      setSaved({ id, isNew: true });
+      if (!unfiltered) filtering.reset();
+      showAsNewest(['inbox', WHOLE_INBOX], note);
+      setSaved({ id: note.id, isNew: true });
     },
   };
 }
