@@ -33,13 +33,17 @@
         display: flex;
       }
       :focus-visible {
-        outline: 2px solid light-dark(#18211b, #e7ede6);
+        outline: 2px solid var(--colors-ink);
         outline-offset: -2px;
       }
-      /* A text field shows focus with its caret and its frame. */
+      /* A text field shows focus with its caret and its frame, and a heading is no control. */
+      h1:focus-visible,
       input:focus-visible,
       textarea:focus-visible {
         outline: none;
+      }
+      ::backdrop {
+        background: none;
       }
     </style>
   </head>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Chip } from '../ui/chip';
 import { Icon } from '../ui/icon';
+import { spokenAs } from '../ui/spoken-as';
 
 /** Says that a note is pinned or archived. */
 export function CardMarks({ note }: { note: Note }): ReactNode {
@@ -14,7 +15,7 @@ export function CardMarks({ note }: { note: Note }): ReactNode {
   }
   if (!note.pinned) return null;
   return (
-    <View accessible role="img" aria-label="pinned">
+    <View {...spokenAs('pinned')}>
       <Icon glyph={Pin} size={14} color="accent" />
     </View>
   );

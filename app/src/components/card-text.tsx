@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '../ui/text';
-import { radius, space } from '../ui/tokens';
-import { Touchable } from '../ui/touchable';
+import { space } from '../ui/tokens';
+import { CardOpener } from './card-opener';
 import { CardChecklist } from './checklist/card-checklist';
 import { checklistPreview } from './checklist/checklist-preview';
 import { excerpt } from './excerpt';
@@ -17,14 +17,14 @@ interface Props {
   onOpen: () => void;
 }
 
-/** The note's words, which are also how a keyboard or a screen reader opens the card. */
+/** The note's words, and the first items of its checklist. */
 export function CardText({ note, query, compact, onOpen }: Props): ReactNode {
   if (isBlank(note.text)) return null;
   const list = checklistPreview(note.text, query);
   const words = wordsBesideTags(list ? list.title || 'Checklist' : note.text, note.tags);
   return (
     <>
-      <Touchable onPress={onOpen} style={[styles.target, list && styles.heading]}>
+      <CardOpener note={note} onPress={onOpen} style={list && styles.heading}>
         <HighlightedText
           text={excerpt(words, query)}
           query={list?.title === '' ? undefined : query}
@@ -38,15 +38,13 @@ export function CardText({ note, query, compact, onOpen }: Props): ReactNode {
             {`${list.ticked} of ${list.total}`}
           </Text>
         )}
-      </Touchable>
+      </CardOpener>
       {list && <CardChecklist note={note} preview={list} query={query} compact={compact} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  // Reaches into the card's padding, so that the focus ring clears the words.
-  target: { padding: space.sm, margin: -space.sm, borderRadius: radius.chip },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   words: { flexShrink: 1 },
   done: { textDecorationLine: 'line-through' },

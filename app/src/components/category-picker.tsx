@@ -24,6 +24,7 @@ function CategoryPicker({ notes, apply }: { notes: readonly Note[]; apply?: Appl
   const byHand = useSortsByHand();
   const ids = notes.map((note) => note.id);
 
+  const shared = CATEGORIES.find((one) => notes.every((note) => note.category === one));
   const choose: Apply = (done, command) => {
     closeSheet();
     if (apply) apply(done, command);
@@ -40,7 +41,8 @@ function CategoryPicker({ notes, apply }: { notes: readonly Note[]; apply?: Appl
             detail={CATEGORY_MEANINGS[category]}
             glyph={CATEGORY_LOOKS[category].glyph}
             glyphColor={CATEGORY_LOOKS[category].color}
-            chosen={notes.every((note) => note.category === category)}
+            chosen={category === shared}
+            tabIndex={category === CATEGORIES[0] && !shared ? 0 : undefined}
             onPress={() => choose(`filed as ${category}`, (core) => core.notes.file(ids, category))}
           />
         ))}

@@ -35,7 +35,13 @@ export function DueChip({ note, under }: Props): ReactNode {
   return (
     <>
       {label !== '' && (
-        <Chip look="bare" glyph={glyph} color={overdue ? 'danger' : 'ink'} label={label} />
+        <Chip
+          look="bare"
+          glyph={glyph}
+          color={overdue ? 'danger' : 'ink'}
+          label={label}
+          spoken={`${overdue ? '' : 'Due '}${label}${glyph === Repeat ? ', repeats' : ''}`}
+        />
       )}
       {willRing && <ReminderWarning />}
     </>

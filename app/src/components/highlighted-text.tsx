@@ -27,5 +27,9 @@ export function HighlightedText({ text, query, ...props }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  mark: { color: theme.colors.ink, backgroundColor: theme.colors.marker },
+  mark: {
+    color: theme.colors.ink,
+    backgroundColor: theme.colors.marker,
+    textDecorationLine: 'underline',
+  },
 }));

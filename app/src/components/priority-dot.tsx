@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { spokenAs } from '../ui/spoken-as';
 import { Text } from '../ui/text';
 import type { Ink } from '../ui/themes';
 import { space } from '../ui/tokens';
@@ -12,7 +13,7 @@ const COLORS: Record<Priority, Ink> = { high: 'danger', medium: 'amber', low: 'p
 export function PriorityDot({ note: { priority } }: { note: Note }): ReactNode {
   if (priority === null) return null;
   return (
-    <View accessible role="img" aria-label={`${priority} priority`} style={styles.priority}>
+    <View {...spokenAs(`${priority} priority`)} style={styles.priority}>
       <View style={styles.dot(COLORS[priority])} />
       <Text variant="annotation" color={COLORS[priority]}>
         {priority}

@@ -26,7 +26,7 @@ export function Button({
   return (
     <Touchable {...props} style={[styles.button, styles[kind], style]}>
       {glyph && <Icon glyph={glyph} color={color} size={18} />}
-      <Text variant="strong" color={color}>
+      <Text variant="strong" color={color} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -51,14 +51,21 @@ export function IconButton({ label, glyph, color, style, ...props }: IconButtonP
 const styles = StyleSheet.create((theme) => ({
   button: {
     minHeight: size.touch,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
     borderRadius: radius.slip,
   },
-  primary: { backgroundColor: theme.colors.accent },
+  label: { flexShrink: 1, textAlign: 'center' },
+  // A focus ring would be faint on the accent.
+  primary: {
+    backgroundColor: theme.colors.accent,
+    _web: { '_focus-visible': { outlineOffset: 2 } },
+  },
   outline: { backgroundColor: theme.colors.slip, borderWidth: 1, borderColor: theme.colors.rule },
   plain: { paddingHorizontal: space.sm },
   square: {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon, type Glyph } from './icon';
+import { spokenAs } from './spoken-as';
 import { Text } from './text';
 import type { Ink } from './themes';
 import { radius, size, space } from './tokens';
@@ -15,6 +16,8 @@ interface ChipProps {
   glyph?: Glyph;
   endGlyph?: Glyph;
   color?: Ink;
+  /** Read out in place of the label, where the glyph is part of the meaning. */
+  spoken?: string;
   look?: 'wash' | 'outline' | 'dashed' | 'bare';
 }
 
@@ -22,9 +25,12 @@ interface ChipProps {
 export function Chip(props: ChipProps): ReactNode {
   const { label, glyph, endGlyph, color = 'pencil', look = 'wash' } = props;
   return (
-    <View style={[styles.chip, look === 'wash' ? styles.wash(color) : styles[look]]}>
+    <View
+      {...(props.spoken && spokenAs(props.spoken))}
+      style={[styles.chip, look === 'wash' ? styles.wash(color) : styles[look]]}
+    >
       {glyph && <Icon glyph={glyph} color={color} size={13} />}
-      <Text variant="annotation" color={color} numberOfLines={1} style={styles.label}>
+      <Text variant="annotation" color={color} style={styles.label}>
         {label}
       </Text>
       {endGlyph && <Icon glyph={endGlyph} size={13} />}

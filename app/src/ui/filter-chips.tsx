@@ -1,7 +1,7 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon, type Glyph } from './icon';
@@ -11,47 +11,17 @@ import { radius, size, space } from './tokens';
 import { Touchable } from './touchable';
 import { usePane } from './use-pane';
 
-interface FilterChipsProps {
-  /** The row scrolls back to its start when this changes to something. */
-  rewindOn?: string;
-  children: ReactNode;
-}
-
-/** A row that scrolls from edge to edge on a phone, and wraps where a mouse could not scroll it. */
-export function FilterChips({ rewindOn, children }: FilterChipsProps): ReactNode {
-  const { wide, gutter } = usePane();
-  const scroller = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (rewindOn) scroller.current?.scrollTo({ x: 0, animated: false });
-  }, [rewindOn]);
-
-  const chips = <View style={[styles.row(wide), styles.gutters(gutter)]}>{children}</View>;
-  if (wide) return chips;
-  return (
-    <View>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        {chips}
-      </ScrollView>
-    </View>
-  );
-}
-
 /** Chips of which one is chosen. In a row that wraps, they flow with the chips around them. */
 export function ChipChoice(props: {
   label: string;
-  wraps: boolean;
+  wraps?: boolean;
   children: ReactNode;
 }): ReactNode {
   return (
     <View
       role="radiogroup"
       aria-label={props.label}
-      style={props.wraps ? styles.inline : styles.row(false)}
+      style={props.wraps ? styles.inline : styles.row}
     >
       {props.children}
     </View>
@@ -83,7 +53,7 @@ export function FilterChip(props: FilterChipProps): ReactNode {
     >
       <View style={[styles.chip, selected && styles.selected, removes && styles.removes]}>
         {glyph && <Icon glyph={glyph} size={15} color={selected ? 'slip' : color} />}
-        <Text variant="label" color={selected ? 'slip' : 'ink'} numberOfLines={1}>
+        <Text variant="label" color={selected ? 'slip' : 'ink'} style={styles.label}>
           {label}
         </Text>
         {count !== undefined && (
@@ -110,17 +80,14 @@ export function MoreFiltersChip({ onPress }: { onPress: () => void }): ReactNode
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: (wraps: boolean) => ({
-    flexDirection: 'row',
-    flexWrap: wraps ? 'wrap' : 'nowrap',
-    columnGap: space.sm - 2,
-  }),
+  row: { flexDirection: 'row', columnGap: space.sm - 2 },
   inline: { display: 'contents' },
-  gutters: (gutter: number) => ({ paddingHorizontal: gutter }),
   target: {
     minWidth: size.touch,
+    maxWidth: '100%',
     minHeight: size.touch,
     justifyContent: 'center',
+    paddingVertical: space.xs,
     borderRadius: radius.chip,
   },
   chip: {
@@ -134,6 +101,7 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: 1,
     borderColor: theme.colors.rule,
   },
+  label: { flexShrink: 1 },
   removes: { backgroundColor: theme.colors.accent, borderColor: theme.colors.accent },
   selected: { backgroundColor: theme.colors.ink, borderColor: theme.colors.ink },
 }));

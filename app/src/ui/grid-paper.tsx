@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { cover } from './tokens';
 import { useColors } from './use-colors';
 
 const CELL = 16;
@@ -31,5 +32,5 @@ export function GridPaper(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  paper: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  paper: { ...cover, pointerEvents: 'none' },
 });

@@ -2,6 +2,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { SectionTitle } from './section-title';
 import { Text } from './text';
 import { radius, space } from './tokens';
 
@@ -23,17 +24,7 @@ export function Group({ title, footer, children }: Props): ReactNode {
   if (use(OnSlip) && !title && !footer) return children;
   return (
     <View style={styles.group}>
-      {title && (
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="annotation"
-          color="pencil"
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      )}
+      {title && <SectionTitle title={title} inset={space.lg} />}
       <View style={styles.slip}>
         <View style={styles.rows}>{children}</View>
       </View>
@@ -48,7 +39,6 @@ export function Group({ title, footer, children }: Props): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   group: { gap: space.sm },
-  title: { textTransform: 'uppercase', letterSpacing: 0.8, paddingHorizontal: space.lg },
   footer: { paddingHorizontal: space.lg },
   slip: {
     overflow: 'hidden',

@@ -3,6 +3,7 @@ import { View, type TextInput, type TextInputKeyPressEvent } from 'react-native'
 
 import type { GrowingInputProps } from './growing-input-props';
 import { Input } from './input';
+import { useTextScale } from './use-text-scale';
 
 /** Safari ends the composition before the key arrives, and marks the key with this code. */
 const COMPOSITION_KEY_CODE = 229;
@@ -20,7 +21,8 @@ function fitToText(input: TextInput | null): void {
 export function GrowingInput({ onSubmit, ref, ...props }: GrowingInputProps): ReactNode {
   const ownRef = useRef<TextInput>(null);
   const input = ref ?? ownRef;
-  useLayoutEffect(() => fitToText(input.current), [input, props.value]);
+  const textScale = useTextScale();
+  useLayoutEffect(() => fitToText(input.current), [input, props.value, textScale]);
 
   function submitOnReturn(event: TextInputKeyPressEvent): void {
     const key = event.nativeEvent as KeyboardEvent;

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { size, typeScale, type TypeVariant } from './tokens';
+import { browserType, size, typeScale, type TypeVariant } from './tokens';
 import { useColors } from './use-colors';
 
 export interface InputProps extends TextInputProps {
@@ -38,6 +38,6 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: size.touch,
     paddingHorizontal: 0,
     color: theme.colors.ink,
-    _web: { caretColor: theme.colors.accent },
+    _web: { ...browserType(variant), caretColor: theme.colors.accent },
   }),
 }));

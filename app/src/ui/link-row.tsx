@@ -12,7 +12,7 @@ interface Props extends Omit<ComponentProps<typeof Row>, 'children'> {
 /** A row that leads to another screen or sheet. */
 export function LinkRow({ count, ...row }: Props): ReactNode {
   return (
-    <Row {...row}>
+    <Row {...row} smallEnd>
       {count !== undefined && (
         <Text variant="annotation" color="pencil">
           {count.toLocaleString()}

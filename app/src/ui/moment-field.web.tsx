@@ -3,11 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
 import type { MomentFieldProps } from './moment-field-props';
-import { radius, size, space, typeScale } from './tokens';
+import { browserType, radius, size, space, typeScale } from './tokens';
+import { useColors } from './use-colors';
 
 /** The browser's own field. What is half typed stays in it, and is dropped on leaving. */
 export function MomentField({ label, mode, value, onChange }: MomentFieldProps): ReactNode {
-  const { theme, rt } = useUnistyles();
+  const { rt } = useUnistyles();
+  const { ink } = useColors();
   const [typed, setTyped] = useState<string>();
   return (
     <input
@@ -23,15 +25,16 @@ export function MomentField({ label, mode, value, onChange }: MomentFieldProps):
       onBlur={() => setTyped(undefined)}
       style={{
         boxSizing: 'border-box',
-        height: size.touch,
+        minHeight: size.touch,
+        minWidth: 0,
         padding: `0 ${space.xs}px`,
         border: 'none',
         borderRadius: radius.chip,
         background: 'transparent',
-        color: theme.colors.ink,
+        color: ink,
         colorScheme: rt.colorScheme === 'dark' ? 'dark' : 'light',
         fontFamily: typeScale.body.fontFamily,
-        fontSize: typeScale.body.fontSize,
+        fontSize: browserType('body').fontSize,
       }}
     />
   );

@@ -1,5 +1,14 @@
-import { createContext, use, useCallback, useMemo, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import {
+  createContext,
+  Fragment,
+  use,
+  useCallback,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Platform } from 'react-native';
 
 import { Sheet } from './sheet';
 import { Toast, ToastDock, type ToastContent } from './toast';
@@ -22,7 +31,13 @@ export function useOverlays(): Overlays {
   return overlays;
 }
 
-export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
+interface Props {
+  /** Wraps a sheet's content, to catch what it throws. */
+  SheetGuard?: ComponentType<{ children: ReactNode }>;
+  children: ReactNode;
+}
+
+export function OverlayProvider({ SheetGuard = Fragment, children }: Props): ReactNode {
   const [toast, setToast] = useState<{ serial: number; content?: ToastContent }>({ serial: 0 });
   const [sheet, setSheet] = useState<{ title: string; content: ReactNode }>();
   const closeToast = useCallback(() => setToast(({ serial }) => ({ serial })), []);
@@ -31,7 +46,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
       showToast: (content) => setToast(({ serial }) => ({ serial: serial + 1, content })),
       closeToast,
       openSheet(title, content) {
-        Keyboard.dismiss();
+        // In a browser the field keeps its claim on the focus, for when the sheet closes.
+        if (Platform.OS !== 'web') Keyboard.dismiss();
         setSheet({ title, content });
       },
       closeSheet: () => setSheet(undefined),
@@ -47,7 +63,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
       </ToastDock>
       {sheet && (
         <Sheet title={sheet.title} onClose={overlays.closeSheet}>
-          {sheet.content}
+          <SheetGuard>{sheet.content}</SheetGuard>
         </Sheet>
       )}
     </OverlayContext>

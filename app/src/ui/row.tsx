@@ -12,7 +12,7 @@ import { Touchable, type TouchableProps } from './touchable';
 
 interface RowProps extends Pick<
   TouchableProps,
-  'onPress' | 'role' | 'aria-checked' | 'aria-label'
+  'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'tabIndex'
 > {
   label: string;
   detail?: string;
@@ -20,13 +20,16 @@ interface RowProps extends Pick<
   glyphColor?: Ink;
   /** The value or control at the row's end. It drops to a second line where both do not fit. */
   children?: ReactNode;
+  /** The end is only a mark, so the label wraps and leaves it in its place. */
+  smallEnd?: boolean;
 }
 
 /** One line of a `Group` or a sheet. With `onPress`, the whole line is the control. */
-export function Row({ label, detail, glyph, glyphColor, children, ...press }: RowProps): ReactNode {
+export function Row(props: RowProps): ReactNode {
+  const { label, detail, glyph, glyphColor, children, smallEnd = false, ...press } = props;
   const content = (
     <>
-      <View style={styles.lead(detail !== undefined)}>
+      <View style={styles.lead(smallEnd || detail !== undefined)}>
         {glyph && <Icon glyph={glyph} color={glyphColor} />}
         <View style={styles.words}>
           <Text>{label}</Text>
@@ -50,10 +53,12 @@ export function Row({ label, detail, glyph, glyphColor, children, ...press }: Ro
 
 type Labels = Pick<RowProps, 'label' | 'detail' | 'glyph' | 'glyphColor'>;
 
-export function ChoiceRow(props: Labels & { chosen: boolean; onPress: () => void }): ReactNode {
+export function ChoiceRow(
+  props: Labels & Pick<RowProps, 'tabIndex'> & { chosen: boolean; onPress: () => void },
+): ReactNode {
   const { chosen, ...row } = props;
   return (
-    <Row {...row} role="radio" aria-checked={chosen}>
+    <Row {...row} smallEnd role="radio" aria-checked={chosen}>
       <View style={styles.tick}>{chosen && <Icon glyph={Check} color="accent" />}</View>
     </Row>
   );
@@ -64,7 +69,7 @@ export function SwitchRow(
 ): ReactNode {
   const { value, onChange, ...row } = props;
   return (
-    <Row {...row} role="switch" aria-checked={value} onPress={() => onChange(!value)}>
+    <Row {...row} smallEnd role="switch" aria-checked={value} onPress={() => onChange(!value)}>
       <Switch on={value} />
     </Row>
   );
@@ -77,6 +82,7 @@ const styles = StyleSheet.create((theme) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
+    justifyContent: 'flex-end',
     columnGap: space.sm,
     paddingLeft: space.lg,
     paddingRight: space.md,

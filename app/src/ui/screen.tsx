@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Button } from './button';
+import { Button, IconButton } from './button';
 import { Text } from './text';
 import { size, space } from './tokens';
+import { useArrival } from './use-arrival';
 import { usePane } from './use-pane';
 
 interface ScreenProps {
@@ -16,19 +17,36 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/** In a browser the focus lands on the heading. On Android the prop would take it out of reach. */
+const HEADING = {
+  role: 'heading',
+  'aria-level': 1,
+  ...(Platform.OS === 'web' && { tabIndex: -1 }),
+} as const;
+
+function Main(props: { title: string; aboveTabBar: boolean; children: ReactNode }): ReactNode {
+  const main = useRef<View>(null);
+  useArrival(main, props.title);
+  return (
+    <View ref={main} role="main" style={styles.screen(props.aboveTabBar)}>
+      <View style={styles.content}>{props.children}</View>
+    </View>
+  );
+}
+
 /** The frame of a tab: a large title, clear of the status bar and the keyboard. */
 export function TabScreen({ title, actions, children }: ScreenProps): ReactNode {
   const { wide, gutter } = usePane();
   return (
-    <View role="main" style={styles.screen(!wide)}>
+    <Main title={title} aboveTabBar={!wide}>
       <View style={styles.header(gutter, wide)}>
-        <Text role="heading" variant="title" style={styles.grow}>
+        <Text {...HEADING} variant="title" maxFontSizeMultiplier={1.5} style={styles.title}>
           {title}
         </Text>
         {actions}
       </View>
       {children}
-    </View>
+    </Main>
   );
 }
 
@@ -40,20 +58,28 @@ export function goBack(): void {
 
 /** The frame of a pushed screen, with a way back. */
 export function StackScreen({ title, actions, children }: ScreenProps): ReactNode {
-  const { wide, gutter } = usePane();
+  const { wide, gutter, cramped } = usePane();
   return (
-    <View role="main" style={styles.screen(false)}>
+    <Main title={title} aboveTabBar={false}>
       <View style={styles.header(gutter - space.md, wide)}>
-        <View style={styles.side('flex-start')}>
-          <Button kind="plain" glyph={ChevronLeft} label="Back" onPress={goBack} />
+        <View style={styles.side('flex-start', cramped)}>
+          {cramped ? (
+            <IconButton glyph={ChevronLeft} color="accent" label="Back" onPress={goBack} />
+          ) : (
+            <Button kind="plain" glyph={ChevronLeft} label="Back" onPress={goBack} />
+          )}
         </View>
-        <Text role="heading" variant="strong" numberOfLines={1}>
+        <Text
+          {...HEADING}
+          variant="strong"
+          style={cramped ? styles.fillingTitle : styles.centredTitle}
+        >
           {title}
         </Text>
-        <View style={styles.side('flex-end')}>{actions}</View>
+        <View style={styles.side('flex-end', cramped)}>{actions}</View>
       </View>
       {children}
-    </View>
+    </Main>
   );
 }
 
@@ -78,18 +104,25 @@ const styles = StyleSheet.create((theme, rt) => ({
     backgroundColor: theme.colors.paper,
     paddingTop: rt.insets.top,
     paddingBottom: Math.max(0, rt.insets.ime - (aboveTabBar ? size.tabBar + rt.insets.bottom : 0)),
+    _web: { overflowY: 'auto' },
   }),
+  // Zoomed far in, the header and a field would leave a list no room. The whole screen then scrolls.
+  content: { flex: 1, _web: { minHeight: '18rem' } },
   header: (gutter: number, wide: boolean) => ({
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     minHeight: size.touch,
     marginHorizontal: gutter,
     marginTop: wide ? space.xl : space.md,
     marginBottom: space.sm,
   }),
-  grow: { flex: 1 },
-  side: (justifyContent: 'flex-start' | 'flex-end') => ({
-    flex: 1,
+  title: { flexGrow: 1, flexShrink: 1 },
+  centredTitle: { textAlign: 'center' },
+  fillingTitle: { flex: 1 },
+  side: (justifyContent: 'flex-start' | 'flex-end', cramped: boolean) => ({
+    flex: cramped ? undefined : 1,
     flexDirection: 'row',
     justifyContent,
   }),

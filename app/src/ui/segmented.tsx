@@ -7,6 +7,7 @@ import { Icon, type Glyph } from './icon';
 import { Text } from './text';
 import { radius, size, space } from './tokens';
 import { Touchable } from './touchable';
+import { usePane } from './use-pane';
 
 export interface Segment<Value> {
   value: Value;
@@ -29,8 +30,9 @@ const INSET = 4;
 
 export function Segmented<Value>(props: Props<Value>): ReactNode {
   const { label, segments, value, onChange, iconsOnly = false } = props;
+  const fills = usePane().cramped && !iconsOnly;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, fills && styles.filling]}>
       <View style={styles.track} />
       {segments.map((segment) => {
         const chosen = segment.value === value;
@@ -45,7 +47,7 @@ export function Segmented<Value>(props: Props<Value>): ReactNode {
             onPress={() => onChange(segment.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, chosen && styles.chosen]}>
+            <View style={[styles.segment, fills && styles.tight, chosen && styles.chosen]}>
               {glyph && <Icon glyph={glyph} size={iconsOnly ? 17 : 13} color={color} />}
               {iconsOnly && segment.locked && (
                 <View style={styles.lock}>
@@ -66,7 +68,9 @@ export function Segmented<Value>(props: Props<Value>): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  group: { flexDirection: 'row', paddingHorizontal: 2 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', paddingHorizontal: 2 },
+  filling: { width: '100%' },
+  tight: { paddingHorizontal: 2 },
   track: {
     position: 'absolute',
     top: INSET,
@@ -77,6 +81,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.pressed,
   },
   target: {
+    flexGrow: 1,
     minWidth: size.touch,
     minHeight: size.touch,
     paddingVertical: INSET + 2,
@@ -101,5 +106,5 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: radius.chip,
     backgroundColor: theme.colors.pressed,
   },
-  chosen: { backgroundColor: theme.colors.raised, borderColor: theme.colors.rule },
+  chosen: { backgroundColor: theme.colors.raised, borderColor: theme.colors.pencil },
 }));

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from './button';
+import { Modal } from './modal';
 import { Appear } from './motion';
 import { Text } from './text';
-import { floatingShadow, radius, space } from './tokens';
+import { cover, floatingShadow, radius, space } from './tokens';
 import { usePane } from './use-pane';
 
 interface Props {
@@ -21,20 +22,10 @@ const DIALOG_WIDTH = 440;
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const { wide } = usePane();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal label={title} onClose={onClose}>
       <View style={styles.stage(wide)}>
         <Appear fromY={wide ? space.sm : 48} style={{ flexShrink: 1, zIndex: 1 }}>
-          <View
-            onAccessibilityEscape={onClose}
-            style={[styles.panel, wide ? styles.dialog : styles.sheet]}
-          >
+          <View style={[styles.panel, wide ? styles.dialog : styles.sheet]}>
             <View style={styles.header}>
               <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
                 {title}
@@ -44,7 +35,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
             <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
           </View>
         </Appear>
-        <Appear style={{ position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 }}>
+        <Appear style={cover}>
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
         </Appear>
       </View>
@@ -68,7 +59,9 @@ const styles = StyleSheet.create((theme, rt) => ({
     boxShadow: floatingShadow,
   },
   sheet: {
-    paddingBottom: rt.insets.bottom,
+    paddingBottom: Math.max(space.sm, rt.insets.bottom),
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.rule,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
 import type { Ink } from './themes';
-import { radius, space } from './tokens';
+import { cover, radius, space } from './tokens';
 import { useDrag, type Drag } from './use-drag';
 
 export interface SwipeAction {
@@ -116,7 +116,7 @@ function Underlay({ action, side, stage }: Swipe & { action: SwipeAction }): Rea
 const styles = StyleSheet.create((theme) => ({
   row: { borderRadius: radius.slip, _web: { touchAction: 'pan-y pinch-zoom', userSelect: 'none' } },
   clipped: { overflow: 'hidden' },
-  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  cover: { ...cover },
   underlay: (color: Ink, armed: boolean, side: number) => ({
     justifyContent: 'center',
     alignItems: side > 0 ? 'flex-start' : 'flex-end',

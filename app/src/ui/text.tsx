@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName } from './themes';
-import { typeScale, type TypeVariant } from './tokens';
+import { browserType, typeScale, type TypeVariant } from './tokens';
 
 interface Props extends TextProps {
   variant?: TypeVariant;
@@ -11,12 +11,15 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color = 'ink', style, ...props }: Props): ReactNode {
-  return <NativeText {...props} style={[styles.text(variant, color), style]} />;
+  const most = props.maxFontSizeMultiplier ?? undefined;
+  return <NativeText {...props} style={[styles.text(variant, color, most), style]} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
-  text: (variant: TypeVariant, color: ColorName) => ({
+  text: (variant: TypeVariant, color: ColorName, most: number | undefined) => ({
     ...typeScale[variant],
     color: theme.colors[color],
+    // A phone breaks a word that is longer than its line, where a browser would let it run out.
+    _web: { ...browserType(variant, most), overflowWrap: 'anywhere' },
   }),
 }));

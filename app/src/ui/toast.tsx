@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Appear } from './motion';
@@ -11,6 +11,18 @@ import { usePane } from './use-pane';
 import { useShortcuts } from './use-shortcuts';
 
 const TOAST_MS = 5000;
+/** Time to hear the message and then find its button. */
+const READ_OUT_MS = 20_000;
+
+/** A browser does not tell whether a screen reader is on. */
+function useToastTime(): number {
+  const [readOut, setReadOut] = useState(false);
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      void AccessibilityInfo.isScreenReaderEnabled().then((on) => on && setReadOut(true));
+  }, []);
+  return readOut ? READ_OUT_MS : TOAST_MS;
+}
 
 export interface ToastContent {
   message: string;
@@ -20,10 +32,14 @@ export interface ToastContent {
 export function Toast(props: ToastContent & { onClose: () => void }): ReactNode {
   const { message, action, onClose } = props;
   useAnnouncement(message);
+  const time = useToastTime();
+  // It waits while the pointer or the focus is on its button.
+  const [held, setHeld] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(onClose, TOAST_MS);
+    if (held) return;
+    const timer = setTimeout(onClose, time);
     return () => clearTimeout(timer);
-  }, [onClose]);
+  }, [onClose, time, held]);
 
   function act(): void {
     onClose();
@@ -38,7 +54,14 @@ export function Toast(props: ToastContent & { onClose: () => void }): ReactNode 
           {message}
         </Text>
         {action && (
-          <Touchable style={styles.action} onPress={act}>
+          <Touchable
+            style={styles.action}
+            onPress={act}
+            onFocus={() => setHeld(true)}
+            onBlur={() => setHeld(false)}
+            onHoverIn={() => setHeld(true)}
+            onHoverOut={() => setHeld(false)}
+          >
             <Text variant="label" color="slip" style={styles.actionLabel}>
               {action.label}
             </Text>

@@ -15,6 +15,9 @@ export const size = {
   wideWindow: 840,
 } as const;
 
+/** Lies over the whole of its parent. */
+export const cover = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 } as const;
+
 export const floatingShadow = '0 8px 28px rgba(8, 12, 9, 0.22)';
 
 /** A browser falls back to a serif face for scripts that Plex lacks, unless told otherwise. */
@@ -41,3 +44,29 @@ export const typeScale = {
 } as const;
 
 export type TypeVariant = keyof typeof typeScale;
+
+/** A thumb's target that stays level with the first line of the body text beside it. */
+export function besideFirstLine(fontScale: number): { height: number; _web: { height: string } } {
+  const { lineHeight } = typeScale.body;
+  const rest = size.touch - lineHeight;
+  return {
+    height: rest + lineHeight * Math.max(1, fontScale),
+    _web: { height: `max(${size.touch}px, ${rest}px + ${browserType('body').lineHeight})` },
+  };
+}
+
+/** A browser's font size, until the user changes it. */
+export const USUAL_TEXT_SIZE = 16;
+
+/** A variant's sizes in CSS that follows the browser's font size, up to `most` times if given. */
+export function browserType(
+  variant: TypeVariant,
+  most?: number,
+): { fontSize: string; lineHeight: string } {
+  const follow = (points: number): string => {
+    const scaled = `${points / USUAL_TEXT_SIZE}rem`;
+    return most ? `min(${scaled}, ${points * most}px)` : scaled;
+  };
+  const { fontSize, lineHeight } = typeScale[variant];
+  return { fontSize: follow(fontSize), lineHeight: follow(lineHeight) };
+}

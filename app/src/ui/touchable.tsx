@@ -2,8 +2,8 @@ import { use, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { controlKeyProps } from './control-keys';
 import { HoldContext } from './hold';
-import { spaceKeyProps } from './space-key';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -18,12 +18,12 @@ export function Touchable({ style, feedback = 'fade', ...props }: TouchableProps
       role="button"
       onLongPress={use(HoldContext)}
       {...props}
-      {...spaceKeyProps(props)}
+      {...controlKeyProps(props)}
       style={({ pressed, hovered }) => [
         style,
         feedback === 'fill' && (pressed || hovered) && styles.filled,
         feedback === 'fade' && hovered && styles.hovered,
-        pressed && (feedback === 'fade' ? styles.faded : styles.hovered),
+        pressed && (feedback === 'fade' ? styles.faded : styles.dimmed),
       ]}
     />
   );
@@ -31,6 +31,8 @@ export function Touchable({ style, feedback = 'fade', ...props }: TouchableProps
 
 const styles = StyleSheet.create((theme) => ({
   filled: { backgroundColor: theme.colors.pressed },
-  hovered: { opacity: 0.9 },
+  // Fading would take the text under its contrast for as long as the pointer rests there.
+  hovered: { _web: { filter: 'brightness(0.95)' } },
+  dimmed: { opacity: 0.9 },
   faded: { opacity: 0.55 },
 }));

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Icon } from '../../ui/icon';
+import { Icon, useGlyphScale } from '../../ui/icon';
 
 /** An item's checkbox. It is round, to tell it from the square one that completes a whole task. */
 export function ItemBox({ checked, size }: { checked: boolean; size: number }): ReactNode {
   return (
-    <View style={styles.box(checked, size)}>
+    <View style={styles.box(checked, size * useGlyphScale())}>
       {checked && <Icon glyph={Check} size={size - 6} color="slip" />}
     </View>
   );

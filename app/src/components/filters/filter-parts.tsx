@@ -2,14 +2,13 @@ import { CATEGORIES, type NoteCounts } from '@notesort/core';
 import type { ReactNode } from 'react';
 
 import { ChipChoice, FilterChip } from '../../ui/filter-chips';
-import { usePane } from '../../ui/use-pane';
 import { CATEGORY_LOOKS } from '../category-look';
 import { CONTENT_LOOKS, type FilterProps } from './list-filter';
 
 export function CategoryChips(props: FilterProps & { counts?: NoteCounts }): ReactNode {
   const { filter, onChange, counts } = props;
   return (
-    <ChipChoice label="Category" wraps={usePane().wide}>
+    <ChipChoice label="Category">
       <FilterChip
         label="All"
         count={counts?.all}

@@ -1,9 +1,7 @@
 import type { Note } from '@notesort/core';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { radius, space } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { CardOpener } from '../card-opener';
 import { LinkSummary } from './link-summary';
 
 interface Props {
@@ -16,12 +14,8 @@ interface Props {
 /** Takes the place of the words on the card of a note that is only a link. */
 export function CardLink({ note, query, compact, onOpen }: Props): ReactNode {
   return (
-    <Touchable onPress={onOpen} style={styles.target}>
+    <CardOpener note={note} onPress={onOpen}>
       <LinkSummary note={note} query={query} shape={compact ? 'tile' : 'row'} />
-    </Touchable>
+    </CardOpener>
   );
 }
-
-const styles = StyleSheet.create({
-  target: { padding: space.sm, margin: -space.sm, borderRadius: radius.chip },
-});

@@ -56,14 +56,17 @@ export function Organiser(props: Props): ReactNode {
       title={chosen ? `${chosen.length.toLocaleString()} selected` : title}
       actions={<View style={styles.controls}>{controls}</View>}
     >
-      <SelectionContext value={selection}>
-        <TagPressContext value={onTag}>{children}</TagPressContext>
-      </SelectionContext>
+      {/* Before the list, which the Tab key would otherwise have to cross. */}
       {chosen && (
         <SelectionBar ids={chosen} onAction={(action) => act(action, chosen, selection.end)} />
       )}
+      <SelectionContext value={selection}>
+        <TagPressContext value={onTag}>{children}</TagPressContext>
+      </SelectionContext>
     </TabScreen>
   );
 }
 
-const styles = StyleSheet.create({ controls: { flexDirection: 'row', gap: space.xs } });
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', gap: space.xs },
+});

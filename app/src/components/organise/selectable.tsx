@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { feel } from '../../adapters/haptics/haptics';
 import { HoldContext } from '../../ui/hold';
-import { radius, space } from '../../ui/tokens';
+import { cover, radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { ItemBox } from '../checklist/item-box';
 import { useListSelection } from './use-selection';
@@ -36,6 +36,8 @@ export function Selectable({ note, children }: { note: Note; children: ReactNode
       <View
         importantForAccessibility={ids ? 'no-hide-descendants' : 'auto'}
         accessibilityElementsHidden={ids !== null}
+        // The same for a browser, under a name that React Native's types lack.
+        {...{ inert: ids !== null }}
       >
         <HoldContext value={hold}>{children}</HoldContext>
       </View>
@@ -59,11 +61,7 @@ export function Selectable({ note, children }: { note: Note; children: ReactNode
 
 const styles = StyleSheet.create((theme) => ({
   cover: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
+    ...cover,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
     padding: space.md,

@@ -57,6 +57,8 @@ export function SelectionBar({ ids, onAction }: Props): ReactNode {
               <Touchable
                 key={action}
                 disabled={idle}
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={label}
                 feedback="fill"
                 onPress={() => onAction(action)}
                 style={[styles.button, idle && styles.idle]}
@@ -77,6 +79,7 @@ export function SelectionBar({ ids, onAction }: Props): ReactNode {
 const styles = StyleSheet.create((theme) => ({
   dock: {
     position: 'absolute',
+    zIndex: 1,
     left: space.lg,
     right: space.lg,
     bottom: space.md,

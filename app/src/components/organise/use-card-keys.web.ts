@@ -1,13 +1,16 @@
 import { useIsFocused } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { useShortcuts } from '../../ui/use-shortcuts';
 import type { UseCardKeys } from './use-card-keys';
 import type { NoteAction } from './use-note-actions';
 
-/** The control that opens a card comes first among its buttons. */
-function focusCard(card: Element | undefined): void {
-  card?.querySelector<HTMLElement>('button:not([tabindex="-1"])')?.focus({ preventScroll: true });
-  card?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+/** The checkbox that covers a card, or else the control that opens it, its first button. */
+function focusCard(card: Element | undefined, reveal = true): void {
+  const control =
+    card?.querySelector<HTMLElement>(':scope > [role=checkbox]') ?? card?.querySelector('button');
+  control?.focus({ preventScroll: true });
+  if (reveal) card?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
 }
 
 /** Keys that move the focus from card to card, and act on that card or on the selection. */
@@ -38,6 +41,20 @@ export const useCardKeys: UseCardKeys = (selection, act, selectAll) => {
     const card = focused();
     if (card) selection.toggle(idOf(card));
   }
+
+  // The control that has the focus gives way to another when a selection begins or ends.
+  const selecting = ids !== null;
+  const lastCard = useRef<Element>(undefined);
+  useEffect(() => {
+    const follow = (): void => {
+      if (!document.activeElement?.closest('[role=toolbar], dialog')) {
+        lastCard.current = document.activeElement?.closest(selector) ?? undefined;
+      }
+    };
+    document.addEventListener('focusin', follow);
+    return () => document.removeEventListener('focusin', follow);
+  }, [selector]);
+  useEffect(() => focusCard(lastCard.current, false), [selecting]);
 
   useShortcuts(
     {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
-import { Touchable } from '../../ui/touchable';
+import { CardOpener } from '../card-opener';
 import { PhotoThumbnail } from './photo-thumbnail';
 
 const SIDE = 72;
@@ -19,17 +19,14 @@ interface Props {
 }
 
 /** Small copies of a note's photos. They are the card's button where the note has no words. */
-export function CardPhotos({ note: { photos, text }, compact, onOpen }: Props): ReactNode {
+export function CardPhotos({ note, compact, onOpen }: Props): ReactNode {
+  const { photos, text } = note;
   if (photos.length === 0) return null;
   const shown = photos.slice(0, compact ? 1 : MOST_SHOWN);
   const hidden = photos.length - shown.length;
-  return (
-    <Touchable
-      aria-label={photos.length === 1 ? '1 photo' : `${photos.length} photos`}
-      tabIndex={isBlank(text) ? 0 : -1}
-      onPress={onOpen}
-      style={styles.row}
-    >
+  const label = photos.length === 1 ? '1 photo' : `${photos.length} photos`;
+  const row = (
+    <View style={styles.row}>
       {shown.map((photo, index) => (
         // By place and not by id, so that a recycled card keeps its views.
         <View key={index} style={styles.place(compact)}>
@@ -41,7 +38,16 @@ export function CardPhotos({ note: { photos, text }, compact, onOpen }: Props): 
           )}
         </View>
       ))}
-    </Touchable>
+    </View>
+  );
+  return isBlank(text) ? (
+    <CardOpener note={note} aria-label={label} onPress={onOpen}>
+      {row}
+    </CardOpener>
+  ) : (
+    <View accessible role="img" aria-label={label}>
+      {row}
+    </View>
   );
 }
 
@@ -50,8 +56,6 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     gap: space.xs + 2,
     marginVertical: 2,
-    borderRadius: radius.chip,
-    _web: { '_focus-visible': { outlineOffset: 2 } },
   },
   place: (compact: boolean) => ({ flexShrink: 1, width: compact ? '100%' : SIDE }),
   frame: (compact: boolean) => ({

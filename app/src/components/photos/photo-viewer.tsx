@@ -4,12 +4,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '../../ui/button';
-import { Text } from '../../ui/text';
+import { LiveText } from '../../ui/live-text';
+import { Modal } from '../../ui/modal';
 import { size, space } from '../../ui/tokens';
 import { PhotoPager } from './photo-pager';
 
@@ -35,15 +36,8 @@ export function PhotoViewer({ photos, first, onRemove, onClose }: Props): ReactN
   // The arrows go round, so that neither is ever a dead button with the focus on it.
   const step = (by: number): void => setIndex((index + by + photos.length) % photos.length);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label="Photos"
-      onRequestClose={onClose}
-    >
-      <View onAccessibilityEscape={onClose} style={styles.viewer}>
+    <Modal label="Photos" onClose={onClose}>
+      <View style={styles.viewer}>
         <View style={[styles.bar, styles.ends]}>
           <IconButton label="Close" glyph={X} color="ink" onPress={onClose} />
           <IconButton
@@ -63,9 +57,9 @@ export function PhotoViewer({ photos, first, onRemove, onClose }: Props): ReactN
           {photos.length > 1 && (
             <>
               <IconButton label="Previous photo" glyph={ChevronLeft} onPress={() => step(-1)} />
-              <Text variant="annotation" color="pencil" aria-live="polite" style={styles.count}>
-                {index + 1} of {photos.length}
-              </Text>
+              <LiveText variant="annotation" color="pencil" style={styles.count}>
+                {`${index + 1} of ${photos.length}`}
+              </LiveText>
               <IconButton label="Next photo" glyph={ChevronRight} onPress={() => step(1)} />
             </>
           )}

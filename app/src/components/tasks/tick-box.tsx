@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { feel } from '../../adapters/haptics/haptics';
 import { useCommands } from '../../data/use-commands';
-import { Icon } from '../../ui/icon';
+import { Icon, useGlyphScale } from '../../ui/icon';
 import { Appear } from '../../ui/motion';
-import { radius, size } from '../../ui/tokens';
+import { besideFirstLine, radius, size } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useTaskCommands } from './use-task-commands';
 
@@ -19,7 +19,7 @@ const LINGER_MS = 350;
 /** The look of a checkbox. */
 export function Box({ checked }: { checked: boolean }): ReactNode {
   return (
-    <View style={styles.box(checked)}>
+    <View style={styles.box(checked, BOX_SIZE * useGlyphScale())}>
       {checked && (
         <Appear fromScale={0.5}>
           <Icon glyph={Check} size={14} color="slip" />
@@ -74,17 +74,17 @@ export function WithTickBox({ note, children }: { note: Note; children: ReactNod
 
 const INSET = (size.touch - BOX_SIZE) / 2;
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, rt) => ({
   target: {
     width: size.touch,
-    height: size.touch,
+    ...besideFirstLine(rt.fontScale),
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.slip,
   },
-  box: (checked: boolean) => ({
-    width: BOX_SIZE,
-    height: BOX_SIZE,
+  box: (checked: boolean, side: number) => ({
+    width: side,
+    height: side,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.chip,

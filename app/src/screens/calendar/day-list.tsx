@@ -11,6 +11,7 @@ import { problemMessage } from '../../data/problem-message';
 import { useNotePages } from '../../data/use-note-pages';
 import { formatLongDay } from '../../ui/calendar-format';
 import { formatTime } from '../../ui/date-format';
+import { SectionTitle } from '../../ui/section-title';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
 
@@ -54,15 +55,7 @@ export function DayList({ day, events }: Props): ReactNode {
       <TaskGroup title="Due" day={day} pages={due} />
       {!!written.notes?.length && (
         <View style={styles.cards}>
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="annotation"
-            color="pencil"
-            style={styles.title}
-          >
-            Written
-          </Text>
+          <SectionTitle title="Written" inset={space.lg} />
           {written.notes.map((note) => (
             <NoteCard key={note.id} note={note} />
           ))}
@@ -104,7 +97,6 @@ const styles = StyleSheet.create((theme) => ({
   list: { gap: space.lg },
   inset: { paddingHorizontal: space.xs },
   cards: { gap: space.sm },
-  title: { textTransform: 'uppercase', letterSpacing: 0.8, paddingHorizontal: space.xs },
   events: { gap: space.xs },
   event: {
     flexDirection: 'row',

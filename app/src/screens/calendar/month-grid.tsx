@@ -43,7 +43,13 @@ export function MonthGrid({ days, selected, events, onSelect }: Props): ReactNod
     <View role="radiogroup" aria-label="Day" style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((day) => (
-          <Text key={day} variant="annotation" color="pencil" numberOfLines={1} style={styles.name}>
+          <Text
+            key={day}
+            variant="annotation"
+            color="pencil"
+            maxFontSizeMultiplier={1.5}
+            style={styles.name}
+          >
             {WEEKDAYS[weekdayOf(day)]?.slice(0, 3)}
           </Text>
         ))}
@@ -102,7 +108,7 @@ function DayCell({ day, kinds, isToday, selected, onSelect }: CellProps): ReactN
         <Text
           variant={inMonth ? 'strong' : 'secondary'}
           color={chosen ? 'slip' : plain}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.8}
         >
           {Number(day.slice(8))}
         </Text>
@@ -148,7 +154,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   marks: { height: 8, flexDirection: 'row', alignItems: 'center', gap: 3 },
   written: { width: 5, height: 5, borderRadius: 3, backgroundColor: theme.colors.ink },
-  due: { width: 7, height: 7, borderRadius: 1.5, backgroundColor: theme.colors.accent },
+  due: { width: 7, height: 7, borderRadius: 1, backgroundColor: theme.colors.accent },
   repeats: {
     width: 6,
     height: 6,

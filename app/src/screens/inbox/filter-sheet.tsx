@@ -8,7 +8,7 @@ import { useLive } from '../../data/use-live';
 import { useNoteCounts } from '../../data/use-note-counts';
 import { ChipChoice, FilterChip } from '../../ui/filter-chips';
 import { useOverlays } from '../../ui/overlays';
-import { Text } from '../../ui/text';
+import { SectionTitle } from '../../ui/section-title';
 import { space } from '../../ui/tokens';
 import { TrashRow } from '../trash/trash-row';
 
@@ -72,9 +72,7 @@ function ShelfChip(props: FilterProps & { shelf: keyof typeof SHELF_LOOKS }): Re
 function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <View style={styles.section}>
-      <Text variant="annotation" color="pencil" style={styles.title}>
-        {title}
-      </Text>
+      <SectionTitle title={title} />
       <View style={styles.chips}>{children}</View>
     </View>
   );
@@ -82,6 +80,5 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
 
 const styles = StyleSheet.create({
   section: { gap: 2, paddingHorizontal: space.lg, paddingBottom: space.md },
-  title: { textTransform: 'uppercase', letterSpacing: 0.8 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm - 2 },
 });

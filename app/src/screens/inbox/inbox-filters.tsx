@@ -8,7 +8,8 @@ import {
   SHELF_LOOKS,
   type FilterProps,
 } from '../../components/filters/list-filter';
-import { FilterChip, FilterChips, MoreFiltersChip } from '../../ui/filter-chips';
+import { ChipRow } from '../../ui/chip-row';
+import { FilterChip, MoreFiltersChip } from '../../ui/filter-chips';
 import { useOverlays } from '../../ui/overlays';
 import { FilterSheet } from './filter-sheet';
 
@@ -25,7 +26,7 @@ export function InboxFilters({ counts, children, ...props }: Props): ReactNode {
   const { shelf = 'inbox', has, category } = filter;
   const narrowed = shelf !== 'inbox' || has || filter.tag;
   return (
-    <FilterChips
+    <ChipRow
       rewindOn={narrowed || !category ? filterKey({ ...filter, category: undefined }) : undefined}
     >
       <MoreFiltersChip onPress={() => openSheet('Filters', <FilterSheet {...props} />)} />
@@ -47,6 +48,6 @@ export function InboxFilters({ counts, children, ...props }: Props): ReactNode {
       )}
       <TagFilterChip {...props} />
       {children ?? <CategoryChips {...props} counts={counts} />}
-    </FilterChips>
+    </ChipRow>
   );
 }

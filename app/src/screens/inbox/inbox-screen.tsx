@@ -10,6 +10,7 @@ import { Board } from './board/board';
 import { CaptureField } from './capture-field';
 import { InboxEmpty } from './inbox-empty';
 import { InboxFilters } from './inbox-filters';
+import { SavedAnnouncement } from './saved-announcement';
 import { useInbox, type Inbox } from './use-inbox';
 
 export function InboxScreen(): ReactNode {
@@ -26,6 +27,7 @@ export function InboxScreen(): ReactNode {
     >
       <Column>
         <CaptureField onSaved={inbox.showSaved} />
+        <SavedAnnouncement id={inbox.lastSavedId} />
         <RestoreOffer />
       </Column>
       {layout === 'board' ? <Board inbox={inbox} /> : <Notes inbox={inbox} layout={layout} />}

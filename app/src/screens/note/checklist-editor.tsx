@@ -11,7 +11,7 @@ import { IconButton } from '../../ui/button';
 import { GrowingInput } from '../../ui/growing-input';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { radius, size, space } from '../../ui/tokens';
+import { besideFirstLine, radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import type { NoteText } from './use-note-text';
 
@@ -41,7 +41,12 @@ export function ChecklistEditor({ text, type, toggle, onEditText }: Props): Reac
     <View style={styles.blocks}>
       {blocks.map((block) =>
         block.kind === 'prose' ? (
-          <Touchable key={`prose ${block.line}`} onPress={onEditText} style={styles.prose}>
+          <Touchable
+            key={`prose ${block.line}`}
+            accessibilityHint="Edits the note as text"
+            onPress={onEditText}
+            style={styles.prose}
+          >
             <Text variant="reading">{block.text.trim()}</Text>
           </Touchable>
         ) : (
@@ -119,19 +124,19 @@ function ItemRow({ item, focus, onToggle, onLabel, onReturn, onRemove }: ItemRow
           style={[styles.input, item.checked && styles.ticked]}
         />
       </View>
-      <IconButton label={`Remove ${name}`} glyph={X} onPress={onRemove} />
+      <IconButton label={`Remove ${name}`} glyph={X} onPress={onRemove} style={styles.box} />
     </View>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, rt) => ({
   blocks: { paddingTop: space.sm, paddingHorizontal: space.xs },
   prose: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.chip },
   row: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: radius.chip },
   indented: { paddingLeft: space.xl },
   box: {
     width: size.touch + 2,
-    height: size.touch,
+    ...besideFirstLine(rt.fontScale),
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.slip,

@@ -7,11 +7,12 @@ import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { CATEGORY_LOOKS } from '../../components/category-look';
-import { Chip } from '../../ui/chip';
 import { GridPaper } from '../../ui/grid-paper';
 import { Group } from '../../ui/group';
+import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { Swatch } from '../../ui/swatch';
+import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
 
 /** Each card of the drawing, as the lengths of its lines. */
@@ -58,7 +59,14 @@ function BoardSketch(): ReactNode {
       {SKETCH.map(([category, cards]) => (
         <View key={category} style={styles.column}>
           <View style={styles.heading}>
-            <Chip {...CATEGORY_LOOKS[category]} label={category} />
+            <Icon {...CATEGORY_LOOKS[category]} size={13} />
+            <Text
+              variant="annotation"
+              color={CATEGORY_LOOKS[category].color}
+              maxFontSizeMultiplier={1.2}
+            >
+              {category}
+            </Text>
           </View>
           {cards.map((lines) => (
             <View key={lines.join()} style={styles.card}>
@@ -81,7 +89,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.paper,
   },
   column: { flex: 1, gap: space.sm - 2 },
-  heading: { alignItems: 'flex-start', marginBottom: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: 2 },
   card: {
     gap: 6,
     padding: 10,

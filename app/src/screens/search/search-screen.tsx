@@ -10,8 +10,8 @@ import { NoteList } from '../../components/note-list';
 import { Organiser } from '../../components/organise/organiser';
 import { useNotePages } from '../../data/use-note-pages';
 import { Button } from '../../ui/button';
+import { ChipRow } from '../../ui/chip-row';
 import { EmptyState } from '../../ui/empty-state';
-import { FilterChips } from '../../ui/filter-chips';
 import { Column } from '../../ui/screen';
 import { useDebounced } from '../../ui/use-debounced';
 import { SearchField } from './search-field';
@@ -48,13 +48,18 @@ export function SearchScreen(): ReactNode {
       <Column>
         <SearchField value={typed} onChange={setTyped} />
       </Column>
-      <FilterChips rewindOn={filter.tag?.id}>
+      <ChipRow rewindOn={filter.tag?.id}>
         <TagFilterChip {...filtering} />
         <ContentChips {...filtering} />
         <CategoryChips {...filtering} />
-      </FilterChips>
+      </ChipRow>
       <Column>
-        <SearchSummary pages={pages} includeDone={includeDone} onIncludeDone={setIncludeDone} />
+        <SearchSummary
+          pages={pages}
+          searching={query !== '' || narrowed}
+          includeDone={includeDone}
+          onIncludeDone={setIncludeDone}
+        />
       </Column>
       <NoteList
         pages={pages}

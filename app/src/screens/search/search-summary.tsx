@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { NotePages } from '../../data/use-note-pages';
+import { LiveText } from '../../ui/live-text';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
 import { radius, size, space } from '../../ui/tokens';
@@ -10,21 +11,23 @@ import { Touchable } from '../../ui/touchable';
 
 interface Props {
   pages: NotePages;
+  /** There are words or a filter, so finding nothing is news. */
+  searching: boolean;
   includeDone: boolean;
   onIncludeDone: (includeDone: boolean) => void;
 }
 
-function countOf({ notes = [], hasMore }: NotePages): string {
-  if (notes.length === 0) return '';
+function countOf({ notes, hasMore, stale }: NotePages): string {
+  if (!notes || (stale && notes.length === 0)) return '';
   return notes.length === 1 ? '1 note' : `${notes.length}${hasMore ? '+' : ''} notes`;
 }
 
-export function SearchSummary({ pages, includeDone, onIncludeDone }: Props): ReactNode {
+export function SearchSummary({ pages, searching, includeDone, onIncludeDone }: Props): ReactNode {
   return (
     <View style={styles.summary}>
-      <Text aria-live="polite" variant="annotation" color="pencil" style={styles.count}>
-        {countOf(pages)}
-      </Text>
+      <LiveText variant="annotation" color="pencil" style={styles.count}>
+        {searching ? countOf(pages) : ''}
+      </LiveText>
       <Touchable
         role="switch"
         aria-checked={includeDone}

@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '../../ui/icon';
@@ -9,11 +9,14 @@ import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { TABS, type Tab } from './tabs';
 
+// VoiceOver has no word for a tab, but says "tab, 2 of 5" of a button in a tab bar.
+const IOS = Platform.OS === 'ios';
+
 /** The tab on screen or, under a pushed screen, the one that it was opened from. */
 function useCurrentTab(): Tab | undefined {
   const path = usePathname();
   const onScreen = TABS.find((tab) => tab.path === path);
-  const [last, setLast] = useState(onScreen);
+  const [last, setLast] = useState(onScreen ?? TABS[0]);
   if (onScreen && onScreen !== last) setLast(onScreen);
   return onScreen ?? last;
 }
@@ -26,18 +29,24 @@ export function openTab(tab: Pick<Tab, 'path'>): void {
 export function TabList({ vertical = false }: { vertical?: boolean }): ReactNode {
   const current = useCurrentTab();
   return (
-    <View role="tablist" style={vertical ? styles.column : styles.row}>
+    <View
+      accessibilityRole={IOS ? 'tabbar' : 'tablist'}
+      style={vertical ? styles.column : styles.row}
+    >
       {TABS.map((tab) => {
         const selected = tab === current;
         return (
           <Touchable
             key={tab.path}
-            role="tab"
+            role={IOS ? 'button' : 'tab'}
+            accessibilityShowsLargeContentViewer={!vertical}
+            accessibilityLargeContentTitle={tab.label}
             aria-selected={selected}
             feedback={vertical && !selected ? 'fill' : 'fade'}
             onPress={() => openTab(tab)}
             style={vertical ? [styles.line, selected && styles.selectedLine] : styles.cell}
           >
+            {selected && <View style={vertical ? styles.sideMark : styles.topMark} />}
             <Icon
               glyph={tab.glyph}
               size={vertical ? 20 : 22}
@@ -46,7 +55,7 @@ export function TabList({ vertical = false }: { vertical?: boolean }): ReactNode
             <Text
               variant={vertical ? 'strong' : 'caption'}
               color={selected ? 'ink' : 'pencil'}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={vertical ? undefined : 1.3}
             >
               {tab.label}
             </Text>
@@ -68,6 +77,23 @@ const styles = StyleSheet.create((theme) => ({
     gap: space.md,
     paddingHorizontal: space.md,
     borderRadius: radius.slip,
+  },
+  topMark: {
+    position: 'absolute',
+    top: -1,
+    width: space.xxl,
+    height: 3,
+    borderBottomLeftRadius: 2,
+    borderBottomRightRadius: 2,
+    backgroundColor: theme.colors.accent,
+  },
+  sideMark: {
+    position: 'absolute',
+    left: 0,
+    width: 3,
+    height: 20,
+    borderRadius: 2,
+    backgroundColor: theme.colors.accent,
   },
   selectedLine: { backgroundColor: theme.colors.pressed },
 }));

@@ -10,17 +10,19 @@ import { TabList } from './tab-list';
 
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs
-      backBehavior="history"
-      screenOptions={{ headerShown: false }}
-      screenLayout={screenLayout}
-      tabBar={() => (
-        <>
-          <SyncBanner />
-          <TabBar />
-        </>
-      )}
-    />
+    // The bar is drawn last but comes first, or the Tab key would have to cross every note for it.
+    <View style={styles.upwards}>
+      <TabBar />
+      <SyncBanner />
+      <View style={styles.screens}>
+        <Tabs
+          backBehavior="history"
+          screenOptions={{ headerShown: false }}
+          screenLayout={screenLayout}
+          tabBar={() => null}
+        />
+      </View>
+    </View>
   );
 }
 
@@ -34,6 +36,8 @@ function TabBar(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme, rt) => ({
+  upwards: { flex: 1, flexDirection: 'column-reverse' },
+  screens: { flex: 1 },
   bar: {
     paddingBottom: rt.insets.bottom,
     paddingLeft: rt.insets.left,

@@ -88,6 +88,7 @@ export function CouchForm({ last, action, onConnected }: Props): ReactNode {
           {...bind('username')}
           ref={nameField}
           label="User name"
+          placeholder="Your name on the server"
           autoComplete="username"
           enterKeyHint="next"
           onSubmitEditing={() => passwordField.current?.focus()}
@@ -96,6 +97,7 @@ export function CouchForm({ last, action, onConnected }: Props): ReactNode {
           {...bind('password')}
           ref={passwordField}
           label="Password"
+          placeholder="Your password there"
           autoComplete="current-password"
           secureTextEntry={!shown}
           enterKeyHint="go"

@@ -27,6 +27,7 @@ export function LoginField({ error, children, ...input }: Props): ReactNode {
           spellCheck={false}
           blurOnSubmit={false}
           {...input}
+          {...{ 'aria-invalid': error !== undefined }}
           style={styles.input}
         />
         {children}
@@ -42,6 +43,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: space.lg,
     borderTopWidth: 1,
     borderTopColor: theme.colors.rule,
+    _web: { '_focus-within': { boxShadow: `inset 3px 0 ${theme.colors.accent}` } },
   },
   line: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs },
   input: { flex: 1 },

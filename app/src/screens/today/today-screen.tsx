@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg + 1,
+    paddingVertical: space.sm,
     borderRadius: radius.slip,
   },
   label: { flex: 1 },

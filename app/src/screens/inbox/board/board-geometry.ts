@@ -1,6 +1,7 @@
 import { CATEGORIES, type Category } from '@notesort/core';
 
 import { space } from '../../../ui/tokens';
+import type { Pane } from '../../../ui/use-pane';
 
 const WIDE_COLUMN = 264;
 /** On a phone, this much of the next column shows that there is one. */
@@ -25,8 +26,8 @@ export interface BoardGeometry {
   trayColumns: number;
 }
 
-export function boardGeometry(width: number, height: number, wide: boolean): BoardGeometry {
-  const margin = wide ? space.xxl : space.lg;
+export function boardGeometry(width: number, height: number, pane: Pane): BoardGeometry {
+  const { wide, gutter: margin } = pane;
   const column = wide ? WIDE_COLUMN : Math.max(WIDE_COLUMN, width - 2 * margin - PEEK);
   return {
     width,

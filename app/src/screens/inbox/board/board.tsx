@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useLive } from '../../../data/use-live';
 import { Chip } from '../../../ui/chip';
+import { scrollGently } from '../../../ui/scroll-gently';
 import { space } from '../../../ui/tokens';
 import { usePane } from '../../../ui/use-pane';
 import { InboxFilters } from '../inbox-filters';
@@ -17,19 +18,20 @@ import { CardMoveContext, useCardMove } from './use-card-move';
 
 /** A column for each category: paged on a phone, side by side on a wide window. */
 export function Board({ inbox }: { inbox: Inbox }): ReactNode {
-  const { wide } = usePane();
+  const pane = usePane();
+  const { wide } = pane;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [first, setFirst] = useState(0);
   const [gripped, setGripped] = useState(false);
   const frame = useRef<View>(null);
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
-  const geometry = boardGeometry(size.width, size.height, wide);
+  const geometry = boardGeometry(size.width, size.height, pane);
   const carry = useCardMove(frame, geometry, scrolled);
   const { step, margin, column } = geometry;
-  const last = first + Math.max(1, Math.floor(size.width / step)) - 1;
+  const last = first + Math.max(1, Math.floor((size.width - margin) / step)) - 1;
 
-  const show = (index: number): void => scroller.current?.scrollTo({ x: index * step });
+  const show = (index: number): void => scrollGently(scroller.current, index * step);
   const sortedInto = useSortedInto(inbox.lastSavedId);
   const follow = useEffectEvent(() => {
     if (sortedInto >= 0 && (sortedInto < first || sortedInto > last)) show(sortedInto);
@@ -55,6 +57,8 @@ export function Board({ inbox }: { inbox: Inbox }): ReactNode {
           horizontal
           // The arrow keys scroll it, also while it holds no card to focus.
           tabIndex={0}
+          role="group"
+          aria-label="Board"
           scrollEnabled={!gripped}
           showsHorizontalScrollIndicator={wide}
           snapToInterval={wide ? undefined : step}
@@ -69,17 +73,23 @@ export function Board({ inbox }: { inbox: Inbox }): ReactNode {
           style={wide ? undefined : styles.paged}
           contentContainerStyle={{ gap: COLUMN_GAP, paddingHorizontal: margin }}
         >
-          {CATEGORIES.map((category) => (
-            <BoardColumn
+          {CATEGORIES.map((category, index) => (
+            // Paging would snap back from a control in the column that only peeks in.
+            <View
               key={category}
-              category={category}
-              filter={inbox.noteFilter}
-              count={counts?.[category]}
-              width={column}
-              newNoteId={inbox.newNoteId}
-              gripped={gripped}
-              onGrip={setGripped}
-            />
+              onFocus={() => !wide && index !== first && show(index)}
+              style={styles.place}
+            >
+              <BoardColumn
+                category={category}
+                filter={inbox.noteFilter}
+                count={counts?.[category]}
+                width={column}
+                newNoteId={inbox.newNoteId}
+                gripped={gripped}
+                onGrip={setGripped}
+              />
+            </View>
           ))}
         </ScrollView>
         {waiting > 0 && (
@@ -101,6 +111,7 @@ function useSortedInto(id: string | undefined): number {
 
 const styles = StyleSheet.create({
   board: { flex: 1, marginTop: space.xs, marginBottom: space.md },
+  place: { flexDirection: 'row' },
   paged: { _web: { scrollSnapType: 'x mandatory' } },
   waiting: { position: 'absolute', alignSelf: 'center', bottom: space.md, pointerEvents: 'none' },
 });

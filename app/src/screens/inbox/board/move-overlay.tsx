@@ -7,7 +7,7 @@ import { CATEGORY_LOOKS } from '../../../components/category-look';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import type { Ink } from '../../../ui/themes';
-import { floatingShadow, radius, space } from '../../../ui/tokens';
+import { cover, floatingShadow, radius, space } from '../../../ui/tokens';
 import { TRAY, trayFrame, type BoardGeometry } from './board-geometry';
 import type { CardMove } from './use-card-move';
 
@@ -58,11 +58,7 @@ function HeldSlip({ note }: { note: Note }): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   cover: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
+    ...cover,
     _web: { cursor: 'grabbing' },
   },
   frame: (frame: ReturnType<typeof trayFrame>) => ({ position: 'absolute', ...frame }),

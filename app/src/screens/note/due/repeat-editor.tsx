@@ -19,6 +19,7 @@ import { intervalWords, repeatWords } from '../../../components/tasks/repeat-wor
 import { Button, IconButton } from '../../../ui/button';
 import { formatShortDay, WEEKDAYS, weekFrom } from '../../../ui/calendar-format';
 import type { Glyph } from '../../../ui/icon';
+import { LiveText } from '../../../ui/live-text';
 import { MomentField } from '../../../ui/moment-field';
 import { useOverlays } from '../../../ui/overlays';
 import { ChoiceRow, Row } from '../../../ui/row';
@@ -61,9 +62,9 @@ export function RepeatEditor({ due, onChange }: Props): ReactNode {
       {repeat?.freq === 'weekly' && <WeekdayChoice pattern={repeat} onChange={change} />}
       {repeat && <EndRow pattern={repeat} first={dueDate} onChange={change} />}
       <View style={styles.end}>
-        <Text variant="secondary" color="pencil" aria-live="polite" style={styles.summary}>
-          {repeat ? `${repeatWords(repeat)}, from` : 'Once, on'} {formatShortDay(dueDate)}
-        </Text>
+        <LiveText variant="secondary" color="pencil" style={styles.summary}>
+          {`${repeat ? `${repeatWords(repeat)}, from` : 'Once, on'} ${formatShortDay(dueDate)}`}
+        </LiveText>
         <Button kind="primary" label="OK" onPress={closeSheet} />
       </View>
     </>
@@ -134,7 +135,7 @@ function WeekdayChoice({ pattern, onChange }: PartProps): ReactNode {
             onPress={() => toggle(weekday)}
             style={styles.weekday(chosen)}
           >
-            <Text variant="annotation" color={chosen ? 'slip' : 'ink'} numberOfLines={1}>
+            <Text variant="annotation" color={chosen ? 'slip' : 'ink'} maxFontSizeMultiplier={1.4}>
               {WEEKDAYS[weekday]?.slice(0, 3)}
             </Text>
           </Touchable>
@@ -160,6 +161,7 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: 1,
     borderColor: chosen ? theme.colors.accent : theme.colors.rule,
     backgroundColor: chosen ? theme.colors.accent : 'transparent',
+    _web: { '_focus-visible': { outlineOffset: 1 } },
   }),
   end: {
     flexDirection: 'row',

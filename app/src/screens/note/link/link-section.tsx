@@ -61,11 +61,12 @@ const styles = StyleSheet.create({
   words: (wide: boolean) => ({ flex: wide ? 1 : undefined, justifyContent: 'space-between' }),
   source: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.md,
     paddingLeft: space.lg,
     paddingRight: space.md,
     paddingBottom: space.md,
   },
-  host: { flex: 1 },
+  host: { flexGrow: 1, flexShrink: 1 },
 });

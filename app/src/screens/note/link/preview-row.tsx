@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { usePreviewStage } from '../../../components/links/use-preview-stage';
 import { Button } from '../../../ui/button';
-import { Text } from '../../../ui/text';
+import { LiveText } from '../../../ui/live-text';
 import { size, space } from '../../../ui/tokens';
 
 interface Saying {
@@ -37,9 +37,9 @@ export function PreviewRow({ note }: { note: Note }): ReactNode {
   if (!saying) return null;
   return (
     <View style={styles.row}>
-      <Text aria-live="polite" variant="secondary" color="pencil" style={styles.message}>
+      <LiveText variant="secondary" color="pencil" style={styles.message}>
         {saying.message}
-      </Text>
+      </LiveText>
       {saying.action && <Button kind="plain" label={saying.action} onPress={load} />}
     </View>
   );

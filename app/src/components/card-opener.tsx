@@ -1,0 +1,17 @@
+import type { Note } from '@notesort/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { radius, space } from '../ui/tokens';
+import { Touchable, type TouchableProps } from '../ui/touchable';
+import { useReaderActions } from './organise/use-reader-actions';
+
+/** The control that stands for a card, for a keyboard or a screen reader. */
+export function CardOpener({ note, style, ...props }: TouchableProps & { note: Note }): ReactNode {
+  return <Touchable {...useReaderActions(note)} {...props} style={[styles.target, style]} />;
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the card's padding, so that the focus ring clears the words.
+  target: { padding: space.sm, margin: -space.sm, borderRadius: radius.chip },
+});
