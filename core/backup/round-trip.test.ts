@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { CATEGORIES, isBlank, PRIORITIES } from '../index';
+import { tidyTagName } from '../model/tag';
 import { createFakeClock } from '../testing/fake-clock';
 import {
   createBackupApp,
@@ -29,7 +30,7 @@ const words = (maxLength: number) =>
 const noteRecipe = fc.record({
   text: words(8).filter((text) => !isBlank(text)),
   tags: fc.array(
-    words(2).filter((name) => /^\s*[^\s#]/.test(name) && name.length <= 40),
+    words(2).filter((name) => /^[^#]/.test(tidyTagName(name)) && name.length <= 40),
     { maxLength: 3 },
   ),
   photos: fc.array(fc.uint8Array({ minLength: 1, maxLength: 50 }), { maxLength: 2 }),

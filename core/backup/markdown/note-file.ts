@@ -38,10 +38,14 @@ function endingFor(photos: readonly PhotoFile[]): string {
 const isEmpty = (value: unknown): boolean =>
   value === undefined || value === null || (Array.isArray(value) && value.length === 0);
 
-export function formatNoteFile({ record: { text, ...fields }, photos }: NoteFile): string {
-  const all = Object.entries({ notesort: BACKUP_VERSION, ...fields, photos });
-  const frontMatter = Object.fromEntries(all.filter(([, value]) => !isEmpty(value)));
-  return `---\n${dump(frontMatter, { lineWidth: -1, noRefs: true })}---\n${text}${endingFor(photos)}`;
+export function formatNoteFile({ record, photos }: NoteFile): string {
+  const fields: Record<string, unknown> = { notesort: BACKUP_VERSION };
+  for (const key of Object.keys(record) as (keyof NoteRecord)[]) {
+    if (key !== 'text' && !isEmpty(record[key])) fields[key] = record[key];
+  }
+  if (photos.length > 0) fields.photos = photos;
+  const frontMatter = dump(fields, { lineWidth: -1, noRefs: true });
+  return `---\n${frontMatter}---\n${record.text}${endingFor(photos)}`;
 }
 
 /** A carriage return is the note's own, unless something has put one on every line. */
