@@ -1,5 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 import type { Note, NoteFields, NotePatch } from '../model/note';
+import { storable } from '../model/note-text';
 import { notes } from './schema';
 import type { SqlValue } from './sql';
 import type { Db } from './store';
@@ -24,8 +25,19 @@ const INSERT = `INSERT INTO notes (change, ${FIELDS.join(', ')}) VALUES ${ROW}`;
 const MANY = 50;
 const INSERT_MANY = INSERT + `, ${ROW}`.repeat(MANY - 1);
 
+/** The fields that hold what a person or a page wrote. The others have forms of our own. */
+const FREE_TEXT: ReadonlySet<Field> = new Set([
+  'text',
+  'editedFrom',
+  'url',
+  'linkTitle',
+  'linkThumbUrl',
+]);
+
 function toSql(field: Field, value: unknown): SqlValue {
-  return value === null ? null : (COLUMNS[field].mapToDriverValue(value) as SqlValue);
+  if (value === null) return null;
+  if (FREE_TEXT.has(field)) return storable(value as string);
+  return COLUMNS[field].mapToDriverValue(value) as SqlValue;
 }
 
 async function nextChange(tx: Db): Promise<number> {
