@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import { fileNamer } from '../../../backup/markdown/file-names';
+import { blocksOf, itemsOf, looksLikeList, withLabel, withTick } from '../../../checklists';
+import { asChecklist } from '../../../checklists/make-checklist';
+import { readDue } from '../../../dates/reader/read-due';
+import { findAddresses, isBareAddress, partsOf } from '../../../model/address';
+import { hashtagsOf } from '../../../model/hashtags';
+import { MAX_TEXT_LENGTH } from '../../../model/note-text';
+import { parseTagName } from '../../../model/tag';
+import { unfinishedHashtag, wordsBesideTags } from '../../../tags';
+import { checkDue } from '../../../tasks/edit-due';
+import type { Target } from '../target';
+import { oneOf, several, shaped, wordOf, words } from './grammar';
+
+// These run on every key press or card, and a phone is about twelve times slower.
+const NOTE = { size: MAX_TEXT_LENGTH, budgetMs: 60, runs: 400 };
+
+const count = wordOf('0 1 2 12 31 365 999 a two other half');
+const day = fc.oneof(
+  wordOf('today tmrw tonight fri sundays eom weekend 31st 2/29 31/12/2028 2027-02-28'),
+  shaped`${wordOf('next this last every')} ${wordOf('week month year tue weekday feb')}`,
+  shaped`${wordOf('jan feb may')} ${wordOf('1 29 31st')} ${oneOf('', '2028', '9999')}`,
+  shaped`${wordOf('in every for')} ${count} ${wordOf('min hours days wks months years')}`,
+  shaped`${count} days before`,
+  wordOf('daily weekly quarterly mwf mon-fri'),
+);
+const time = oneOf('', '3pm', 'at 8', '24:00', 'half past ten', '11-1pm', 'by midnight', '9a ET');
+const clause = shaped`${oneOf('', 'on', 'by', 'from', 'until', 'except', 'or')} ${day} ${time}`;
+
+export const dates: Target = {
+  ...NOTE,
+  budgetMs: 150,
+  valid: shaped`${oneOf('call Sam', 'remind me', 'met Jo', '')} ${several(clause, ' ', 3)}`,
+  pieces: ['mon ', 'and ', 'every ', 'twenty ', 'at ', 'the ', '1 ', '1/', 'a m ', 'Friday ', '1-'],
+  check(text) {
+    const readings = ['2027-01-06T10:00', '2028-02-29T23:59'].flatMap((writtenAt, dayFirst) => {
+      const reading = readDue(text, writtenAt, () => dayFirst === 1)?.reading;
+      if (!reading) return [];
+      const { dueDate, dueTime, repeat } = reading;
+      assert.deepEqual(checkDue(reading), { dueDate, dueTime, repeat });
+      assert(dueDate >= writtenAt.slice(0, 10), `${dueDate} is past`);
+      assert(dueDate <= (repeat?.until ?? dueDate), 'The repeat ends before it starts');
+      return [reading];
+    });
+    return { accepted: readings.length > 0 };
+  },
+};
+
+export const addresses: Target = {
+  ...NOTE,
+  valid: words,
+  pieces: ['https://', 'www.', 'https://a ', 'www.a.b ', '@', 'a@', '?', '#a ', 'https://a/)'],
+  check(text) {
+    const found = findAddresses(text);
+    for (const { start, end, url } of found) {
+      assert(/^https?:\/\/\S+$/i.test(url) && url.endsWith(text.slice(start, end)), url);
+      partsOf(url);
+    }
+    partsOf(`https://${text}`);
+    isBareAddress(text);
+    assert.match(fileNamer()(text), /^[^\p{Cc}\\/:*?"<>|.][^\p{Cc}\\/:*?"<>|]*\.md$/u);
+    return { accepted: found.length > 0 };
+  },
+};
+
+export const hashtags: Target = {
+  ...NOTE,
+  valid: words,
+  pieces: [' #a', ' #a§', 'a-', '#a/', ' www.a.b #a', ' of'],
+  check(text) {
+    const names = hashtagsOf(text);
+    for (const name of names) assert.equal(parseTagName(name), name);
+    const tags = names.map((name) => ({ name }));
+    assert(text.includes(wordsBesideTags(text, tags)), 'The words shown are not the note’s');
+    assert(text.endsWith(unfinishedHashtag(text) ?? ''));
+    return { accepted: names.length > 0 };
+  },
+};
+
+export const checklists: Target = {
+  ...NOTE,
+  valid: fc.oneof(words, shaped`Buy: ${several(wordOf('milk (2,3) eggs and'), ', ')}.`),
+  pieces: ['- [ ] ', '\n- [x] a', 'a, ', '(a, ', ' and ', 'a,', '\na', '1. ', '```\n', ' #a'],
+  check(text) {
+    blocksOf(text);
+    looksLikeList(text);
+    const list = asChecklist(text);
+    const [item] = itemsOf(list);
+    if (!item) return { accepted: false };
+    const ticked = withTick(list, item.line, !item.checked);
+    assert.deepEqual(itemsOf(ticked)[0], { ...item, checked: !item.checked });
+    assert.equal(itemsOf(withLabel(list, item.line, 'new'))[0]?.label, 'new');
+    return { accepted: true };
+  },
+};
