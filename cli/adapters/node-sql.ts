@@ -4,6 +4,10 @@ import Database from 'better-sqlite3';
 /** How long a command waits for another one that is writing to the same notes. */
 const LOCK_WAIT_MS = 30_000;
 
+/** The driver would store half an emoji as invalid UTF-8, which reads back as three characters. */
+const wellFormed = (params: readonly SqlValue[]): SqlValue[] =>
+  params.map((value) => (typeof value === 'string' ? value.replace(/\p{Cs}/gu, '\ufffd') : value));
+
 /**
  * The last connection to close empties the log into the database, unless it is read-only. So one
  * that is read-only holds the file meanwhile, which it does even if its read fails.
@@ -29,13 +33,13 @@ export function openNodeSql(file: string, { toRescue } = { toRescue: false }): D
   return {
     async query(statement, params) {
       const prepared = statements.get(statement);
-      if (prepared.reader) return prepared.raw().all(params);
-      prepared.run(params);
+      if (prepared.reader) return prepared.raw().all(wellFormed(params));
+      prepared.run(wellFormed(params));
       return [];
     },
     async runEach(statement, paramLists) {
       const prepared = statements.get(statement);
-      for (const params of paramLists) prepared.run(params);
+      for (const params of paramLists) prepared.run(wellFormed(params));
     },
     async exec(script) {
       database.exec(script);

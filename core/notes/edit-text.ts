@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { wokenBy, type Job } from '../jobs/job';
 import { hashtagsOf } from '../model/hashtags';
 import type { Note } from '../model/note';
-import { isBlank, textProblem } from '../model/note-text';
+import { isBlank, storable, textProblem } from '../model/note-text';
 import { tagKey } from '../model/tag';
 import type { Context } from '../store/context';
 import { requireNotes, writeUserChanges } from '../store/edit-notes';
@@ -84,7 +84,8 @@ export function createTextEditing(context: Context, keepCopy: KeepCopy): TextEdi
     editText: (id, text, typedOver) =>
       context.store.write(async (tx) => {
         for (const note of await requireNotes(tx, [id])) {
-          await saveTyped(tx, context, keepCopy, note, { text, typedOver: typedOver ?? note.text });
+          const typing = { text: storable(text), typedOver: storable(typedOver ?? note.text) };
+          await saveTyped(tx, context, keepCopy, note, typing);
         }
       }),
     finishEditing: (id) => finishEditing(context, id),
