@@ -30,6 +30,7 @@ export * from './tasks';
 export * from './trash';
 export * from './widgets';
 
+export { splitText } from './backup/import/fit-note';
 export type { CaptureOptions } from './notes/capture';
 export type { NoteCounts } from './notes/list-notes';
 export { highlight, type Highlight } from './search/highlight';

@@ -37,6 +37,8 @@ test('the last seven backups of the web app are kept in the data folder, and giv
   expect(JSON.parse((await ask('POST', '')).body)).toEqual(stored().reverse());
   expect(await ask('POST', `/${nameFor(9)}`)).toEqual({ status: 200, body: 'day 9' });
   expect((await ask('POST', `/${nameFor(1)}`)).status).toBe(404);
+  expect((await ask('DELETE', `/${nameFor(3)}`)).status).toBe(204);
+  expect(stored()).toEqual([4, 5, 6, 7, 8, 9].map(nameFor));
 });
 
 test('only the app’s own page can read or write them', async () => {
@@ -53,6 +55,7 @@ test('only the app’s own page can read or write them', async () => {
       ['POST', `/${nameFor(1)}`],
       ['GET', `/${nameFor(1)}`],
       ['PUT', `/${nameFor(2)}`],
+      ['DELETE', `/${nameFor(1)}`],
     ]) {
       expect(await ask(method!, path!, '', headers)).toEqual({ status: 403, body: '' });
     }

@@ -30,8 +30,8 @@ async function keep(request: IncomingMessage, folder: BackupFolder, name: string
 }
 
 /**
- * Keeps the web app's automatic backups. PUT stores one; POST lists them or gives one back, since a
- * browser leaves its origin out of a GET.
+ * Keeps the web app's automatic backups. PUT stores one and DELETE removes it; POST lists them or
+ * gives one back, since a browser leaves its origin out of a GET.
  */
 export async function answerBackups(
   request: IncomingMessage,
@@ -41,7 +41,7 @@ export async function answerBackups(
   const end = (status: number): void =>
     void response.writeHead(status, { Connection: 'close' }).end();
   if (!isFromOwnPage(request, own)) return end(403);
-  if (request.method !== 'POST' && request.method !== 'PUT') return end(405);
+  if (!['POST', 'PUT', 'DELETE'].includes(request.method ?? '')) return end(405);
 
   const folder = backupFolder(path);
   const names = backupsAmong(await folder.list()).map(({ name }) => name);
@@ -51,6 +51,7 @@ export async function answerBackups(
   const [backup] = backupsAmong([request.url?.slice(`${BACKUPS_PATH}/`.length) ?? '']);
   if (!backup) return end(404);
   if (request.method === 'PUT') return end(await keep(request, folder, backup.name));
+  if (request.method === 'DELETE') return folder.remove(backup.name).then(() => end(204));
   if (!names.includes(backup.name)) return end(404);
   await pipeline(createReadStream(join(path, backup.name)), response.writeHead(200, PRIVATE_JSON));
 }

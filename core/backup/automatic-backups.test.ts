@@ -123,6 +123,23 @@ describe('with copies outside the storage', () => {
     expect(await cleared.core.backup.foundAfterLoss()).toBeNull();
   });
 
+  test('deleting the older backups leaves erased text nowhere, and one backup of the rest', async () => {
+    const server = createServer();
+    const app = await server.browser();
+    const { id } = await app.add('a secret');
+    await wait(app);
+    await app.add('kept');
+    await wait(app, DAY);
+    await app.core.notes.remove([id]);
+    await app.core.trash.empty();
+    await app.core.backup.deleteOlder();
+    expect(await listed(app)).toEqual(['01-07: 1']);
+
+    const cleared = await server.browser();
+    await cleared.core.backup.restore((await cleared.core.backup.foundAfterLoss())!.name);
+    expect((await cleared.list()).map(({ text }) => text)).toEqual(['kept']);
+  });
+
   test('an app that starts anew never replaces the backups of the one before', async () => {
     const server = createServer();
     const before = await server.browser();

@@ -33,7 +33,13 @@ export interface AutomaticPorts extends Pacing {
   readonly backupCopies?: BackupCopies;
 }
 
-async function survey(db: Db): Promise<{ last?: State; change: number; notes: number }> {
+interface Survey {
+  readonly last?: State;
+  readonly change: number;
+  readonly notes: number;
+}
+
+async function survey(db: Db): Promise<Survey> {
   const last = stateSchema.safeParse(await readDeviceValue(db, KEY)).data;
   return { last, change: await changeCount(db), notes: await countNotes(db) };
 }
@@ -41,7 +47,7 @@ async function survey(db: Db): Promise<{ last?: State; change: number; notes: nu
 export function createAutomaticBackups(
   context: Context,
   ports: AutomaticPorts,
-): { backUpIfDue: () => Promise<void>; job: Job } {
+): { backUpIfDue: () => Promise<void>; deleteOlder: () => Promise<void>; job: Job } {
   const { store, clock, newId } = context;
   const { backupFolder: folder, backupCopies: copies } = ports;
   const remember = (state: State): Promise<void> =>
@@ -56,17 +62,35 @@ export function createAutomaticBackups(
     }
   }
 
+  async function backUp({ last, change, notes }: Survey): Promise<string> {
+    const installation = last?.installation ?? newId().slice(0, 8);
+    const name = backupName({ madeAt: localNow(clock), notes, installation });
+    await write(name);
+    await remember({ installation, name, change, copied: (await copies?.keep(name)) ?? false });
+    return name;
+  }
+
+  /** The new one comes first, so that there is never a moment with none. */
+  async function deleteOlder(): Promise<void> {
+    const now = await store.read(survey);
+    const fresh = now.notes > 0 ? await backUp(now) : null;
+    for (const shelf of copies ? [folder, copies] : [folder]) {
+      for (const { name } of backupsAmong(await shelf.list())) {
+        if (name !== fresh) await shelf.remove(name);
+      }
+    }
+    // An empty commit, by which a live list of the backups hears of it.
+    await store.write(() => Promise.resolve());
+  }
+
   /** An app with no notes or no changes writes nothing, so that it pushes no good backup out. */
   async function backUpIfDue(): Promise<void> {
-    const { last, change, notes } = await store.read(survey);
-    const madeAt = localNow(clock);
+    const now = await store.read(survey);
+    const { last, change, notes } = now;
     const [previous] = backupsAmong(last ? [last.name] : []);
-    const isDue = !!copies || !previous || dateOf(previous.madeAt) !== dateOf(madeAt);
+    const isDue = !!copies || !previous || dateOf(previous.madeAt) !== dateOf(localNow(clock));
     if (notes > 0 && change !== last?.change && isDue) {
-      const installation = last?.installation ?? newId().slice(0, 8);
-      const name = backupName({ madeAt, notes, installation });
-      await write(name);
-      await remember({ installation, name, change, copied: (await copies?.keep(name)) ?? false });
+      await backUp(now);
     } else if (last && !last.copied && (await copies?.keep(last.name))) {
       await remember({ ...last, copied: true });
     }
@@ -87,5 +111,5 @@ export function createAutomaticBackups(
     waiting = true;
   };
 
-  return { backUpIfDue, job };
+  return { backUpIfDue, deleteOlder, job };
 }

@@ -13,14 +13,14 @@ export interface FileSink {
 export interface BackupShelf {
   list(): Promise<string[]>;
   open(name: string): Promise<PickedFile>;
+  /** Does nothing if there is no such file. */
+  remove(name: string): Promise<void>;
 }
 
 /** The app's own folder for automatic backups, and for an import between its check and its save. */
 export interface BackupFolder extends BackupShelf {
   /** A `scratch` file is of no use after a crash, so nothing need wait until it is on the disk. */
   create(name: string, options?: { readonly scratch: boolean }): Promise<FileSink>;
-  /** Does nothing if there is no such file. */
-  remove(name: string): Promise<void>;
 }
 
 /** Copies outside the app's storage, which outlive it. */

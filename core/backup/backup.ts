@@ -43,6 +43,8 @@ export interface Backup {
   foundAfterLoss(): Promise<AutomaticBackup | null>;
   /** Makes today's automatic backup now. For a client that ends before the job would. */
   backUpIfDue(): Promise<void>;
+  /** Makes an automatic backup now and deletes all others, with the erased text that they hold. */
+  deleteOlder(): Promise<void>;
 }
 
 export function createBackup(
@@ -52,7 +54,7 @@ export function createBackup(
 ): { backup: Backup; job: Job } {
   const { store, clock } = context;
   const { backupFolder, backupCopies, media } = ports;
-  const { backUpIfDue, job } = createAutomaticBackups(context, ports);
+  const { job, ...automatic } = createAutomaticBackups(context, ports);
   const copied = async (): Promise<string[]> => (await backupCopies?.list()) ?? [];
 
   const backup: Backup = {
@@ -78,7 +80,7 @@ export function createBackup(
       const isUntouched = (await store.read(changeCount)) === 0;
       return isUntouched ? (backupsAmong(await copied())[0] ?? null) : null;
     },
-    backUpIfDue,
+    ...automatic,
   };
   return { backup, job };
 }

@@ -38,7 +38,7 @@ export function findingsOf(report: RecoveryReport, when: (time: LocalTime) => st
     !settingsKept && {
       about: 'settings',
       title: 'Settings were reset',
-      detail: 'They could not be read.',
+      detail: 'They could not be read, and neither could a subscription.',
     },
   ];
   return [aboutNotes(report, when), ...others.filter((finding) => finding !== false)];

@@ -26,7 +26,7 @@ vi.mock('expo-sqlite', () => ({
 describe.each([
   ['the command line', async () => openNodeSql(':memory:')],
   ['the browser', async () => wasmSql(new (await initSqlite()).oo1.DB(':memory:'))],
-  ['the phone', openPhoneSql],
+  ['the phone', () => openPhoneSql('notes.db')],
 ])('the SQL driver of %s', (_, open) => {
   test('returns every kind of value as it was stored', async () => {
     const sql = await open();
@@ -39,6 +39,11 @@ describe.each([
     const stored = (await sql.query('SELECT v FROM t', [])).flat();
     expect(stored.map((v) => (v instanceof Uint8Array ? new Uint8Array(v) : v))).toEqual(values);
     await sql.close();
+  });
+
+  test('stores half an emoji as one replacement character', async () => {
+    const sql = await open();
+    expect(await sql.query('SELECT ?', ['a\ud83db'])).toEqual([['a\ufffdb']]);
   });
 
   test('a statement that failed can be run again', async () => {

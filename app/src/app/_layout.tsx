@@ -1,4 +1,9 @@
+import { ScreenFailure } from '../screens/shell/screen-failure';
+
 export { RootLayout as default, ErrorBoundary } from '../boot/root-layout';
 
-/** A note opened by its address still has the tabs behind it. */
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // A note opened by its address still has the tabs behind it.
+  anchor: '(tabs)',
+  screenErrorBoundary: ScreenFailure,
+};

@@ -1,8 +1,10 @@
+import { isDamage } from '@notesort/core';
 import { useFonts } from 'expo-font';
 import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
+import { RecoveryScreen } from '../screens/recovery/recovery-screen';
 import { FailureScreen } from '../screens/shell/failure-screen';
 import { FONTS } from '../ui/fonts';
 import { RunningApp } from './running-app';
@@ -19,6 +21,8 @@ export function RootLayout(): ReactNode {
     <Revealed>
       {startup.state === 'open' ? (
         <RunningApp core={startup.core} />
+      ) : isDamage(startup.error) ? (
+        <RecoveryScreen reopen={startup.retry} />
       ) : (
         <FailureScreen {...startup} />
       )}

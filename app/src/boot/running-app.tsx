@@ -7,6 +7,7 @@ import { CoreProvider, useCore } from '../data/core-provider';
 import { problemMessage } from '../data/problem-message';
 import { useAccess } from '../data/use-access';
 import { useCaptureButtons } from '../screens/arrivals/use-capture-buttons';
+import { SheetGuard } from '../screens/shell/sheet-guard';
 import { Shell } from '../screens/shell/shell';
 import { useAppShortcuts } from '../screens/shortcuts/use-app-shortcuts';
 import { OverlayProvider, useOverlays } from '../ui/overlays';
@@ -17,7 +18,7 @@ const FIRST_PAINT_MS = 50;
 export function RunningApp({ core }: { core: Core }): ReactNode {
   return (
     <CoreProvider core={core}>
-      <OverlayProvider>
+      <OverlayProvider SheetGuard={SheetGuard}>
         <Shell />
         <FileDrops />
         <Background />

@@ -1,39 +1,33 @@
-import { createCore, explainStorageError, type Core } from '@notesort/core';
-import { randomUUID } from 'expo-crypto';
+import { openNotes, type Core, type UserError } from '@notesort/core';
 import { AppState } from 'react-native';
-import { media } from '../adapters/media/media';
-import { backupPorts } from '../adapters/backup/backup-ports';
 import { clock } from '../adapters/clock/clock';
 import { createDeviceCalendar } from '../adapters/device-calendar/device-calendar';
 import { extensions } from '../adapters/extensions/extensions';
 import { onReconnect, previewer } from '../adapters/links/previewer';
 import { createNotifier } from '../adapters/notifier/notifier';
-import { pause } from '../adapters/pause/pause';
 import { region } from '../adapters/region/region';
-import { openSql } from '../adapters/sql/open-sql';
+import { storagePorts } from '../adapters/storage-ports';
 import { syncPorts } from '../adapters/sync/sync-ports';
 import { systemSorter } from '../adapters/system-sorter/system-sorter';
 import { loadWeights } from '../adapters/weights/load-weights';
 import { widgetHost } from '../widgets/widget-host';
 
-async function open(): Promise<Core> {
-  const core = await createCore({
-    sql: await openSql(),
-    clock,
+type OnDamage = (damage: UserError) => void;
+
+async function open(onDamage: OnDamage): Promise<Core> {
+  const ports = {
+    ...storagePorts,
     notifier: createNotifier(clock),
     deviceCalendar: createDeviceCalendar(clock),
     region,
-    media,
-    ...backupPorts,
     ...syncPorts,
     previewer,
     intakeQueue: extensions?.queue,
     widgetHost,
-    newId: randomUUID,
-    pause,
     systemSorter,
     loadWeights,
-  });
+  };
+  const core = await openNotes(ports, onDamage);
   AppState.addEventListener('change', (state) => {
     if (state === 'active') core.wake('foreground');
   });
@@ -42,11 +36,28 @@ async function open(): Promise<Core> {
 }
 
 let opening: Promise<Core> | undefined;
+let damaged: { damage: UserError; closed: Promise<void> | undefined } | undefined;
+let tellScreens: OnDamage | undefined;
 
-/** The one core of this process, on this platform's adapters. After a failure it tries anew. */
-export function startCore(): Promise<Core> {
-  return (opening ??= open().catch((failure: unknown) => {
+function closeDamaged(damage: UserError): void {
+  damaged = { damage, closed: opening?.then((core) => core.close()) };
+  opening = undefined;
+  tellScreens?.(damage);
+}
+
+/**
+ * The one core of this process, on this platform's adapters. After a failure it tries anew. After
+ * damage only the screens, which give `onDamage`, may: no task opens the notes during a recovery.
+ */
+export async function startCore(onDamage?: OnDamage): Promise<Core> {
+  tellScreens = onDamage ?? tellScreens;
+  if (damaged) {
+    if (!onDamage) throw damaged.damage;
+    await Promise.allSettled([damaged.closed]);
+    damaged = undefined;
+  }
+  return (opening ??= open(closeDamaged).catch((failure: unknown) => {
     opening = undefined;
-    throw explainStorageError(failure);
+    throw failure;
   }));
 }

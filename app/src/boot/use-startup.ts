@@ -13,12 +13,9 @@ export function useStartup(): Startup {
   const waiting = startup.state === 'opening';
   useEffect(() => {
     if (!waiting) return;
-    startCore().then(
-      (core) => setStartup({ state: 'open', core }),
-      (error: unknown) => {
-        setStartup({ state: 'failed', error, retry: () => setStartup({ state: 'opening' }) });
-      },
-    );
+    const fail = (error: unknown): void =>
+      setStartup({ state: 'failed', error, retry: () => setStartup({ state: 'opening' }) });
+    startCore(fail).then((core) => setStartup({ state: 'open', core }), fail);
   }, [waiting]);
   return startup;
 }

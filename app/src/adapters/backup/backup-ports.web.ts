@@ -18,15 +18,18 @@ async function namesOnServer(): Promise<string[] | null> {
   return Array.isArray(names) ? names.map(String) : null;
 }
 
+function outOfReach(): never {
+  throw new UserError('storage-failed', 'That backup is kept by notesort. Start it and try again.');
+}
+
 const serverCopies: BackupCopies = {
   list: async () => (await namesOnServer()) ?? [],
   async open(name) {
     const response = await ask(`/${name}`, { method: 'POST' });
-    if (response) return pickedBlob(await response.blob(), name);
-    throw new UserError(
-      'storage-failed',
-      'That backup is kept by notesort. Start it and try again.',
-    );
+    return pickedBlob(await (response ?? outOfReach()).blob(), name);
+  },
+  async remove(name) {
+    if (!(await ask(`/${name}`, { method: 'DELETE' }))) outOfReach();
   },
   async keep(name) {
     if ((await namesOnServer()) === null) return false;

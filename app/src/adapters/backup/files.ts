@@ -4,6 +4,8 @@ import { shareAsync } from 'expo-sharing';
 import { fileSink, pickedFile } from './device-files';
 import { FILE_TYPES, type Transfer } from './transfer';
 
+const exported = (): Directory => new Directory(Paths.cache, 'export');
+
 export const files: Transfer = {
   async pick() {
     // Any type: systems know none for .enex. A copy, since a provider's stream may not seek.
@@ -18,11 +20,14 @@ export const files: Transfer = {
       discard: () => copies.forEach(({ file }) => file.exists && file.delete()),
     };
   },
-  async begin(name, format) {
+  async forget() {
+    if (exported().exists) exported().delete();
+  },
+  async begin(name, type) {
     // On Android the receiving app may read the file after the sheet has closed, so it stays.
-    const folder = new Directory(Paths.cache, 'export');
-    if (folder.exists) folder.delete();
-    const { mimeType, UTI } = FILE_TYPES[format];
+    await files.forget();
+    const folder = exported();
+    const { mimeType, UTI } = FILE_TYPES[type];
     return {
       sink: await fileSink(folder, name),
       deliver: () => shareAsync(new File(folder, name).uri, { mimeType, UTI }),

@@ -44,9 +44,12 @@ export const files: Transfer = {
     const { assets } = await getDocumentAsync({ multiple: true, base64: false });
     return toPicked((assets ?? []).flatMap(({ file }) => file ?? []));
   },
+  async forget() {
+    for (const earlier of await exported.list()) await exported.remove(earlier);
+  },
   async begin(name) {
     // A page is not told when its download ends, so each export's file stays until the next.
-    for (const earlier of await exported.list()) await exported.remove(earlier);
+    await files.forget();
     return {
       sink: await exported.create(name),
       async deliver() {

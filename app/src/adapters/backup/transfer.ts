@@ -1,8 +1,8 @@
-import type { BackupFormat, FileSink, PickedFile } from '@notesort/core';
+import type { FileSink, PickedFile } from '@notesort/core';
 
 export const FILE_TYPES = {
-  json: { extension: 'json', mimeType: 'application/json', UTI: 'public.json' },
-  markdown: { extension: 'zip', mimeType: 'application/zip', UTI: 'public.zip-archive' },
+  json: { mimeType: 'application/json', UTI: 'public.json' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 } as const;
 
 export interface Picked {
@@ -27,7 +27,9 @@ export interface Transfer {
   /** No files if the user cancelled. */
   pick(): Promise<Picked>;
   /** Replaces the app's copy of the export before it. */
-  begin(name: string, format: BackupFormat): Promise<Outgoing>;
+  begin(name: string, type: keyof typeof FILE_TYPES): Promise<Outgoing>;
+  /** Removes the app's copy of the last export. */
+  forget(): Promise<void>;
   /** Only a browser has drops. Returns the way to stop listening. */
   listenForDrops(listener: FileDropListener): () => void;
 }

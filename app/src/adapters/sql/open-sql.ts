@@ -1,14 +1,17 @@
-import { createStatementCache, type Sql, type SqlValue } from '@notesort/core';
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { createStatementCache, type DatabaseConnection, type SqlValue } from '@notesort/core';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 /** On iOS expo-sqlite binds text as a C string, so a NUL would cut off all that follows it. */
 function bindable(value: SqlValue): SqlValue {
   return typeof value === 'string' ? value.replaceAll('\0', '\ufffd') : value;
 }
 
+/** expo-sqlite cannot close a database without emptying its log, and closes any that is let go. */
+const abandoned: SQLiteDatabase[] = [];
+
 /** SQLite on the phone. Every call is asynchronous, so none holds up the interface. */
-export async function openSql(): Promise<Sql> {
-  const database = await openDatabaseAsync('notes.db', {
+export async function openSql(name: string): Promise<DatabaseConnection> {
+  const database = await openDatabaseAsync(name, {
     useNewConnection: true,
     // That sweep also finalizes the statements that FTS5 holds, which then frees them again.
     finalizeUnusedStatementsBeforeClosing: false,
@@ -33,16 +36,22 @@ export async function openSql(): Promise<Sql> {
     return result.getAllAsync();
   }
 
+  async function release(): Promise<void> {
+    statements.clear();
+    await releasing;
+  }
+
   return {
     query,
     async runEach(statement, paramLists) {
       for (const params of paramLists) await query(statement, params);
     },
     exec: (script) => database.execAsync(script),
-    async close() {
-      statements.clear();
-      await releasing;
-      await database.closeAsync();
+    close: () => release().then(() => database.closeAsync()),
+    async abandon() {
+      abandoned.push(database);
+      await release();
+      if (await database.isInTransactionAsync()) await database.execAsync('ROLLBACK');
     },
   };
 }

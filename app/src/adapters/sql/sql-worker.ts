@@ -7,6 +7,9 @@ import { wasmSql } from './wasm-sql';
 /** After a reload, the page before this one may take a moment to let go of the file. */
 const LOCK_WAIT_MS = 1500;
 
+/** Itself, its log, a journal while it is made, and one to spare. */
+const FILES_PER_DATABASE = 4;
+
 /** Only one tab can hold the file. The lock is held for as long as this worker lives. */
 function takeLock(): Promise<boolean> {
   return new Promise((resolve) => {
@@ -21,6 +24,13 @@ function takeLock(): Promise<boolean> {
 // else in this worker removes a file, so removal is taken away.
 FileSystemDirectoryHandle.prototype.removeEntry = () => Promise.resolve();
 
+// As it starts, the pool also tries out a new file with a random name. A full disk would refuse that
+// one, and keep the notes from being read, so the same file serves every time.
+const { getFileHandle } = FileSystemDirectoryHandle.prototype;
+FileSystemDirectoryHandle.prototype.getFileHandle = function (name, options) {
+  return getFileHandle.call(this, name.replace(/^(\.opfs-sahpool-sync-check)-.*/, '$1'), options);
+};
+
 // The script's export is a bare loader without the SQLite API; this global is the whole one.
 declare function sqlite3InitModule(options: { wasmBinary: ArrayBuffer }): Promise<Sqlite3Static>;
 
@@ -29,18 +39,37 @@ async function loadSqlite(wasmUrl: string): Promise<Sqlite3Static> {
   return sqlite3InitModule({ wasmBinary: await (await fetch(wasmUrl)).arrayBuffer() });
 }
 
+/** The files of SQLite's pool, by their plain names. */
+export interface Pool {
+  list(): Promise<string[]>;
+  open(name: string): Promise<Sql>;
+  read(name: string): Promise<Blob>;
+  remove(name: string): Promise<void>;
+}
+
 /** Null if another tab has the notes open. */
-async function open(wasmUrl: string): Promise<Sql | null> {
+async function start(wasmUrl: string): Promise<Pool | null> {
   const [locked, sqlite] = await Promise.all([takeLock(), loadSqlite(wasmUrl)]);
   if (!locked) return null;
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: '/notesort' });
-  const database = new pool.OpfsSAHPoolDb('/notes.db');
-  // The pool never rolls back a journal left by a crash, so it is only safe with WAL, which it
-  // supports in this locking mode alone.
-  database.exec('PRAGMA locking_mode = EXCLUSIVE');
-  return proxy(wasmSql(database));
+  return proxy<Pool>({
+    list: async () => pool.getFileNames().map((path) => path.slice(1)),
+    async open(name) {
+      if (!pool.getFileNames().includes(`/${name}`)) {
+        await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE);
+      }
+      const database = new pool.OpfsSAHPoolDb(`/${name}`);
+      // The pool never rolls back a journal left by a crash, so it is only safe with WAL, which it
+      // supports in this locking mode alone.
+      database.exec('PRAGMA locking_mode = EXCLUSIVE');
+      return proxy(wasmSql(database));
+    },
+    read: async (name) =>
+      new Blob([(await pool.exportFile(`/${name}`)) as Uint8Array<ArrayBuffer>]),
+    remove: async (name) => void pool.unlink(`/${name}`),
+  });
 }
 
-export type OpenInWorker = typeof open;
+export type StartInWorker = typeof start;
 
-expose(open);
+expose(start);

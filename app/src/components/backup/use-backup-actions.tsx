@@ -11,7 +11,7 @@ import {
 import { useMemo } from 'react';
 
 import { files } from '../../adapters/backup/files';
-import { FILE_TYPES, type Picked } from '../../adapters/backup/transfer';
+import type { Picked } from '../../adapters/backup/transfer';
 import { useCore } from '../../data/core-provider';
 import { problemMessage } from '../../data/problem-message';
 import { useOverlays, type Overlays } from '../../ui/overlays';
@@ -80,8 +80,9 @@ function createActions(core: Core, { openSheet, closeSheet, showToast }: Overlay
   return {
     exportAs: (format) =>
       start('Export', async (options) => {
-        const name = `notesort-${dateOf(localNow(core.clock))}.${FILE_TYPES[format].extension}`;
-        const { sink, deliver } = await files.begin(name, format);
+        const type = format === 'json' ? 'json' : 'zip';
+        const name = `notesort-${dateOf(localNow(core.clock))}.${type}`;
+        const { sink, deliver } = await files.begin(name, type);
         const summary = await core.backup.export(format, sink, options);
         if (!summary) return null;
         await deliver();

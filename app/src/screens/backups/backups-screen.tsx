@@ -13,10 +13,12 @@ import { useOverlays } from '../../ui/overlays';
 import { Row } from '../../ui/row';
 import { ScrollColumn, StackScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { DamagedFiles } from './damaged-files';
+import { DeleteOlder } from './delete-older';
 
 const HOW_IT_WORKS =
   'One is made each day that your notes change, and the last seven are kept. They leave out ' +
-  'photos, which only an export has. A note that you erase stays in the older ones.';
+  'photos, which only an export has.';
 
 export function BackupsScreen(): ReactNode {
   const backups = useLive(['automatic-backups'], (core) => core.backup.automatic(), {
@@ -35,6 +37,8 @@ export function BackupsScreen(): ReactNode {
             ))}
           </Group>
         )}
+        {!!backups?.length && <DeleteOlder />}
+        <DamagedFiles />
       </ScrollColumn>
     </StackScreen>
   );

@@ -77,6 +77,17 @@ test('an automatic backup is listed, and restores after a question', async () =>
   expect(screen.getByText('2 restored, 3 unchanged')).toBeTruthy();
 });
 
+test('deleting the older backups leaves one, without the notes that were deleted', async () => {
+  const { app, deleteTwo } = await fiveNotes();
+  await app.core.backup.backUpIfDue();
+  await deleteTwo();
+  await renderApp(app, '/backups');
+  await press(app, 'Delete older backups');
+  await press(app, 'Delete them');
+  expect(screen.getAllByText(/^\d notes$/).map(({ children }) => children)).toEqual([['3 notes']]);
+  expect(await backupPorts.backupFolder.list()).toHaveLength(1);
+});
+
 test('a picked Markdown file keeps its date', async () => {
   const app = await createTestCore(backupPorts);
   await renderApp(app, '/settings');

@@ -15,13 +15,15 @@ import { GrowingInput } from '../../ui/growing-input';
 import type { Glyph } from '../../ui/icon';
 import { radius, space } from '../../ui/tokens';
 import { ChecklistEditor } from './checklist-editor';
+import { useKeepUnsaved } from './use-keep-unsaved';
 import { useLeaveGuard } from './use-leave-guard';
 import { useNoteText } from './use-note-text';
 
 /** The note's words. `children` are further rows of their slip. */
 export function TextSection({ note, children }: { note: Note; children: ReactNode }): ReactNode {
   const { text, problem, unsaved, type, toggle } = useNoteText(note);
-  useLeaveGuard(unsaved ? problem : undefined);
+  const giveUp = useKeepUnsaved(unsaved ? text : '');
+  useLeaveGuard(unsaved ? problem : undefined, giveUp);
   const makeChecklist = useMakeChecklist(note);
   const input = useRef<TextInput>(null);
   // Typing `- [ ]` must not take the editor away from under the caret.
