@@ -23,8 +23,11 @@ export async function isRecovered(sql: Sql): Promise<boolean> {
 
 async function holdsTheNotes(sql: Sql, number: number, ports: DatabasePorts): Promise<boolean> {
   if (number > 1) return isRecovered(sql);
-  // SQLite takes a file that was emptied or lost for a new database. Its backups say otherwise.
-  return (await formatVersion(sql)) > 0 || !backupsAmong(await ports.backupFolder.list())[0];
+  if ((await formatVersion(sql)) > 0) return true;
+  // SQLite takes a file that was emptied or lost for a new database. Its backups say otherwise,
+  // unless another process has made both just now.
+  const backups = backupsAmong(await ports.backupFolder.list());
+  return backups.length === 0 || (await formatVersion(sql)) > 0;
 }
 
 /** The database in use. Damage that shows at once is thrown; `onDamage` hears of any later. */
