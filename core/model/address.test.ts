@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isBareAddress, linkOf } from './address';
+import { isBareAddress, linkOf, partsOf } from './address';
 
 test.each([
   ['see https://example.org/a.', 'https://example.org/a'],
@@ -27,3 +27,7 @@ test.each([
   ['read https://example.org', false],
   ['https://example.org https://example.com', false],
 ])('%j is a bare address: %s', (text, bare) => expect(isBareAddress(text)).toBe(bare));
+
+test('a line break in a fragment does not make an address be searched over and over', () => {
+  expect(partsOf(`https://${'a'.repeat(200_000)}#b\nc`)?.fragment).toBe('#b\nc');
+});

@@ -160,3 +160,8 @@ test('the answer does not depend on how the page is cut into chunks', () => {
     { seed: 5, numRuns: 500 },
   );
 });
+
+test('a page of half a megabyte of spaces after “charset=” is read to its title', () => {
+  const meta = `<meta http-equiv="Content-Type" content="charset=${' '.repeat(500_000)};">`;
+  expect(read(`${meta}<title>Tides</title>`).title).toBe('Tides');
+});
