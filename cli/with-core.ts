@@ -12,7 +12,7 @@ async function offerRecovery(options: SharedOptions): Promise<UserError> {
     : '(there is no automatic backup)';
   return new UserError(
     'database-unreadable',
-    `The notes database in ${options.data} is damaged. It has been left as it is.\n` +
+    `The notes database in ${options.data} is damaged. It has been left as it is. ` +
       `Run “notesort recover” to make a new one from what can still be read ${sources}.`,
   );
 }

@@ -15,9 +15,7 @@ test('damage met in a write names the backup, and recover brings back what came 
 
   const refused = await run(['add', 'not saved']);
   expect([refused.status, refused.stdout]).toEqual([1, '']);
-  expect(refused.stderr).toMatch(
-    /^.*damaged.*\n.*notesort recover.*2027-01-06 10:00 \(1 note\).*\n$/,
-  );
+  expect(refused.stderr).toMatch(/^.*damaged.*notesort recover.*2027-01-06 10:00 \(1 note\).*\n$/);
 
   const { stdout, status } = await run(['recover']);
   expect(stdout).toContain('2 notes recovered. Every note could still be read.');
@@ -32,7 +30,7 @@ test('a file that is no database is kept, and with no backup recover starts afre
   const [file, junk] = [join(data, 'notes.db'), 'not a database '.repeat(100)];
   writeFileSync(file, junk);
   const { stderr, status } = await run(['add', 'buy milk']);
-  expect([status, stderr]).toEqual([1, expect.stringMatching(/damaged.*\n.*no automatic backup/)]);
+  expect([status, stderr]).toEqual([1, expect.stringMatching(/damaged.*no automatic backup/)]);
   expect(await json(['recover'])).toMatchObject([{ notes: 0, complete: false, backup: null }]);
   expect(await json(['add', 'buy milk'])).toHaveLength(1);
   expect(readFileSync(file, 'utf8')).toBe(junk);

@@ -16,6 +16,13 @@ async function wait({ core, clock }: BackupApp, ms = BACKUP_AFTER_MS) {
 const listed = async ({ core }: BackupApp) =>
   (await core.backup.automatic()).map(({ madeAt, notes }) => `${madeAt.slice(5, 10)}: ${notes}`);
 
+test('a command that backs up just as the job does makes no second backup', async () => {
+  const app = await createBackupApp();
+  await app.add('first');
+  await Promise.all([wait(app), app.core.backup.backUpIfDue()]);
+  expect(await listed(app)).toEqual(['01-06: 1']);
+});
+
 test('one backup is made a day, soon after launch or a change, and the last seven are kept', async () => {
   const app = await createBackupApp();
   await app.add('first');

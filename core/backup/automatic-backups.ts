@@ -96,12 +96,20 @@ export function createAutomaticBackups(
     }
   }
 
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  /** Two at once would write into the same file. */
+  function inTurn(work: () => Promise<void>): Promise<void> {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
   let waiting = false;
   let delay = BACKUP_AFTER_MS;
   const job: Job = async (run) => {
     if (wokenBy(run, 'timer')) {
       const started = clock.now().getTime();
-      await backUpIfDue();
+      await inTurn(backUpIfDue);
       const took = clock.now().getTime() - started;
       if (took > delay * RENEWAL_SHARE) delay = took / RENEWAL_SHARE;
       waiting = false;
@@ -111,5 +119,5 @@ export function createAutomaticBackups(
     waiting = true;
   };
 
-  return { backUpIfDue, deleteOlder, job };
+  return { backUpIfDue: () => inTurn(backUpIfDue), deleteOlder: () => inTurn(deleteOlder), job };
 }
