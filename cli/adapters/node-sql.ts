@@ -1,3 +1,4 @@
+/// <reference lib="es2024.string" />
 import { createStatementCache, type DatabaseConnection, type SqlValue } from '@notesort/core';
 import Database from 'better-sqlite3';
 
@@ -6,7 +7,7 @@ const LOCK_WAIT_MS = 30_000;
 
 /** The driver would store half an emoji as invalid UTF-8, which reads back as three characters. */
 const wellFormed = (params: readonly SqlValue[]): SqlValue[] =>
-  params.map((value) => (typeof value === 'string' ? value.replace(/\p{Cs}/gu, '\ufffd') : value));
+  params.map((value) => (typeof value === 'string' ? value.toWellFormed() : value));
 
 /**
  * The last connection to close empties the log into the database, unless it is read-only. So one
