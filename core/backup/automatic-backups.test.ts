@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { createFakeClock } from '../testing/fake-clock';
 import { createMemoryBackups } from '../testing/memory-backups';
 import { BACKUP_AFTER_MS } from './automatic-backups';
 import { backupName, outdatedBackups, scratchName } from './backup-names';
@@ -129,6 +130,29 @@ describe('with copies outside the storage', () => {
     expect(await cleared.contents()).toEqual(await before.contents());
     expect(await cleared.core.backup.foundAfterLoss()).toBeNull();
   });
+
+  test.each([
+    ['10 seconds', 10_000, 1_000_000],
+    ['hours, as the device slept,', 7_200_000, 3_600_000],
+  ])(
+    'a backup that took %s is renewed after a rest, which a relaunch does not end',
+    async (_, took, rest) => {
+      const clock = createFakeClock();
+      const backupCopies = {
+        ...createMemoryBackups(),
+        keep: async () => (clock.advance(took), true),
+      };
+      const before = await createBackupApp({ clock, backupCopies });
+      await before.add('a');
+      await wait(before);
+      const app = { ...before, ...(await before.restart()) };
+      await app.add('b');
+      await wait(app, rest - 1);
+      expect(await listed(app)).toEqual(['01-06: 1']);
+      await wait(app, 1);
+      expect(await listed(app)).toEqual(['01-06: 2']);
+    },
+  );
 
   test('deleting the older backups leaves erased text nowhere, and one backup of the rest', async () => {
     const server = createServer();

@@ -17,6 +17,8 @@ const KEY = 'automatic-backup';
 export const BACKUP_AFTER_MS = 5000;
 /** Renewing today's backup takes at most this share of the time, however many notes there are. */
 const RENEWAL_SHARE = 1 / 100;
+/** A device that sleeps in mid-backup makes it seem to take hours. */
+const LONGEST_REST_MS = 3_600_000;
 
 const stateSchema = z.object({
   installation: z.string(),
@@ -24,6 +26,9 @@ const stateSchema = z.object({
   /** The change counter when it was made. */
   change: z.number(),
   copied: z.boolean(),
+  /** When it was finished, and how long the next waits from then, also over a relaunch. */
+  endedAt: z.number(),
+  restMs: z.number(),
 });
 type State = z.infer<typeof stateSchema>;
 
@@ -65,8 +70,12 @@ export function createAutomaticBackups(
   async function backUp({ last, change, notes }: Survey): Promise<string> {
     const installation = last?.installation ?? newId().slice(0, 8);
     const name = backupName({ madeAt: localNow(clock), notes, installation });
+    const startedAt = clock.now().getTime();
     await write(name);
-    await remember({ installation, name, change, copied: (await copies?.keep(name)) ?? false });
+    const copied = (await copies?.keep(name)) ?? false;
+    const endedAt = clock.now().getTime();
+    const restMs = Math.min((endedAt - startedAt) / RENEWAL_SHARE, LONGEST_REST_MS);
+    await remember({ installation, name, change, copied, endedAt, restMs });
     return name;
   }
 
@@ -105,17 +114,16 @@ export function createAutomaticBackups(
   }
 
   let waiting = false;
-  let delay = BACKUP_AFTER_MS;
   const job: Job = async (run) => {
     if (wokenBy(run, 'timer')) {
-      const started = clock.now().getTime();
+      const { last } = await store.read(survey);
+      const restLeft = last ? last.restMs - Math.abs(clock.now().getTime() - last.endedAt) : 0;
+      if (restLeft > 0) return run.again(restLeft);
       await inTurn(backUpIfDue);
-      const took = clock.now().getTime() - started;
-      if (took > delay * RENEWAL_SHARE) delay = took / RENEWAL_SHARE;
       waiting = false;
       if (run.reasons.size === 1) return;
     }
-    if (!waiting) run.again(delay);
+    if (!waiting) run.again(BACKUP_AFTER_MS);
     waiting = true;
   };
 
