@@ -26,7 +26,19 @@ export default defineConfig(
     },
   },
   { files: tests, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
-  { files: ['app/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['app/**/*.{ts,tsx}'],
+    extends: [reactHooks.configs.flat.recommended],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ':matches(ArrayExpression, Property) > CallExpression[callee.name="useRef"]',
+          message: 'React Compiler would call this hook only once. Give it a line of its own.',
+        },
+      ],
+    },
+  },
   {
     // Metro, Babel and Jest load their configuration as CommonJS.
     files: ['app/*.js', 'app/targets/*/*.js', '*.cjs'],

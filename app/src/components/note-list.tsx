@@ -25,7 +25,7 @@ const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 const SETTLED_MS = 400;
 const DRAW_DISTANCE = 250;
 /** Cards that are kept for reuse are drawn again with every change of the list. */
-const SPARE_CARDS = 1;
+const SPARE_CARDS = 2;
 
 const halfGapOf = (grid: boolean): number => (grid ? space.md : space.sm) / 2;
 
@@ -53,7 +53,8 @@ export function NoteList(props: Props): ReactNode {
   const gutter = props.gutter ?? pane.gutter;
   const grid = layout === 'grid';
   const halfGap = halfGapOf(grid);
-  const columns = grid ? Math.max(2, Math.floor(pane.measure / GRID_COLUMN_WIDTH)) : 1;
+  const columns =
+    grid && !pane.cramped ? Math.max(2, Math.floor(pane.measure / GRID_COLUMN_WIDTH)) : 1;
   // The old results keep their marks until the new ones come, which spares drawing them twice.
   const query = useLatest(pages.stale ? undefined : (props.query ?? ''));
   const scene = [topic, columns, pages.stale, !pages.notes?.length].join();

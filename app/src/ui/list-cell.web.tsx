@@ -1,5 +1,5 @@
-import { useLayoutEffect, type ReactNode, type RefObject } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode, type RefObject } from 'react';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
 const AT_REST_MS = 150;
 
@@ -28,7 +28,7 @@ interface Props extends ViewProps {
  * FlashList leaves recycled rows in any order in the page, which is the order that the Tab key
  * and screen readers follow. These cells put themselves right once the list is at rest.
  */
-export function ListCell({ index, ref, ...rest }: Props): ReactNode {
+export function ListCell({ index, ref, onLayout, ...rest }: Props): ReactNode {
   useLayoutEffect(() => {
     const cell = ref.current;
     if (!(cell instanceof Element) || !cell.parentElement) return;
@@ -37,5 +37,15 @@ export function ListCell({ index, ref, ...rest }: Props): ReactNode {
     clearTimeout(timers.get(list));
     timers.set(list, setTimeout(putInOrder, AT_REST_MS, list));
   }, [index, ref]);
+
+  // A view's own `onLayout` also works out its place in the page, which is slow.
+  const resized = useEffectEvent(({ width, height }: DOMRectReadOnly) =>
+    onLayout?.({ nativeEvent: { layout: { width, height } } } as LayoutChangeEvent),
+  );
+  useEffect(() => {
+    const observer = new ResizeObserver(([entry]) => entry && resized(entry.contentRect));
+    if (ref.current instanceof Element) observer.observe(ref.current);
+    return () => observer.disconnect();
+  }, [ref]);
   return <View {...rest} ref={ref} />;
 }

@@ -1,9 +1,9 @@
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, Easing, Platform, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
 
-const useNativeDriver = Platform.OS !== 'web';
-const SETTLE_MS = 280;
-const BREATH_MS = 900;
+import { BREATH, FIRST_OPACITY, SETTLE_MS, type AppearProps } from './motion-values';
+
+const useNativeDriver = true;
 
 /** Runs an animation, or calls `skip` for someone who asked for reduced motion. Returns its stop. */
 function play(animation: Animated.CompositeAnimation, skip: () => void): () => void {
@@ -17,17 +17,6 @@ function play(animation: Animated.CompositeAnimation, skip: () => void): () => v
     stopped = true;
     animation.stop();
   };
-}
-
-interface AppearProps {
-  /** Off shows the children at once. Turning it on plays again, as a recycled row needs. */
-  animate?: boolean;
-  /** Where the children start, in points below their place. */
-  fromY?: number;
-  fromScale?: number;
-  /** Plain layout values: an animated view cannot take themed styles. */
-  style?: ViewStyle;
-  children: ReactNode;
 }
 
 /** Fades its children into place when it mounts. */
@@ -45,7 +34,9 @@ export function Appear(props: AppearProps): ReactNode {
     progress.interpolate({ inputRange: [0, 1], outputRange: [from, to] });
   const transform = [{ translateY: between(fromY, 0) }, { scale: between(fromScale, 1) }];
   return (
-    <Animated.View style={{ ...style, opacity: progress, transform }}>{children}</Animated.View>
+    <Animated.View style={{ ...style, opacity: between(FIRST_OPACITY, 1), transform }}>
+      {children}
+    </Animated.View>
   );
 }
 
@@ -54,8 +45,10 @@ export function Breathe({ children }: { children: ReactNode }): ReactNode {
   const [opacity] = useState(() => new Animated.Value(1));
   useEffect(() => {
     const to = (toValue: number): Animated.CompositeAnimation =>
-      Animated.timing(opacity, { toValue, duration: BREATH_MS, useNativeDriver });
-    return play(Animated.loop(Animated.sequence([to(0.6), to(1)])), () => opacity.setValue(1));
+      Animated.timing(opacity, { toValue, duration: BREATH.ms, useNativeDriver });
+    return play(Animated.loop(Animated.sequence([to(BREATH.opacity), to(1)])), () =>
+      opacity.setValue(1),
+    );
   }, [opacity]);
   return <Animated.View style={{ opacity }}>{children}</Animated.View>;
 }

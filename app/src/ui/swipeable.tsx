@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, Easing, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -28,6 +28,8 @@ interface Props {
 
 const SLOP = 12;
 const ARMED_AT = { share: 0.4, most: 110 };
+/** A row is measured when it is first dragged, so that drawing a list measures none. */
+const UNMEASURED_WIDTH = 400;
 const SLIDE_MS = 160;
 /** A row that is still here by then, since its action failed, slides back. */
 const GIVE_UP_MS = 1500;
@@ -42,7 +44,8 @@ interface Swipe {
 export function Swipeable(props: Props): ReactNode {
   const { rightwards, leftwards, enabled, version, onArmed, children } = props;
   const [offset] = useState(() => new Animated.Value(0));
-  const [width, setWidth] = useState(0);
+  const row = useRef<View>(null);
+  const [width, setWidth] = useState(UNMEASURED_WIDTH);
   const [swipe, setSwipe] = useState<Swipe>();
   if (swipe && swipe.version !== version) setSwipe(undefined);
   const actionOn = (side: number): SwipeAction => (side > 0 ? rightwards : leftwards);
@@ -67,7 +70,10 @@ export function Swipeable(props: Props): ReactNode {
 
   const dragProps = useDrag({
     begins: ({ dx, dy }) => enabled && !swipe && Math.abs(dx) > Math.max(SLOP, 2 * Math.abs(dy)),
-    onStart: () => setSwipe({ side: 1, stage: 'moving', version }),
+    onStart() {
+      row.current?.measure((_x, _y, measured) => setWidth(measured));
+      setSwipe({ side: 1, stage: 'moving', version });
+    },
     onMove(drag) {
       offset.setValue(drag.dx);
       const [side, stage] = [drag.dx < 0 ? -1 : 1, isArmed(drag) ? 'armed' : 'moving'] as const;
@@ -85,11 +91,7 @@ export function Swipeable(props: Props): ReactNode {
   });
 
   return (
-    <View
-      {...dragProps}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[styles.row, swipe && styles.clipped]}
-    >
+    <View {...dragProps} ref={row} style={[styles.row, swipe && styles.clipped]}>
       {swipe && <Underlay {...swipe} action={actionOn(swipe.side)} />}
       <Animated.View style={{ transform: [{ translateX: offset }] }}>{children}</Animated.View>
       {/* A mouse button that comes up over the child would click it. */}

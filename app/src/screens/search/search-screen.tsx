@@ -17,7 +17,7 @@ import { useDebounced } from '../../ui/use-debounced';
 import { SearchField } from './search-field';
 import { SearchSummary } from './search-summary';
 
-const DEBOUNCE_MS = 120;
+const DEBOUNCE_MS = 60;
 const EVERY_RESULT = { limit: 1e9 };
 
 export function SearchScreen(): ReactNode {
