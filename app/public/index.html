@@ -42,6 +42,11 @@
       textarea:focus-visible {
         outline: none;
       }
+      /* What takes the focus in a list scrolls clear of a toast or the selection bar. */
+      article [tabindex],
+      [role='checkbox'] {
+        scroll-margin-bottom: 88px;
+      }
       ::backdrop {
         background: none;
       }

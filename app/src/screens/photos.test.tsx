@@ -106,5 +106,5 @@ test('a photo taken while Android had closed the app arrives in the capture fiel
   const app = await renderApp();
   capture('the whiteboard');
   await settle(app);
-  expect(screen.getByRole('button', { name: '1 photo' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 photo')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { files } from '../../adapters/backup/files';
 import type { Picked } from '../../adapters/backup/transfer';
 import { EmptyState } from '../../ui/empty-state';
 import { useOverlays } from '../../ui/overlays';
-import { radius, space } from '../../ui/tokens';
+import { cover, radius, space } from '../../ui/tokens';
 import { MergeQuestion } from './merge-question';
 import { useBackupActions } from './use-backup-actions';
 
@@ -30,7 +30,7 @@ export function FileDrops(): ReactNode {
 
   if (!hovering) return null;
   return (
-    <View pointerEvents="none" style={styles.cover}>
+    <View role="status" pointerEvents="none" style={styles.cover}>
       <View style={styles.target}>
         <EmptyState
           glyph={FileDown}
@@ -45,8 +45,7 @@ export function FileDrops(): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   cover: {
-    position: 'absolute',
-    inset: 0,
+    ...cover,
     padding: space.lg,
     backgroundColor: theme.colors.paper,
   },

@@ -91,7 +91,7 @@ const styles = StyleSheet.create((theme) => ({
     padding: space.xs,
     borderRadius: radius.sheet,
     borderWidth: 1,
-    borderColor: theme.colors.rule,
+    borderColor: theme.colors.pencil,
     backgroundColor: theme.colors.slip,
     boxShadow: floatingShadow,
   },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { spokenAs } from '../../ui/spoken-as';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
 import { CardOpener } from '../card-opener';
@@ -45,9 +46,7 @@ export function CardPhotos({ note, compact, onOpen }: Props): ReactNode {
       {row}
     </CardOpener>
   ) : (
-    <View accessible role="img" aria-label={label}>
-      {row}
-    </View>
+    <View {...spokenAs(label)}>{row}</View>
   );
 }
 

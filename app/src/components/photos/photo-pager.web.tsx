@@ -36,14 +36,7 @@ export function PhotoPager({ photos, index, onIndex, stage }: PagerProps): React
   }, []);
 
   return (
-    <div
-      ref={strip}
-      role="group"
-      aria-label="Pictures"
-      tabIndex={0}
-      style={STRIP}
-      onScroll={(event) => onIndex(indexAt(event.currentTarget))}
-    >
+    <div ref={strip} style={STRIP} onScroll={(event) => onIndex(indexAt(event.currentTarget))}>
       {photos.map((photo, at) => (
         <ZoomablePhoto
           key={photo.id}

@@ -99,6 +99,7 @@ export function ZoomablePhoto({ photo, label, stage, current, near }: Props): Re
     <div
       ref={page}
       role="group"
+      aria-label="Plus and minus zoom, and the arrows move"
       aria-hidden={!current}
       tabIndex={current ? 0 : -1}
       onDoubleClick={(event) => zoomTo(zoomed ? 1 : DOUBLE_CLICK_ZOOM, event)}

@@ -8,6 +8,7 @@ import { Chip } from '../../ui/chip';
 import { Text } from '../../ui/text';
 import { radius, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { usePane } from '../../ui/use-pane';
 
 const NAMES = { year: 'Yearly', month: 'Monthly' } as const;
 
@@ -18,6 +19,7 @@ interface Props {
 }
 
 export function PlanChoice({ plans, chosen, onChoose }: Props): ReactNode {
+  const { cramped } = usePane();
   return (
     <View role="radiogroup" aria-label="Plan" style={styles.plans}>
       {plans.map(({ id, period, displayPrice, trial }) => {
@@ -31,7 +33,7 @@ export function PlanChoice({ plans, chosen, onChoose }: Props): ReactNode {
             style={[styles.plan, on && styles.chosen]}
           >
             <ItemBox checked={on} size={20} />
-            <View style={styles.name}>
+            <View style={styles.name(cramped)}>
               <Text variant="strong">{NAMES[period]}</Text>
               {trial && <Chip color="accent" label="Free trial" />}
             </View>
@@ -51,8 +53,10 @@ const styles = StyleSheet.create((theme) => ({
   plan: {
     minHeight: 60,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: space.md,
+    columnGap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.slip,
@@ -61,5 +65,12 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.slip,
   },
   chosen: { borderColor: theme.colors.accent },
-  name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  name: (cramped: boolean) => ({
+    flexGrow: 1,
+    flexBasis: cramped ? '80%' : 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  }),
 }));

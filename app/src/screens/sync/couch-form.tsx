@@ -36,12 +36,16 @@ interface Props {
 
 export function CouchForm({ last, action, onConnected }: Props): ReactNode {
   const { url = '', username = '' } = last?.kind === 'couchdb' ? last : {};
-  const [login, setLogin] = useState<CouchLogin>({ url, username, password: '' });
+  const untyped = { url, username, password: '' };
+  const [login, setLogin] = useState<CouchLogin>(untyped);
   const [shown, setShown] = useState(false);
-  const [nameField, passwordField] = [useRef<TextInput>(null), useRef<TextInput>(null)];
+  const nameField = useRef<TextInput>(null);
+  const passwordField = useRef<TextInput>(null);
   const { running, outcome, attempt, forget } = useAttempt<'test' | 'connect'>();
   const typed = login.url !== url || login.username !== username || login.password !== '';
-  useLeaveGuard(typed ? 'The address and login are kept only once you connect.' : undefined);
+  useLeaveGuard(typed ? 'The address and login are kept only once you connect.' : undefined, () =>
+    setLogin(untyped),
+  );
 
   const problem = outcome?.problem;
   const errorAt = (field?: keyof CouchLogin): string | undefined =>
@@ -88,7 +92,7 @@ export function CouchForm({ last, action, onConnected }: Props): ReactNode {
           {...bind('username')}
           ref={nameField}
           label="User name"
-          placeholder="Your name on the server"
+          placeholder="Your name there"
           autoComplete="username"
           enterKeyHint="next"
           onSubmitEditing={() => passwordField.current?.focus()}
@@ -149,5 +153,5 @@ const styles = StyleSheet.create({
   form: { gap: space.md },
   eye: { marginRight: -space.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, flexBasis: 150 },
+  button: { flexGrow: 1, minWidth: 150 },
 });

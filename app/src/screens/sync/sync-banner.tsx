@@ -33,7 +33,7 @@ function Strip({ message }: { message: string }): ReactNode {
     <View role="alert" style={styles.strip(gutter, wide)}>
       <Touchable role="link" onPress={() => router.navigate('/sync')} style={styles.link}>
         <Icon glyph={CloudAlert} size={18} color="amber" />
-        <Text variant="secondary" numberOfLines={2} style={styles.message}>
+        <Text variant="secondary" style={styles.message}>
           {message}
         </Text>
       </Touchable>
@@ -59,7 +59,7 @@ const styles = StyleSheet.create((theme, rt) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   message: { flex: 1 },
 }));
