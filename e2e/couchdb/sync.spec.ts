@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { expectNoViolations } from '../expect-no-violations';
+import { expectAccessible } from '../access/expect-accessible';
 import type { NotesortPage } from '../notesort-page';
 import { actOnSelection, button, select } from '../organising';
 import { quarters, storedPhotos } from '../sample-photos';
@@ -106,13 +106,10 @@ test('offline, a banner shows and a note waits, and it goes by itself on reconne
   await context.setOffline(true);
   await app.capture('Gate B12');
   await expect(alert(app)).toContainText('No connection');
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await app.page.emulateMedia({ colorScheme });
-    await expectNoViolations(app.page, `Banner, ${colorScheme}`);
-  }
+  await expectAccessible(app.page, 'sync banner');
   await alert(app).getByRole('link').click();
   await expect(app.page.getByRole('main').getByText(/ 1 waiting$/)).toBeVisible();
-  await expectNoViolations(app.page, 'Sync, failing');
+  await expectAccessible(app.page, 'Sync, failing');
 
   await context.setOffline(false);
   await expectUpToDate(app);
@@ -141,7 +138,7 @@ test('after Remove from cloud, the other profile keeps its notes and asks first'
   await expect(other.card('old door code')).toBeVisible();
   await alert(other).getByRole('link').click();
   await expect(other.page.getByText('Upload your notes again?')).toBeVisible();
-  await expectNoViolations(other.page, 'Sync, asking');
+  await expectAccessible(other.page, 'Sync, asking');
   expect(await exists()).toBe(false);
   await button(other, 'Upload again').click();
   await expectUpToDate(other);

@@ -1,0 +1,54 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../notesort-page';
+import { expectAccessible } from './expect-accessible';
+import { addSampleNotes, NOW } from './sample-notes';
+import { TOURS } from './screens';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' }, permissions: ['notifications'] });
+
+/** Runs in the page. It counts the browser's animations, and the frames of a scripted fade. */
+function countFades() {
+  const count = Object.assign(window, { fades: 0 });
+  addEventListener('animationstart', () => count.fades++);
+  new MutationObserver((changes) => {
+    count.fades += changes.filter(({ target }) =>
+      /^0\./.test((target as HTMLElement).style.opacity),
+    ).length;
+  }).observe(document, { subtree: true, attributeFilter: ['style'] });
+}
+const fades = (page: Page) => page.evaluate<number>('fades');
+
+test('a new card moves for someone who has not asked for reduced motion', async ({
+  unlaunched: app,
+  page,
+}) => {
+  await page.addInitScript(countFades);
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await app.launch();
+  await app.capture('buy milk');
+  await expect.poll(() => fades(page)).toBeGreaterThan(0);
+});
+
+for (const [tour, { withNotes, screens }] of Object.entries(TOURS)) {
+  test(`every screen of ${tour} is accessible`, async ({ unlaunched: app, page }) => {
+    test.slow();
+    await page.clock.setSystemTime(NOW);
+    await page.addInitScript(countFades);
+    await app.launch();
+    if (withNotes) await addSampleNotes(app);
+
+    for (const [screen, visit] of Object.entries(screens)) {
+      await test.step(screen, async () => {
+        await visit(app);
+        await expectAccessible(page, screen);
+        expect.soft(await fades(page), `motion in ${screen}`).toBe(0);
+        if (await page.getByRole('dialog').isVisible()) {
+          await page.keyboard.press('Escape');
+          await expect(page.getByRole('dialog')).toBeHidden();
+          await expect.soft(page.locator('main :focus'), `focus after ${screen}`).toBeVisible();
+        }
+      });
+    }
+  });
+}

@@ -1,0 +1,157 @@
+import { expect, NotesortPage } from '../notesort-page';
+import { actOnSelection, button, openFromSettings, select, subscribeToBoard } from '../organising';
+import { dragData } from '../sample-photos';
+import { openSyncSetup } from '../syncing';
+import { importText } from './sample-notes';
+
+/** Leads to a screen from the one before it in its tour, with any sheet of that one closed. */
+type Visit = (app: NotesortPage) => Promise<unknown>;
+
+export interface Tour {
+  withNotes: boolean;
+  screens: Record<string, Visit>;
+}
+
+const press = (app: NotesortPage, name: string | RegExp) => button(app, name).first().click();
+const choose = ({ page }: NotesortPage, name: string | RegExp) =>
+  page.getByRole('radio', { name }).click();
+const follow = ({ page }: NotesortPage, name: string) => page.getByRole('link', { name }).click();
+const see = ({ page }: NotesortPage, words: string | RegExp) =>
+  expect(page.getByText(words).filter({ visible: true }).first()).toBeVisible();
+
+/** Does each step in turn, and waits for the words that show it has arrived. */
+const until =
+  (words: string | RegExp, ...steps: Visit[]): Visit =>
+  async (app) => {
+    for (const step of steps) await step(app);
+    await see(app, words);
+  };
+const back: Visit = (app) => app.back();
+const tab =
+  (name: string): Visit =>
+  (app) =>
+    app.goTo(name);
+const tap =
+  (name: string | RegExp): Visit =>
+  (app) =>
+    press(app, name);
+const setting =
+  (row: string): Visit =>
+  (app) =>
+    openFromSettings(app, row);
+const address =
+  (path: string): Visit =>
+  ({ page }) =>
+    page.goto(path);
+
+const drag =
+  (event: string): Visit =>
+  async ({ page, field }) => {
+    const file = { name: 'notes.json', mimeType: 'application/json', buffer: Buffer.from('{}') };
+    await field.dispatchEvent(event, { dataTransfer: await dragData(page, [file]) });
+  };
+
+/**
+ * Every screen, sheet and notable state of the app. Those that need a sync server are checked
+ * where `couchdb/sync.spec.ts` comes to them.
+ */
+export const TOURS: Record<string, Tour> = {
+  'a first launch': {
+    withNotes: false,
+    screens: {
+      'Inbox, empty': until('Write anything'),
+      'Today, empty': until('Nothing due today', tab('Today')),
+      'Search, empty': until('Find any note', tab('Search')),
+      'Sync, with a field at fault': until('Enter the address', openSyncSetup, tap('Turn on sync')),
+      'a capture link, with a date in it': until(
+        /Every 2 weeks/,
+        address('/capture?text=bins+every+other+thursday+7pm'),
+      ),
+      'a card that suggests a date': async (app) => {
+        await app.capture('waiting for Sam to send the quote, he said friday');
+        await expect(button(app, /^Make it/)).toBeVisible();
+      },
+      'a file held over the window': until('Drop to import', drag('dragenter')),
+      'a question before importing': until('merged with yours', drag('drop')),
+      'a note that is gone': until('This note is not here', address('/note/gone')),
+      'an unknown address': until('No screen has this address', address('/nowhere')),
+      'a start that failed': until('Already open', address('/metadata.json'), async ({ page }) => {
+        await new NotesortPage(await page.context().newPage()).launch();
+        await page.bringToFront();
+        await page.goto('/');
+      }),
+    },
+  },
+  'the Inbox': {
+    withNotes: true,
+    screens: {
+      list: until('Buy for tonight'),
+      'category picker': until('File as', tap(/^Category/)),
+      filters: until('Only with', tap('Filters')),
+      selection: until('1 selected', (app) => select(app, 'Send Priya')),
+      'tagging a selection': until('#house', (app) => actOnSelection(app, 'Tag')),
+      'a toast with Undo': until('Note pinned', async (app) => {
+        await actOnSelection(app, 'Pin');
+        await button(app, 'Undo').focus();
+      }),
+      grid: async (app) => {
+        await press(app, 'Undo');
+        await choose(app, 'Grid');
+        await expect(app.page.getByTestId('grid-paper')).toBeVisible();
+      },
+      Paywall: until('Start free trial', (app) => choose(app, 'Board, locked')),
+      board: until('Buy for tonight', tap('Close'), subscribeToBoard),
+    },
+  },
+  'a note': {
+    withNotes: true,
+    screens: {
+      checklist: until('Add item', tap(/^Buy for tonight/)),
+      'a dated task': until('Postpone to tomorrow', back, (app) => app.open('Send Priya')),
+      photos: until('2 of 10', back, (app) => app.open('Paint for the hall')),
+      'photo viewer': until('1 of 2', tap(/^Open photo 1/)),
+      link: until('Category', back, tap(/^Notes on sleep/)),
+      habit: until('Skip to next', back, tab('Today'), (app) => app.open('Water the plants')),
+      'repeat editor': until('Add an end', tap(/^Repeat/)),
+    },
+  },
+  'tasks and search': {
+    withNotes: true,
+    screens: {
+      Today: until('Take the vitamins', tab('Today')),
+      Upcoming: until('Book the car service', (app) => follow(app, 'Upcoming')),
+      'tasks with no date': until('Buy for tonight', back, (app) => follow(app, 'no date')),
+      Calendar: until('Written', back, tab('Calendar')),
+      'day picker': until('In a week', tap(/Go to a date$/)),
+      'search results': until(/^\d notes$/, (app) => app.search('pa')),
+      'no search results': until('No notes match', (app) => app.search('zebra')),
+    },
+  },
+  Settings: {
+    withNotes: true,
+    screens: {
+      Settings: until('Default layout', (app) => app.chooseSorting('Off')),
+      'keyboard shortcuts': until('Single-key shortcuts', setting('Keyboard shortcuts')),
+      'import summary': until('thrown away', (app) =>
+        importText(
+          app,
+          'keep.json',
+          '{"title":"","textContent":"thrown away","isTrashed":true,"userEditedTimestampUsec":1.7e15}',
+        ),
+      ),
+      'import failure': until('have not been changed', (app) => importText(app, 'a.json', '{"')),
+      Tags: until('side-project', setting('Tags')),
+      'tag editor': until('Delete tag', tap(/^house/)),
+      'Recently Deleted': until(
+        'days left',
+        back,
+        tab('Inbox'),
+        (app) => app.open('Send Priya'),
+        tap('Delete note'),
+        setting('Recently Deleted'),
+      ),
+      'a question before erasing': until('This cannot be undone', tap('Empty')),
+      'automatic backups': until(/One is made each day/, back, setting('Automatic backups')),
+    },
+  },
+};
