@@ -36,11 +36,14 @@ interface Scenario {
   begin(app: NotesortPage, round: number): Promise<void>;
   /** Goes on until the kill makes it fail. */
   step(app: NotesortPage, number: number): Promise<unknown>;
+  /** How many have ended before the time until the kill starts to run. */
+  stepsFirst: number;
   check(texts: string[], steps: number, before: string[]): void;
 }
 
 const SCENARIOS: Record<string, Scenario> = {
   capture: {
+    stepsFirst: 2,
     begin: async () => {},
     async step(app, number) {
       await app.field.fill(`buy ${100 + number} apples`);
@@ -54,6 +57,7 @@ const SCENARIOS: Record<string, Scenario> = {
   },
   // The editor acknowledges nothing, so what is stored has to be a text that was typed, and whole.
   edit: {
+    stepsFirst: 2,
     begin: (app, round) => app.open(`round ${round}`),
     step: (app, number) => app.editor.fill(`typed ${100 + number} ${'words '.repeat(999)}end`),
     check(texts, _, before) {
@@ -62,6 +66,7 @@ const SCENARIOS: Record<string, Scenario> = {
     },
   },
   import: {
+    stepsFirst: 0,
     async begin(app, round) {
       const at = '2026-05-01T09:00:00Z';
       const notes = Array.from({ length: IMPORTED }, (_, id) => {
@@ -82,7 +87,7 @@ const SCENARIOS: Record<string, Scenario> = {
   },
 };
 
-for (const [name, { begin, step, check }] of Object.entries(SCENARIOS)) {
+for (const [name, { begin, step, stepsFirst, check }] of Object.entries(SCENARIOS)) {
   test(`killing the tab or the browser during ${name} loses nothing`, async ({
     playwright,
     launchOptions,
@@ -114,6 +119,7 @@ for (const [name, { begin, step, check }] of Object.entries(SCENARIOS)) {
       const working = (async () => {
         for (; ; steps++) await step(app, steps);
       })().catch(() => undefined);
+      await expect.poll(() => steps).toBeGreaterThanOrEqual(stepsFirst);
       await sleep(delay);
       const closed = context.waitForEvent('close', { timeout: 0 });
       for (const { id, type } of processInfo) {

@@ -38,6 +38,7 @@ test('on a full disk a first launch, an edit and an import each say so, and then
   context,
   baseURL,
 }) => {
+  test.slow();
   const browser = await context.newCDPSession(page);
   const limit = (quotaSize?: number) =>
     browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize });

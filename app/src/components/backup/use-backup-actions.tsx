@@ -101,6 +101,7 @@ function createActions(core: Core, { openSheet, closeSheet, showToast }: Overlay
 }
 
 export function useBackupActions(): BackupActions {
-  const [core, overlays] = [useCore(), useOverlays()];
+  const core = useCore();
+  const overlays = useOverlays();
   return useMemo(() => createActions(core, overlays), [core, overlays]);
 }

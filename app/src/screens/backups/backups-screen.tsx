@@ -47,7 +47,8 @@ export function BackupsScreen(): ReactNode {
 function BackupRow({ name, madeAt, notes }: AutomaticBackup): ReactNode {
   const { restore } = useBackupActions();
   const { openSheet } = useOverlays();
-  const [when, size] = [whenMade(madeAt, useToday()), counted(notes, 'note')];
+  const when = whenMade(madeAt, useToday());
+  const size = counted(notes, 'note');
   const ask = (): void =>
     openSheet(
       'Restore',

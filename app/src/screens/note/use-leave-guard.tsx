@@ -5,7 +5,7 @@ import { Confirmation } from '../../ui/confirmation';
 import { useOverlays } from '../../ui/overlays';
 
 /** While there is a reason why the text is not saved, asks before the screen is left. */
-export function useLeaveGuard(reason: string | undefined, onLeave: () => void): void {
+export function useLeaveGuard(reason: string | undefined, onLeave?: () => void): void {
   const navigation = useNavigation();
   const { openSheet } = useOverlays();
   usePreventRemove(reason !== undefined, ({ data }) =>
@@ -16,7 +16,7 @@ export function useLeaveGuard(reason: string | undefined, onLeave: () => void): 
         cancelLabel="Keep editing"
         confirmLabel="Leave without them"
         onConfirm={() => {
-          onLeave();
+          onLeave?.();
           navigation.dispatch(data.action);
         }}
       />,
