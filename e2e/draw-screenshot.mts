@@ -1,4 +1,4 @@
-// Draws docs/screenshot.png from a running app: `npx tsx e2e/draw-screenshot.mts ADDRESS`.
+// Draws the README's pictures from a running app: `npx tsx e2e/draw-screenshot.mts ADDRESS`.
 import { chromium } from '@playwright/test';
 
 import { findChromium } from './find-chromium';
@@ -26,7 +26,8 @@ const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage({
   viewport: PHONE,
   deviceScaleFactor: 2,
-  locale: 'en-GB',
+  // As the date and time fields are, in a Chromium without language packs.
+  locale: 'en-US',
   reducedMotion: 'reduce',
 });
 // A headless browser always says that notifications are denied.
@@ -49,21 +50,43 @@ async function picture(): Promise<string> {
   return `<img src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`;
 }
 
+const openTab = (name: string) => page.getByRole('tab', { name }).click();
+const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+
 await page.reload();
 await page.getByRole('article').first().waitFor();
-const list = await picture();
-await page.getByRole('tab', { name: 'Today' }).click();
+const inbox = await picture();
+await openTab('Today');
 const today = await picture();
-await page.getByRole('tab', { name: 'Inbox' }).click();
-await page.emulateMedia({ colorScheme: 'dark' });
-await page.getByRole('radio', { name: 'Grid' }).click();
-const grid = await picture();
+await page.getByRole('button', { name: /^Send Priya/ }).click();
+const note = await picture();
+await press('Back');
 
-await page.goto('about:blank');
-await page.setViewportSize({ width: 3 * PHONE.width + 160, height: PHONE.height + 80 });
-await page.setContent(`<style>
-  body { margin: 0; padding: 40px; display: flex; gap: 40px; background: #CDD6C9 }
-  img { width: ${PHONE.width}px; border-radius: 20px; box-shadow: 0 8px 24px #11161333 }
-</style>${list}${today}${grid}`);
-await page.screenshot({ path: 'docs/screenshot.png' });
+await page.emulateMedia({ colorScheme: 'dark' });
+await openTab('Search');
+await page.getByRole('searchbox').fill('wa');
+const search = await picture();
+await openTab('Calendar');
+const calendar = await picture();
+await openTab('Inbox');
+await page.getByRole('radio', { name: 'Board, locked' }).click();
+await press('Start free trial');
+await page.getByTestId('board').waitFor();
+// The purchase's toast goes with a reload.
+await page.reload();
+await page.getByRole('article').first().waitFor();
+const board = await picture();
+
+const sheet = await browser.newPage({
+  viewport: { width: 3 * PHONE.width + 128, height: PHONE.height + 64 },
+});
+async function draw(path: string, ground: string, ...pictures: string[]): Promise<void> {
+  await sheet.setContent(`<style>
+    body { margin: 0; padding: 32px; display: flex; gap: 32px; background: ${ground} }
+    img { width: ${PHONE.width}px; border-radius: 20px }
+  </style>${pictures.join('')}`);
+  await sheet.screenshot({ path });
+}
+await draw('docs/screenshot.png', '#CDD6C9', inbox, today, note);
+await draw('docs/screenshot-dark.png', '#2F3A32', search, calendar, board);
 await browser.close();
