@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+import { createFakeClock } from '../testing/fake-clock';
 import { createTestCore, realWeights } from '../testing/test-core';
 import { keywordSorter } from './keyword-sorter';
 import { SorterBusyError } from './sorter';
@@ -82,6 +83,19 @@ describe('the queue', () => {
       asked.answer(IDEA);
     }
     expect(calls.map(({ text }) => text)).toEqual(['first', 'captured', 'imported']);
+  });
+
+  test('on a slow device, the first answers are shown before the last are worked out', async () => {
+    const clock = createFakeClock();
+    const pause = async () => clock.advance(20);
+    const ports = { clock, pause, systemSorter: null, loadWeights: realWeights };
+    const { core } = await createTestCore(ports);
+    const sortedCounts = new Set<number>();
+    core.watch(async () => void sortedCounts.add((await core.notes.counts()).task));
+    await core.notes.captureMany(Array(60).fill('call the plumber about the kitchen tap'));
+    await core.settled();
+    expect([...sortedCounts].filter((count) => count > 0 && count < 60)).not.toEqual([]);
+    expect(sortedCounts).toContain(60);
   });
 
   test('a call over 10 seconds fails, and the next note is still sorted', async () => {

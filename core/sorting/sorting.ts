@@ -17,8 +17,11 @@ import {
 } from './queue';
 import { SorterBusyError, type Sorter } from './sorter';
 
-/** The built-in model answers one note at a time, and this many answers share a commit. */
-const BUILT_IN_BATCH = 16;
+/**
+ * The built-in model answers one note at a time. Answers share a commit, as each commit wakes every
+ * job and live query, but a note that is saved meanwhile has to wait for it.
+ */
+const BUILT_IN_BATCH = { notes: 64, ms: 150 };
 const BUSY_WAIT_MS = 30_000;
 
 export interface SortingPorts extends BuiltInPorts {
@@ -53,7 +56,7 @@ export function createSorting(
 
   async function sortNext(chain: Chain): Promise<void> {
     const { system, builtIn } = chain;
-    const limit = system ? 1 : BUILT_IN_BATCH;
+    const limit = system ? 1 : BUILT_IN_BATCH.notes;
     const batch = await store.read(async (db) => {
       const pending = await nextInQueue(db, PENDING, limit);
       const anyModel = system !== null || builtIn !== null;
@@ -62,8 +65,10 @@ export function createSorting(
     if (batch.length === 0) return;
     const examples = builtIn ? await store.read((db) => readExamples(db, builtIn)) : [];
     const attempts: Attempt[] = [];
+    const until = clock.now().getTime() + BUILT_IN_BATCH.ms;
     for (const asked of batch) {
       attempts.push({ asked, outcome: await ask(chain, asked, examples, clock) });
+      if (clock.now().getTime() >= until) break;
     }
     await store.write((tx) => applyAttempts(tx, attempts, dateOf(localNow(clock))));
   }
