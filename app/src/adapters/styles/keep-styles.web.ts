@@ -3,13 +3,17 @@ import { StyleSheet } from 'react-native-unistyles';
 import { numbered } from './class-names';
 import { services } from './unistyles-internals';
 
+/** Given one by one, the browser restyles only what a rule matches. A media query holds others. */
+const RULE = /[^{}]+\{(?:[^{}]|\{[^{}]*\})*\}/g;
+
 // A rule is added to the sheet once, and stays. One that changes is overruled by its successor.
 const { shadowRegistry, registry } = services();
 const { css } = registry;
 shadowRegistry.add = shadowRegistry.remove = () => undefined;
 css.recreate = () => {
   const { sheet } = css.styleTag;
-  sheet?.insertRule(`@media all{${css.getStyles()}}`, sheet.cssRules.length);
+  for (const [rule] of css.getStyles().matchAll(RULE))
+    sheet?.insertRule(rule, sheet.cssRules.length);
   css.themesCSS.clear();
   css.reset();
 };
