@@ -86,6 +86,7 @@ export function NoteList(props: Props): ReactNode {
         drawDistance={settled ? DRAW_DISTANCE : 0}
         maxItemsInRecyclePool={SPARE_CARDS}
         ListEmptyComponent={pages.notes && !pages.stale ? empty : null}
+        onViewableItemsChanged={({ viewableItems: [first] }) => first && pages.lookAt(first.key)}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={1}
         // Left on, it would scroll a note that is added at the top out of sight.

@@ -1,3 +1,4 @@
+import type { Note } from '@notesort/core';
 import { createTestCore } from '@notesort/core/testing/test-core';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
@@ -79,4 +80,32 @@ test.each([
   const [before, note] = [await read(), await core.notes.capture('new')];
   const { pages } = withNewest(withNewest(before, note), note);
   expect(pages.flatMap(({ notes }) => notes.map(({ text }) => text))).toEqual(expected);
+});
+
+test('far down a list, a change reads only the pages near by, and the top once it is in sight', async () => {
+  const app = await createTestCore();
+  await app.core.notes.captureMany(Array.from({ length: 260 }, (_, at) => `note ${at}`));
+  await renderApp(app);
+  const flashList = () => screen.UNSAFE_getAllByProps({ onEndReachedThreshold: 1 })[0]!;
+  const shown = (): Note[] => flashList().props.data;
+  async function tell(event: string, ...args: unknown[]) {
+    await act(async () => flashList().props[event](...args));
+    await settle(app);
+  }
+  const lookAt = (index: number) =>
+    tell('onViewableItemsChanged', { viewableItems: [{ key: shown()[index]!.id }] });
+  for (let page = 1; page < 6; page++) await tell('onEndReached');
+  await lookAt(210);
+
+  const list = jest.spyOn(app.core.notes, 'list');
+  const gone = [shown()[0]!.id, shown()[210]!.id];
+  await act(() => app.core.notes.setArchived(gone, true));
+  await settle(app);
+  const idsShown = () => shown().map(({ id }) => id);
+  expect(list).toHaveBeenCalledTimes(3);
+  expect(idsShown()).not.toContain(gone[1]);
+
+  await lookAt(1);
+  const { notes } = await app.core.notes.list({ shelf: 'inbox' }, { limit: 150 });
+  expect(shown()).toEqual(notes);
 });

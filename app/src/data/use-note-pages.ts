@@ -6,10 +6,18 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 
 import { useCore } from './core-provider';
-import { keepUnchanged, withNewest, type Cursor, type LoadedPages } from './loaded-pages';
+import {
+  firstPages,
+  keepUnchanged,
+  notesOf,
+  pageAmongFirst,
+  withNewest,
+  type Cursor,
+  type LoadedPages,
+} from './loaded-pages';
 import { problemMessage } from './problem-message';
 
 export interface NotePages {
@@ -20,7 +28,13 @@ export interface NotePages {
   hasMore: boolean;
   problem: string | undefined;
   loadMore: () => void;
+  /** Says which note is in sight. Pages well above it are not read again until they come near. */
+  lookAt: (id: string) => void;
 }
+
+const NEAR_PAGES = 1;
+/** How many pages lie well above what is in sight, and whether a commit has passed them by. */
+const NONE_ABOVE = { pages: 0, anyOutdated: false };
 
 /** A live list of notes, read a page at a time. It rests while its screen is covered. */
 export function useNotePages(
@@ -28,9 +42,18 @@ export function useNotePages(
   read: (core: Core, after: Cursor) => Promise<NotePage>,
 ): NotePages {
   const core = useCore();
-  const { data, error, isPlaceholderData, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const client = useQueryClient();
+  const above = useRef(NONE_ABOVE);
+  const { data, error, isPlaceholderData, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: key,
-    queryFn: ({ pageParam }) => read(core, pageParam),
+    queryFn({ pageParam }) {
+      const loaded = client.getQueryData<LoadedPages>(key);
+      // Another list, or this one cut back to its top.
+      if (!loaded || loaded.pages.length <= above.current.pages) above.current = NONE_ABOVE;
+      const kept = pageAmongFirst(loaded, above.current.pages, pageParam);
+      if (kept) above.current = { ...above.current, anyOutdated: true };
+      return kept ?? read(core, pageParam);
+    },
     initialPageParam: null as Cursor,
     getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,
@@ -40,7 +63,7 @@ export function useNotePages(
     // Coming back to a list starts from one fresh page, not from many stale ones.
     gcTime: 0,
   });
-  const notes = useMemo(() => data?.pages.flatMap((page) => page.notes), [data]);
+  const notes = useMemo(() => data && notesOf(data), [data]);
   const pagesBefore = data?.pages.length;
 
   async function loadMore(): Promise<void> {
@@ -52,12 +75,28 @@ export function useNotePages(
     if (pagesNow === pagesBefore && !joined.isError) await fetchNextPage({ cancelRefetch: false });
   }
 
+  function lookAt(id: string): void {
+    const loaded = client.getQueryData<LoadedPages>(key);
+    const page = loaded?.pages.findIndex(({ notes }) => notes.some((note) => note.id === id)) ?? -1;
+    if (!loaded || page < 0) return;
+    const before = above.current;
+    const pages = Math.max(0, page - NEAR_PAGES);
+    const meetsOutdated = before.anyOutdated && pages < before.pages;
+    above.current = meetsOutdated ? NONE_ABOVE : { ...before, pages };
+    const needed = page + 1 + 2 * NEAR_PAGES;
+    const dropsPages = loaded.pages.length > needed;
+    if (dropsPages) client.setQueryData(key, firstPages(loaded, needed));
+    // A read that is under way would bring the dropped pages back, so it starts anew.
+    if (meetsOutdated || dropsPages) void refetch();
+  }
+
   return {
     notes,
     stale: isPlaceholderData,
     hasMore: hasNextPage,
     problem: error ? problemMessage(error) : undefined,
     loadMore: () => void loadMore(),
+    lookAt,
   };
 }
 
