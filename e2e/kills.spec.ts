@@ -102,7 +102,7 @@ for (const [name, { begin, step, stepsFirst, check }] of Object.entries(SCENARIO
       const options = { ...launchOptions, baseURL, viewport, serviceWorkers };
       const context = await playwright.chromium.launchPersistentContext(profile, options);
       await keepBackupsApart(context);
-      const app = new NotesortPage(context.pages()[0]);
+      const app = new NotesortPage(context.pages()[0]!);
       await app.launch();
       return { context, app };
     }

@@ -29,7 +29,7 @@ async function poolFiles(page: Page, starts: Record<string, number[]> = {}) {
         const files: Record<string, string> = {};
         for await (const handle of pool.values()) {
           if (handle.kind !== 'file' || (await handle.getFile()).size <= position) continue;
-          const [name] = (await (await handle.getFile()).slice(1, 99).text()).split('\0');
+          const [name = ''] = (await (await handle.getFile()).slice(1, 99).text()).split('\0');
           if (starts[name]) {
             const stream = await handle.createWritable({ keepExistingData: true });
             await stream.write({ type: 'write', position, data: new Uint8Array(starts[name]) });
@@ -66,7 +66,7 @@ test('a damaged database is kept with its log, and the backup brings the notes b
   await app.capture('buy milk');
   await backUp(app, '1 note');
   const damaged = await poolFiles(page, { 'notes.db': JUNK, 'notes.db-wal': JUNK });
-  expect(damaged['notes.db-wal'].includes('buy milk'), 'the log holds the note').toBe(true);
+  expect(damaged['notes.db-wal']?.includes('buy milk'), 'the log holds the note').toBe(true);
 
   await page.goto('/');
   await expect(page.getByText(/^Today, .* · 1 note$/)).toBeVisible();

@@ -1,17 +1,18 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { openNotes } from '@notesort/core';
+import { openNotes, type SqlValue } from '@notesort/core';
 import { firstDatabase, leavesOf, spoilPages } from '@notesort/core/testing/damage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { unzipSync } from 'fflate';
 
 import { openNodeSql } from '../../../../cli/adapters/node-sql';
 import { storagePorts } from '../../adapters/storage-ports';
+import { loadWeights } from '../../adapters/weights/load-weights';
 import { startCore } from '../../boot/start-core';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -48,9 +49,9 @@ function mirror() {
 jest.mocked(openDatabaseAsync).mockImplementation(async (name) => {
   const sql = openNodeSql(join(folder, name), { toRescue: true });
   mirror();
-  const prepareAsync = async (statement) => ({
+  const prepareAsync = async (statement: string) => ({
     finalizeAsync: async () => {},
-    executeForRawResultAsync: async (params) => ({
+    executeForRawResultAsync: async (params: SqlValue[]) => ({
       getAllAsync: () => sql.query(statement, params),
     }),
   });
@@ -59,7 +60,8 @@ jest.mocked(openDatabaseAsync).mockImplementation(async (name) => {
       () => false,
       () => true,
     );
-  return { execAsync: sql.exec, closeAsync: sql.close, prepareAsync, isInTransactionAsync };
+  const used = { execAsync: sql.exec, closeAsync: sql.close, prepareAsync, isInTransactionAsync };
+  return used as unknown as SQLiteDatabase;
 });
 
 async function press(name: string | RegExp) {
@@ -68,7 +70,7 @@ async function press(name: string | RegExp) {
 }
 
 test('damage met while saving leads to a recovery that loses nothing, not even the draft', async () => {
-  const before = await openNotes({ ...storagePorts, systemSorter: null });
+  const before = await openNotes({ ...storagePorts, systemSorter: null, loadWeights });
   await before.notes.capture('buy milk');
   await before.backup.backUpIfDue();
   await before.notes.capture('after the backup');
@@ -100,7 +102,7 @@ test('damage met while saving leads to a recovery that loses nothing, not even t
   act(() => router.navigate('/backups'));
   await press('Save the damaged files');
   const saved = unzipSync(await new File(jest.mocked(shareAsync).mock.lastCall![0]).bytes());
-  expect(damaged.map(([name]) => [name, Buffer.from(saved[name]).toString('base64')])).toEqual(
+  expect(damaged.map(([name]) => [name, Buffer.from(saved[name!]!).toString('base64')])).toEqual(
     damaged,
   );
   await press('Delete the damaged files');

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { createTestCore } from '@notesort/core/testing/test-core';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import type { ComponentType } from 'react';
 
 import { renderApp, settle } from '../../testing/render-app';
 
@@ -11,7 +12,7 @@ let mockBroken: 'screens' | 'sheets' | null = null;
 // Every screen is drawn in one of these frames, and the category picker's sheet in these rows.
 jest.mock('../../ui/screen', () => {
   const real = jest.requireActual('../../ui/screen');
-  const breakable = (Frame) => (props) => {
+  const breakable = (Frame: ComponentType<object>) => (props: { title?: string }) => {
     if (mockBroken === 'screens' && props.title !== 'Inbox') throw new Error('a fault');
     return <Frame {...props} />;
   };
@@ -23,7 +24,7 @@ jest.mock('../../ui/screen', () => {
 });
 jest.mock('../../ui/row', () => {
   const real = jest.requireActual('../../ui/row');
-  function ChoiceRow(props) {
+  function ChoiceRow(props: object) {
     if (mockBroken === 'sheets') throw new Error('a fault');
     return <real.ChoiceRow {...props} />;
   }
