@@ -90,6 +90,14 @@ test.describe('among many notes', () => {
   });
 });
 
+test('a click beside a sheet closes it and gives the focus back', async ({ app, page }) => {
+  await app.capture('buy milk');
+  await app.badge('buy milk').click();
+  await expect(page.getByRole('heading', { name: 'File as' })).toBeVisible();
+  await page.mouse.click(200, 20);
+  await expect(app.badge('buy milk')).toBeFocused();
+});
+
 test('a toast waits while the focus is on its button', async ({ unlaunched: app, page }) => {
   await page.clock.install();
   await app.launch();

@@ -7,34 +7,33 @@ import { TOURS } from './screens';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' }, permissions: ['notifications'] });
 
-/** Runs in the page. It counts the browser's animations, and the frames of a scripted fade. */
-function countFades() {
-  const count = Object.assign(window, { fades: 0 });
-  addEventListener('animationstart', () => count.fades++);
-  new MutationObserver((changes) => {
-    count.fades += changes.filter(({ target }) =>
-      /^0\./.test((target as HTMLElement).style.opacity),
-    ).length;
-  }).observe(document, { subtree: true, attributeFilter: ['style'] });
+/** Runs in the page, where the app moves things with the browser's own animations. */
+function countAnimations() {
+  const page = Object.assign(window, { animations: 0 });
+  const { animate } = Element.prototype;
+  Element.prototype.animate = function (...how) {
+    page.animations++;
+    return animate.apply(this, how);
+  };
 }
-const fades = (page: Page) => page.evaluate<number>('fades');
+const animations = (page: Page) => page.evaluate<number>('animations');
 
 test('a new card moves for someone who has not asked for reduced motion', async ({
   unlaunched: app,
   page,
 }) => {
-  await page.addInitScript(countFades);
+  await page.addInitScript(countAnimations);
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await app.launch();
   await app.capture('buy milk');
-  await expect.poll(() => fades(page)).toBeGreaterThan(0);
+  await expect.poll(() => animations(page)).toBeGreaterThan(0);
 });
 
 for (const [tour, { withNotes, screens }] of Object.entries(TOURS)) {
   test(`every screen of ${tour} is accessible`, async ({ unlaunched: app, page }) => {
     test.slow();
     await page.clock.setSystemTime(NOW);
-    await page.addInitScript(countFades);
+    await page.addInitScript(countAnimations);
     await app.launch();
     if (withNotes) await addSampleNotes(app);
 
@@ -42,7 +41,7 @@ for (const [tour, { withNotes, screens }] of Object.entries(TOURS)) {
       await test.step(screen, async () => {
         await visit(app);
         await expectAccessible(page, screen);
-        expect.soft(await fades(page), `motion in ${screen}`).toBe(0);
+        expect.soft(await animations(page), `motion in ${screen}`).toBe(0);
         if (await page.getByRole('dialog').isVisible()) {
           await page.keyboard.press('Escape');
           await expect(page.getByRole('dialog')).toBeHidden();

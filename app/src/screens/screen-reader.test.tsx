@@ -46,7 +46,7 @@ test('a capture is announced with its category', async () => {
 });
 
 test('with a screen reader on, Undo is still there after ten seconds', async () => {
-  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
   const app = await appWith('buy milk');
   await app.choose('Archive');
   await settle(app);

@@ -17,9 +17,10 @@ import { Touchable } from '../../ui/touchable';
 const NAMES = { coral: 'Coral', green: 'Green', blue: 'Blue', purple: 'Purple' } as const;
 
 export function AppearanceSection(): ReactNode {
+  const theme = useAccess()?.theme;
   return (
     <Group title="Appearance">
-      <Row label="Theme">
+      <Row label="Theme" detail={theme && NAMES[theme]}>
         <ThemeChoice />
       </Row>
       <Row label="Default layout">
