@@ -7,6 +7,7 @@ import type { Context } from '../store/context';
 import { notesById } from '../store/read-notes';
 import { updateNotes } from '../store/write-notes';
 import { localNow } from '../time/clock';
+import { takeTurns } from '../time/turns';
 import { confirmation, tipToTask } from './confirmation';
 import { drain, type DrainContext } from './drain';
 import { ITEM_SUFFIX, REPLY_SUFFIX, type IntakeQueue } from './queue';
@@ -57,12 +58,9 @@ export function createIntake(
     unanswered.push({ noteId: item.id, file: name.slice(0, -ITEM_SUFFIX.length) + REPLY_SUFFIX });
   };
 
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  const drainInTurn = (): Promise<void> => {
-    const turn = lastTurn.then(() => drain({ ...context, queue, pause, report, onSaved }));
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  };
+  const inTurn = takeTurns();
+  const drainInTurn = (): Promise<void> =>
+    inTurn(() => drain({ ...context, queue, pause, report, onSaved }));
 
   async function replyTo(noteId: string): Promise<string | undefined> {
     const today = dateOf(localNow(clock));

@@ -6,6 +6,7 @@ import { UserError } from '../model/user-error';
 import type { Context } from '../store/context';
 import type { Undo } from '../store/edit-notes';
 import type { Db } from '../store/store';
+import { takeTurns } from '../time/turns';
 import type { ImageSource } from './image-source';
 import { draftHolder, noteHolder, type PhotoHolder } from './photo-holder';
 import { prepareImage } from './prepare-image';
@@ -39,7 +40,7 @@ export function createPhotos(
   const holderOf = (place: PhotoPlace): PhotoHolder =>
     place === 'draft' ? draftHolder : noteHolder(place.noteId, clock);
   // One image is decoded at a time, since each takes tens of megabytes.
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
 
   async function attach(tx: Db, holder: PhotoHolder, photo: Photo): Promise<void> {
     if ((await media.uri(photo.localPath)) === null) {
@@ -87,11 +88,7 @@ export function createPhotos(
 
   const photos: Photos = {
     list: (place) => store.read(holderOf(place).list),
-    add(place, sources) {
-      const turn = lastTurn.then(() => addAll(holderOf(place), sources));
-      lastTurn = turn.catch(() => undefined);
-      return turn;
-    },
+    add: (place, sources) => inTurn(() => addAll(holderOf(place), sources)),
     async remove(place, photoId) {
       const holder = holderOf(place);
       const removed = await store.write(async (tx) => {
@@ -106,7 +103,7 @@ export function createPhotos(
           await attach(tx, holder, removed);
         });
     },
-    added: async () => void (await lastTurn),
+    added: () => inTurn(async () => {}),
   };
 
   const waiting = async (db: Db): Promise<string[]> =>

@@ -1,5 +1,6 @@
 import type { Context } from '../store/context';
 import { hasOccurrence } from '../tasks/occurrences';
+import { takeTurns } from '../time/turns';
 import { bringUpToDate, entryOf, readLedger, writeLedger } from './ledger';
 import type { Notifier, NotifierAccess, Reminder } from './notifier';
 import { PLAN_SIZE, planReminders, ringKey } from './plan-reminders';
@@ -41,7 +42,7 @@ export function createReconciler(context: Context, notifier: Notifier): () => Pr
   // Empty at each launch, so that all is scheduled again: after a forced stop Android still lists
   // the notifications whose alarms it has dropped.
   const handedOver = new Map<string, string>();
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
 
   async function reconcile(): Promise<Reconciled> {
     const access = await notifier.access();
@@ -78,9 +79,5 @@ export function createReconciler(context: Context, notifier: Notifier): () => Pr
     return { plan, access };
   }
 
-  return () => {
-    const turn = lastTurn.then(reconcile);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  };
+  return () => inTurn(reconcile);
 }

@@ -2,6 +2,7 @@ import type { Job } from '../jobs/job';
 import type { MediaPort } from '../media';
 import { UserError } from '../model/user-error';
 import type { Context } from '../store/context';
+import { takeTurns } from '../time/turns';
 import { testCouchConnection } from './couchdb/test-connection';
 import { exchange, leftOutProblem } from './exchange';
 import { Interrupted } from './interruptible';
@@ -48,7 +49,7 @@ export function createSync(
   const remotes = createRemotes(ports);
   const schedule = createSchedule(context, start);
   let interruption = new AbortController();
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const takeTurn = takeTurns();
   let waitingRun: Promise<void> | null = null;
   let commands = 0;
   let closed = false;
@@ -57,12 +58,10 @@ export function createSync(
 
   /** Syncs and the user's commands take turns. */
   function inTurn(work: (signal: AbortSignal) => Promise<void>): Promise<void> {
-    const turn = lastTurn.then(() => {
+    return takeTurn(async () => {
       interruption = new AbortController();
-      return closed ? undefined : work(interruption.signal);
+      if (!closed) await work(interruption.signal);
     });
-    lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 
   function explain(failure: unknown): SyncError {
@@ -222,7 +221,7 @@ export function createSync(
     async stop() {
       closed = true;
       interruption.abort();
-      await lastTurn;
+      await takeTurn(async () => {});
       schedule.reset();
     },
   };
