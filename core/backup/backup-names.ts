@@ -1,9 +1,10 @@
 import { dateOf, type LocalTime } from '../model/time';
+import { DAY_MS } from '../time/durations';
 
 const DAYS_KEPT = 7;
 /** Each browser profile is an installation, and so is the same one after its storage is cleared. */
 const INSTALLATIONS_KEPT = 10;
-const LEFTOVER_AFTER_MS = 24 * 60 * 60 * 1000;
+const LEFTOVER_AFTER_MS = DAY_MS;
 
 const NAME = /^(\d{4}-\d\d-\d\d)-(\d\d)(\d\d)-(\d{1,7})-notes-([0-9a-z]{8})\.json$/;
 

@@ -8,6 +8,7 @@ import type { Context } from '../store/context';
 import { readDeviceValue, writeDeviceValue } from '../store/device-values';
 import { notesById } from '../store/read-notes';
 import { createTicks } from '../tasks/ticks';
+import { DAY_MS } from '../time/durations';
 import {
   ITEM_SUFFIX,
   madeAt,
@@ -24,7 +25,7 @@ import { sharedNote } from './shared-note';
 
 const NOTES_PER_COMMIT = 50;
 /** Far longer than an extension takes between copying a photo and writing its note. */
-const STRAY_AFTER_MS = 86_400_000;
+const STRAY_AFTER_MS = DAY_MS;
 const LAST_TICK_KEY = 'last-queued-tick';
 
 export const SET_ASIDE =

@@ -6,10 +6,10 @@ import { readDeviceValue, writeDeviceValue } from '../store/device-values';
 import { listOf } from '../store/read-notes';
 import { releasedFiles } from '../store/schema';
 import type { Db } from '../store/store';
+import { DAY_MS, MINUTE_MS } from '../time/durations';
 import { isMediaName, type MediaFiles } from './media-files';
 
-const MINUTE_MS = 60_000;
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
+const WEEK_MS = 7 * DAY_MS;
 
 /** How long a file outlives the row that named it, so that an undo still finds it. */
 const UNDO_MS = 10 * MINUTE_MS;

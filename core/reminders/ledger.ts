@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { readDeviceValue, writeDeviceValue } from '../store/device-values';
 import type { Db, Store } from '../store/store';
 import type { Clock } from '../time/clock';
+import { DAY_MS } from '../time/durations';
 import type { Reminder } from './notifier';
 import { LOOK_BACK_DAYS } from './plan-reminders';
 
@@ -9,7 +10,7 @@ import { LOOK_BACK_DAYS } from './plan-reminders';
 // handed over, so that flying west does not ring 09:00 again, and flying east does not lose it.
 
 const KEY = 'reminders';
-const REMEMBER_MS = LOOK_BACK_DAYS * 86_400_000;
+const REMEMBER_MS = LOOK_BACK_DAYS * DAY_MS;
 
 const entrySchema = z.object({ id: z.string(), at: z.string(), wallTime: z.nullable(z.string()) });
 const ledgerSchema = z.object({ scheduled: z.array(entrySchema), rung: z.array(entrySchema) });

@@ -5,6 +5,7 @@ import { editNotes, type Undo } from '../store/edit-notes';
 import { notesById } from '../store/read-notes';
 import { hasOccurrence } from '../tasks/occurrences';
 import { createTicks } from '../tasks/ticks';
+import { DAY_MS, MINUTE_MS } from '../time/durations';
 import type { Notifier, NotifierAccess, ReminderResponse } from './notifier';
 import { createReconciler } from './reconcile';
 import { subjectOf, type Subject } from './reminder-id';
@@ -12,11 +13,10 @@ import { timedChanges } from './timed-tasks';
 
 export const SNOOZE_MINUTES = 10;
 
-const MINUTE_MS = 60_000;
 /** Each ring makes room for another, so the plan is made again shortly after it. */
 const AFTER_RING_MS = 5000;
 /** Timers overflow after 24 days. */
-const LONGEST_WAIT_MS = 24 * 60 * MINUTE_MS;
+const LONGEST_WAIT_MS = DAY_MS;
 const ASKED_KEY = 'reminders-asked';
 
 export interface ReminderPorts {

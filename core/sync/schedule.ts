@@ -1,5 +1,6 @@
 import { wokenBy, type Job } from '../jobs/job';
 import type { Context } from '../store/context';
+import { MINUTE_MS } from '../time/durations';
 import { lastWaiting } from './ledger';
 import { TYPING_MS } from './receive-notes';
 import type { SyncError } from './sync-error';
@@ -8,9 +9,9 @@ import { readSyncState } from './sync-state';
 /** Changes made within this time go in one sync. */
 const GATHER_MS = 2000;
 /** Nothing announces another device's changes. */
-const POLL_MS = 60_000;
+const POLL_MS = MINUTE_MS;
 const FIRST_RETRY_MS = 5000;
-const LONGEST_RETRY_MS = 5 * 60_000;
+const LONGEST_RETRY_MS = 5 * MINUTE_MS;
 
 export interface Schedule {
   /** It only starts a sync, so `core.settled` never waits for the network. */

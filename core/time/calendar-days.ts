@@ -1,8 +1,7 @@
 import type { LocalDate } from '../model/time';
+import { DAY_MS } from './durations';
 
 // Days are counted in UTC, where every one is 24 hours long, so no time zone can shift them.
-
-const DAY_MS = 86_400_000;
 
 export const MONDAY = 1;
 

@@ -1,6 +1,5 @@
 import type { Clock } from './clock';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from './durations';
 
 /** For browsers and Node, where `Date` follows the device's zone. Hermes keeps its first one. */
 export const systemClock: Clock = {

@@ -1,8 +1,7 @@
 import type { Instant } from '../model/time';
+import { DAY_MS } from '../time/durations';
 
 export const DAYS_IN_TRASH = 30;
-
-const DAY_MS = 86_400_000;
 
 /** Notes deleted at this moment or earlier are due to be erased. */
 export function expiredBy(now: Date): Instant {

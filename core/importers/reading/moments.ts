@@ -1,8 +1,8 @@
 import type { ImportMoment } from '../../backup/import-source';
 import type { Due } from '../../model/due';
 import { dateOf, timeOf, type Instant, type LocalDate, type LocalTime } from '../../model/time';
+import { DAY_MS, MINUTE_MS } from '../../time/durations';
 
-const DAY_MS = 86_400_000;
 const LAST_MOMENT = Date.UTC(9000, 0);
 
 /** A day as a file writes it, perhaps with a time, and then perhaps with its offset from UTC. */
@@ -63,7 +63,7 @@ export type WallClock = (moment: Instant) => LocalTime;
 function momentOnClock(wall: number, clock: WallClock): number {
   const offsetAt = (ms: number): number =>
     Date.parse(`${clock(new Date(ms).toISOString()).slice(0, 16)}:00Z`) -
-    Math.floor(ms / 60_000) * 60_000;
+    Math.floor(ms / MINUTE_MS) * MINUTE_MS;
   const before = offsetAt(wall - DAY_MS);
   if (offsetAt(wall - before) === before) return wall - before;
   const after = offsetAt(wall + DAY_MS);
@@ -75,7 +75,7 @@ export function toInstant(written: WrittenDate, clock: WallClock): Instant {
   const { date, time = '12:00:00', offsetMinutes } = written;
   const wall = Date.parse(`${date}T${time}Z`);
   const ms =
-    offsetMinutes === undefined ? momentOnClock(wall, clock) : wall - offsetMinutes * 60_000;
+    offsetMinutes === undefined ? momentOnClock(wall, clock) : wall - offsetMinutes * MINUTE_MS;
   return new Date(ms).toISOString();
 }
 

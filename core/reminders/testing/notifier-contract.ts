@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import type { Clock, Notifier, Reminder, ReminderResponse } from '../../index';
+import { MINUTE_MS } from '../../time/durations';
 
 /** A notifier that has not been asked for permission, and the device behind it. */
 export interface NotifierRig {
@@ -9,8 +10,6 @@ export interface NotifierRig {
   rung(): string[];
   tap(id: string): void;
 }
-
-const MINUTE_MS = 60_000;
 
 const same = (actual: unknown, expected: unknown) =>
   assert.equal(JSON.stringify(actual), JSON.stringify(expected));

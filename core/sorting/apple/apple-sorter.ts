@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import type { Clock } from '../../time/clock';
+import { MINUTE_MS } from '../../time/durations';
 import { SLOW_CALL_MS, SorterBusyError, type Sorter } from '../sorter';
 import { INSTRUCTIONS, promptFor, roomIn } from './prompt';
 
@@ -37,7 +38,7 @@ const ERROR_MEANINGS: Readonly<Record<string, 'busy' | 'gone' | 'too-long' | 'no
 };
 
 /** A model can lose its files while it still calls itself available. It is left alone this long. */
-const GONE_MS = 10 * 60_000;
+const GONE_MS = 10 * MINUTE_MS;
 
 export function createAppleSorter(
   bridge: AppleBridge,
