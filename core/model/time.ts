@@ -29,3 +29,9 @@ export function dateOf(time: LocalTime): LocalDate {
 export function timeOf(time: LocalTime): TimeOfDay {
   return time.slice(11, 16);
 }
+
+/** Now or, if the clock has been set back, just after the latest of these. */
+export function nowAfter(now: Date, ...earlier: readonly Instant[]): Instant {
+  const least = earlier.map((moment) => Date.parse(moment) + 1);
+  return new Date(Math.max(now.getTime(), ...least)).toISOString();
+}

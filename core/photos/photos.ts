@@ -2,6 +2,7 @@ import type { Job } from '../jobs/job';
 import type { MediaPort } from '../media';
 import { removeReleasedFiles, sweepMediaFolder } from '../media/clean-up';
 import { MAX_PHOTOS, thumbnailPathOf, TOO_MANY_PHOTOS, type Photo } from '../model/photo';
+import { nowAfter } from '../model/time';
 import { UserError } from '../model/user-error';
 import type { Context } from '../store/context';
 import type { Undo } from '../store/edit-notes';
@@ -60,8 +61,8 @@ export function createPhotos(
       await media.write(thumbnailPathOf(localPath), thumbnail);
       await store.write(async (tx) => {
         // Photos are shown oldest first, so each gets a later time than the one before it.
-        const earlier = (await photosWithRoom(tx, holder)).map((p) => Date.parse(p.createdAt) + 1);
-        const createdAt = new Date(Math.max(clock.now().getTime(), ...earlier)).toISOString();
+        const earlier = (await photosWithRoom(tx, holder)).map((p) => p.createdAt);
+        const createdAt = nowAfter(clock.now(), ...earlier);
         await attach(tx, holder, { id, localPath, width, height, createdAt });
       });
     } catch (failure) {

@@ -1,5 +1,5 @@
 import type { Note, NotePatch } from '../model/note';
-import type { Instant } from '../model/time';
+import { nowAfter } from '../model/time';
 import { UserError } from '../model/user-error';
 import type { Context } from './context';
 import { notesById } from './read-notes';
@@ -8,11 +8,6 @@ import { changedFields, updateNotes, type NoteChange } from './write-notes';
 
 /** Takes an action back, in one transaction. */
 export type Undo = () => Promise<void>;
-
-/** Now, or just after the last change if the clock has been set back. */
-function nextUpdatedAt(note: Note, now: Date): Instant {
-  return new Date(Math.max(now.getTime(), Date.parse(note.updatedAt) + 1)).toISOString();
-}
 
 export async function requireNotes(db: Db, ids: readonly string[]): Promise<Note[]> {
   const found = await notesById(db, ids);
@@ -28,7 +23,7 @@ export function writeUserChanges(tx: Db, changes: readonly NoteChange[], now: Da
     tx,
     changes.map(({ note, patch }) => ({
       note,
-      patch: { ...patch, updatedAt: nextUpdatedAt(note, now) },
+      patch: { ...patch, updatedAt: nowAfter(now, note.updatedAt) },
     })),
   );
 }

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { parseTagName, tagKey } from '../model/tag';
+import { nowAfter } from '../model/time';
 import { UserError } from '../model/user-error';
 import type { Context } from '../store/context';
 import type { Undo } from '../store/edit-notes';
@@ -27,17 +28,12 @@ async function requireTag(db: Db, id: string): Promise<TagRow> {
   return tag;
 }
 
-/** Now, or just after the last change if the clock has been set back. */
-function nextTime({ clock }: Context, tag: TagRow): string {
-  return new Date(Math.max(clock.now().getTime(), Date.parse(tag.updatedAt) + 1)).toISOString();
-}
-
 async function erase(tx: Db, context: Context, tag: TagRow): Promise<Reversal> {
   const carriers = await touchNotes(tx, context, await notesTagged(tx, tag.name));
-  const deletedAt = nextTime(context, tag);
+  const deletedAt = nowAfter(context.clock.now(), tag.updatedAt);
   await eraseRecords(tx, 'tag', [{ id: tag.id, deletedAt }]);
   return async (later) => {
-    const updatedAt = nextTime(context, { ...tag, updatedAt: deletedAt });
+    const updatedAt = nowAfter(context.clock.now(), deletedAt);
     const back = await later
       .insert(tags)
       .values({ ...tag, updatedAt })
@@ -62,7 +58,7 @@ async function rename(tx: Db, context: Context, tag: TagRow, name: string): Prom
   const key = tagKey(name);
   const [taken] = await tx.select().from(tags).where(eq(tags.key, key));
   if (taken && taken.id !== tag.id) return merge(tx, context, tag, taken);
-  const updatedAt = nextTime(context, tag);
+  const updatedAt = nowAfter(context.clock.now(), tag.updatedAt);
   await tx.update(tags).set({ name, key, updatedAt }).where(eq(tags.id, tag.id));
   // A backup names a note's tags, so the note is newer than its copy under the old name.
   await touchNotes(tx, context, await notesTagged(tx, name));

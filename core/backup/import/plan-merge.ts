@@ -1,6 +1,6 @@
 import type { Note, NoteFields, NotePatch } from '../../model/note';
 import type { Photo } from '../../model/photo';
-import type { Instant } from '../../model/time';
+import { nowAfter, type Instant } from '../../model/time';
 import type { StagedNote } from './stage';
 import type { Outcome } from './summary';
 
@@ -37,13 +37,6 @@ const UNCHANGED: Merge = {
 
 const without = (photos: readonly Photo[], others: readonly Photo[]): Photo[] =>
   photos.filter(({ localPath }) => !others.some((other) => other.localPath === localPath));
-
-/** Later than every time given, so that the restore wins on other devices too. */
-function freshUpdatedAt(now: Date, ...earlier: readonly Instant[]): Instant {
-  return new Date(
-    Math.max(now.getTime(), ...earlier.map((at) => Date.parse(at) + 1)),
-  ).toISOString();
-}
 
 /** Another app knows nothing of what was chosen here, so its silence changes nothing. */
 function choicesMadeHere(here: Note, { category, dueDate, priority }: NoteFields): NotePatch {
@@ -90,16 +83,17 @@ function differs(here: Note, { text, done, dueDate }: NoteFields): boolean {
   return here.text !== text || (done && !here.done) || (!!dueDate && dueDate !== here.dueDate);
 }
 
+/** A restored note is later than its deletion, so that the restore wins on other devices too. */
 export function planMerge(incoming: Incoming, { note: here, erasedAt }: Known, now: Date): Merge {
   const { fields, photos, foreign } = incoming;
   if (!here) {
     const added = { ...UNCHANGED, fields, addPhotos: photos };
     if (!erasedAt) return { ...added, outcome: 'new' };
-    const updatedAt = freshUpdatedAt(now, fields.updatedAt, erasedAt);
+    const updatedAt = nowAfter(now, fields.updatedAt, erasedAt);
     return { ...added, outcome: 'restored', fields: { ...fields, updatedAt } };
   }
   if (here.deletedAt !== null) {
-    const updatedAt = freshUpdatedAt(now, fields.updatedAt, here.updatedAt);
+    const updatedAt = nowAfter(now, fields.updatedAt, here.updatedAt);
     return replace('restored', here, incoming, updatedAt);
   }
   const isNewer = foreign !== 'undated' && fields.updatedAt > here.updatedAt;
