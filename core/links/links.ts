@@ -4,7 +4,7 @@ import type { Note } from '../model/note';
 import { UserError } from '../model/user-error';
 import { readSettings } from '../settings/settings';
 import type { Context } from '../store/context';
-import { editNotes, requireNotes } from '../store/edit-notes';
+import { editNotes, requireNote } from '../store/edit-notes';
 import { updateNotes } from '../store/write-notes';
 import { toLinkTitle } from './link-title';
 import type { PreviewStatus } from './preview-stage';
@@ -40,7 +40,7 @@ export function createLinks(
     status: async () => ((await store.read(readSettings)).linkPreviews ? visits.reach() : 'off'),
     loadPreview: (id) =>
       store.write(async (tx) => {
-        const [note] = (await requireNotes(tx, [id])) as [Note];
+        const note = await requireNote(tx, id);
         if (!partsOf(note.url ?? '')) throw new UserError('bad-input', 'That note has no link.');
         visits.release(note);
         // Retry is one visit more, and leaves the automatic ones as they are.

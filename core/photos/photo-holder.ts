@@ -6,7 +6,7 @@ import type { Note } from '../model/note';
 import type { Photo } from '../model/photo';
 import { UserError } from '../model/user-error';
 import { readDeviceValue, writeDeviceValue } from '../store/device-values';
-import { requireNotes, writeUserChanges } from '../store/edit-notes';
+import { requireNote, writeUserChanges } from '../store/edit-notes';
 import { photos } from '../store/schema';
 import type { Db } from '../store/store';
 import type { Clock } from '../time/clock';
@@ -20,7 +20,7 @@ export interface PhotoHolder {
 }
 
 export function noteHolder(noteId: string, clock: Clock): PhotoHolder {
-  const noteIn = async (db: Db): Promise<Note> => (await requireNotes(db, [noteId]))[0] as Note;
+  const noteIn = (db: Db): Promise<Note> => requireNote(db, noteId);
   const touch = (tx: Db, note: Note): Promise<void> =>
     writeUserChanges(tx, [{ note, patch: {} }], clock.now());
   return {

@@ -17,6 +17,11 @@ export async function requireNotes(db: Db, ids: readonly string[]): Promise<Note
   return found;
 }
 
+export async function requireNote(db: Db, id: string): Promise<Note> {
+  const [note] = await requireNotes(db, [id]);
+  return note as Note;
+}
+
 /** Writes changes as the user's own, which moves `updatedAt` even if the patch is empty. */
 export function writeUserChanges(tx: Db, changes: readonly NoteChange[], now: Date): Promise<void> {
   return updateNotes(

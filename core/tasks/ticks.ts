@@ -3,7 +3,7 @@ import { fileAs } from '../model/filing';
 import type { Note, NotePatch } from '../model/note';
 import { dateOf, type LocalDate } from '../model/time';
 import type { Context } from '../store/context';
-import { inverseOf, requireNotes, writeUserChanges, type Undo } from '../store/edit-notes';
+import { inverseOf, requireNote, writeUserChanges, type Undo } from '../store/edit-notes';
 import { completions } from '../store/schema';
 import type { Db } from '../store/store';
 import { afterSkip, afterTick, isHabit } from './move-on';
@@ -97,7 +97,7 @@ export function createTicks({ store, clock }: Context): Ticks {
     decide: (note: Note, at: Moment) => Promise<Step | null>,
   ): Promise<Undo | null> {
     const opposite = await store.write(async (tx): Promise<Step | null> => {
-      const [note] = (await requireNotes(tx, [id])) as [Note];
+      const note = await requireNote(tx, id);
       const now = clock.now();
       const step = await decide(note, { tx, now, today: dateOf(clock.toLocal(now)) });
       if (!step) return null;
