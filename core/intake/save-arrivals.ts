@@ -2,9 +2,10 @@ import { sql } from 'drizzle-orm';
 import type { MediaPort } from '../media';
 import { hashtagsOf } from '../model/hashtags';
 import type { NoteFields } from '../model/note';
-import { thumbnailPathOf, type Photo } from '../model/photo';
+import type { Photo } from '../model/photo';
 import { UserError } from '../model/user-error';
 import type { ImageSource } from '../photos';
+import { photoPath, writePhotoFiles } from '../photos/photo-files';
 import { prepareImage } from '../photos/prepare-image';
 import type { Context } from '../store/context';
 import { listOf } from '../store/read-notes';
@@ -37,9 +38,8 @@ export async function storePhoto(
   const image = await prepareImage(source).catch((refusal: UserError) => refusal);
   if (image instanceof UserError) return image;
   const id = newId();
-  const localPath = `${id}.${image.format === 'png' ? 'png' : 'jpg'}`;
-  await media.write(localPath, image.bytes);
-  await media.write(thumbnailPathOf(localPath), image.thumbnail);
+  const localPath = photoPath(id, image.format);
+  await writePhotoFiles(media, localPath, image);
   const createdAt = new Date(Date.parse(note.createdAt) + position).toISOString();
   return { id, localPath, width: image.width, height: image.height, createdAt };
 }

@@ -1,5 +1,5 @@
 import type { ImageSource } from '../photos';
-import { fitWithin } from '../photos/prepare-image';
+import { fitWithin, formatToStore } from '../photos/prepare-image';
 import type { Thumbnail } from './previewer';
 
 /** Sharp across a phone's screen, and light enough to draw many times in a list. */
@@ -13,8 +13,7 @@ async function redraw(source: ImageSource, original: Thumbnail): Promise<Thumbna
   const image = await source.decode();
   try {
     if (Math.max(image.width, image.height) <= LONGEST_SIDE) return original;
-    // Logos and drawings keep their transparency.
-    const format = original.format === 'png' || original.format === 'gif' ? 'png' : 'jpeg';
+    const format = formatToStore(original.format);
     return { format, bytes: await image.encode(fitWithin(image, LONGEST_SIDE), format) };
   } finally {
     image.release();

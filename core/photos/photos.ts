@@ -1,7 +1,7 @@
 import type { Job } from '../jobs/job';
 import type { MediaPort } from '../media';
 import { removeReleasedFiles, sweepMediaFolder } from '../media/clean-up';
-import { MAX_PHOTOS, thumbnailPathOf, TOO_MANY_PHOTOS, type Photo } from '../model/photo';
+import { MAX_PHOTOS, TOO_MANY_PHOTOS, type Photo } from '../model/photo';
 import { nowAfter } from '../model/time';
 import { UserError } from '../model/user-error';
 import type { Context } from '../store/context';
@@ -9,6 +9,7 @@ import type { Undo } from '../store/edit-notes';
 import type { Db } from '../store/store';
 import { takeTurns } from '../time/turns';
 import type { ImageSource } from './image-source';
+import { discardPhotoFiles, photoPath, writePhotoFiles } from './photo-files';
 import { draftHolder, noteHolder, type PhotoHolder } from './photo-holder';
 import { prepareImage } from './prepare-image';
 
@@ -53,12 +54,12 @@ export function createPhotos(
   /** Files first and the row last: a crash leaves a stray file, never a photo without one. */
   async function addOne(holder: PhotoHolder, source: ImageSource): Promise<void> {
     await store.read((db) => photosWithRoom(db, holder));
-    const { width, height, format, bytes, thumbnail } = await prepareImage(source);
+    const image = await prepareImage(source);
+    const { width, height } = image;
     const id = newId();
-    const localPath = `${id}.${format === 'png' ? 'png' : 'jpg'}`;
+    const localPath = photoPath(id, image.format);
     try {
-      await media.write(localPath, bytes);
-      await media.write(thumbnailPathOf(localPath), thumbnail);
+      await writePhotoFiles(media, localPath, image);
       await store.write(async (tx) => {
         // Photos are shown oldest first, so each gets a later time than the one before it.
         const earlier = (await photosWithRoom(tx, holder)).map((p) => p.createdAt);
@@ -66,8 +67,7 @@ export function createPhotos(
         await attach(tx, holder, { id, localPath, width, height, createdAt });
       });
     } catch (failure) {
-      // Whatever cannot be removed now is found by the sweep.
-      await Promise.allSettled([localPath, thumbnailPathOf(localPath)].map(media.remove));
+      await discardPhotoFiles(media, localPath);
       throw failure;
     }
   }

@@ -24,6 +24,11 @@ export function fitWithin({ width, height }: Size, longest: number): Size {
   return { width: scaled(width), height: scaled(height) };
 }
 
+/** Screenshots, logos and drawings keep their sharp edges and their transparency. */
+export function formatToStore(type: ImageType): StoredFormat {
+  return type === 'png' || type === 'gif' ? 'png' : 'jpeg';
+}
+
 function refusal({ name }: ImageSource, reason: string, cause?: unknown): UserError {
   return new UserError('bad-input', `${name ? `“${name}”` : 'The photo'} ${reason}`, { cause });
 }
@@ -49,8 +54,7 @@ async function checkedType(source: ImageSource): Promise<ImageType> {
 
 async function redraw(source: ImageSource): Promise<PreparedImage> {
   const type = await checkedType(source);
-  // Screenshots and drawings keep their sharp edges and their transparency.
-  const format = type === 'png' || type === 'gif' ? 'png' : 'jpeg';
+  const format = formatToStore(type);
   const image = await source.decode();
   try {
     const size = fitWithin(image, LONGEST_SIDE);

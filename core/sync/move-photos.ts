@@ -1,4 +1,4 @@
-import { imageExtension } from '../backup/image-extension';
+import { imageExtension } from '../photos/photo-files';
 import type { Db } from '../store/store';
 import { dequeue } from './ledger';
 import { nextFile, type CloudFile, type FileState } from './photo-files';

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { MediaFiles } from '../../media';
-import { thumbnailPathOf, type Photo } from '../../model/photo';
+import type { Photo } from '../../model/photo';
+import { discardPhotoFiles, imageExtension, writePhotoFiles } from '../../photos/photo-files';
 import type { Context } from '../../store/context';
 import { photos } from '../../store/schema';
-import { imageExtension } from '../image-extension';
 import { toInstant } from '../note-record';
 
 export interface PhotoContent extends Pick<Photo, 'width' | 'height' | 'createdAt'> {
@@ -36,19 +36,17 @@ export function createStagedPhotos({ store, newId }: Context, media: MediaFiles)
       if (here) staged.set(id, here);
       const content = here && (await isOnDisk(here.localPath)) ? null : await load();
       if (!content) return;
-      const { bytes, thumbnail, width, height } = content;
+      const { bytes, width, height } = content;
       // A photo that has lost its file gets it back under the name that its row has.
       const localPath = here?.localPath ?? `${newId()}.${imageExtension(bytes)}`;
       if (!here) written.push(localPath);
-      await media.write(localPath, bytes);
-      if (thumbnail) await media.write(thumbnailPathOf(localPath), thumbnail);
+      await writePhotoFiles(media, localPath, content);
       staged.set(id, { id, localPath, width, height, createdAt: toInstant(content.createdAt) });
     },
     get: (id) => staged.get(id),
     async discardAllBut(used) {
       for (const name of written.filter((path) => !used.has(path))) {
-        // What cannot be removed now is found by the sweep of the media folder.
-        await Promise.allSettled([name, thumbnailPathOf(name)].map((file) => media.remove(file)));
+        await discardPhotoFiles(media, name);
       }
     },
   };

@@ -1,5 +1,5 @@
+import { imageExtension } from '../../photos/photo-files';
 import type { ExportJob } from '../export-job';
-import { imageExtension } from '../image-extension';
 import { BACKUP_VERSION, type TagRecord } from '../records';
 import { zipWriter } from '../zip/write-zip';
 import { fileNamer } from './file-names';
