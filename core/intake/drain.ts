@@ -3,12 +3,14 @@ import type { NoteFields } from '../model/note';
 import { textProblem } from '../model/note-text';
 import type { Photo } from '../model/photo';
 import { UserError } from '../model/user-error';
+import { addNotes, type NoteToAdd } from '../notes/add-notes';
 import { newNote } from '../notes/new-note';
 import type { Context } from '../store/context';
 import { readDeviceValue, writeDeviceValue } from '../store/device-values';
 import { notesById } from '../store/read-notes';
 import { createTicks } from '../tasks/ticks';
 import { DAY_MS } from '../time/durations';
+import { knownIds } from './known-ids';
 import {
   ITEM_SUFFIX,
   madeAt,
@@ -20,8 +22,8 @@ import {
   type QueuedNote,
   type QueuedTick,
 } from './queue';
-import { knownIds, saveArrivals, storePhoto, type Arrival } from './save-arrivals';
 import { sharedNote } from './shared-note';
+import { storePhoto } from './store-photo';
 
 const NOTES_PER_COMMIT = 50;
 /** Far longer than an extension takes between copying a photo and writing its note. */
@@ -69,7 +71,10 @@ function noteOf(item: QueuedNote): NoteFields {
 }
 
 /** Null if nothing of it can be saved. A photo that is refused does not hold up the rest. */
-async function prepare(context: DrainContext, queued: Queued<QueuedNote>): Promise<Arrival | null> {
+async function prepare(
+  context: DrainContext,
+  queued: Queued<QueuedNote>,
+): Promise<NoteToAdd | null> {
   const { name, item } = queued;
   const note = noteOf(item);
   const photos: Photo[] = [];
@@ -92,7 +97,7 @@ async function prepare(context: DrainContext, queued: Queued<QueuedNote>): Promi
 async function takeNotes(context: DrainContext, batch: Queued<QueuedNote>[]): Promise<void> {
   const ids = batch.map(({ item }) => item.id);
   const known = await context.store.read((db) => knownIds(db, ids));
-  const arrivals: Arrival[] = [];
+  const arrivals: NoteToAdd[] = [];
   for (const queued of batch) {
     if (known.has(queued.item.id)) continue;
     const arrival = await prepare(context, queued);
@@ -100,7 +105,7 @@ async function takeNotes(context: DrainContext, batch: Queued<QueuedNote>[]): Pr
     arrivals.push(arrival);
     known.add(arrival.note.id);
   }
-  if (arrivals.length > 0) await saveArrivals(context, arrivals);
+  if (arrivals.length > 0) await context.store.write((tx) => addNotes(tx, context, arrivals));
   for (const queued of batch.filter(({ item }) => known.has(item.id))) {
     context.onSaved(queued);
     for (const name of [queued.name, ...queued.item.photos]) await context.queue.remove(name);

@@ -3,11 +3,13 @@ import type { MediaPort } from '../media';
 import { textProblem } from '../model/note-text';
 import { MAX_PHOTOS, TOO_MANY_PHOTOS, type Photo } from '../model/photo';
 import { UserError } from '../model/user-error';
+import { addNotes } from '../notes/add-notes';
 import type { Context } from '../store/context';
 import { notesById } from '../store/read-notes';
+import { knownIds } from './known-ids';
 import { readTextFile } from './read-text-file';
-import { knownIds, saveArrivals, storePhoto } from './save-arrivals';
 import { joinSharedParts, sharedNote, type Share } from './shared-note';
+import { storePhoto } from './store-photo';
 
 export interface Receipt {
   readonly noteId: string;
@@ -45,6 +47,6 @@ export async function receiveShare(
     else photos.push(photo);
   }
   if (textProblem(text, photos.length > 0)) throw problems[0];
-  await saveArrivals(context, [{ note, photos }]);
+  await store.write((tx) => addNotes(tx, context, [{ note, photos }]));
   return { noteId, isNew: true, problems };
 }

@@ -1,15 +1,12 @@
-import { hashtagsOf } from '../model/hashtags';
 import type { Note } from '../model/note';
 import { textProblem } from '../model/note-text';
 import { MAX_PHOTOS, TOO_MANY_PHOTOS, type Photo } from '../model/photo';
 import { UserError } from '../model/user-error';
 import { takeDraftPhotos } from '../photos/photo-holder';
 import type { Context } from '../store/context';
-import { notesById } from '../store/read-notes';
-import { photos } from '../store/schema';
+import { requireNote } from '../store/edit-notes';
 import type { Db } from '../store/store';
-import { insertNotes } from '../store/write-notes';
-import { attachTags } from '../tags/attach-tags';
+import { addNotes } from './add-notes';
 import { clearDraft } from './draft';
 import { newNote } from './new-note';
 
@@ -36,23 +33,18 @@ export function createCapture(context: Context): Capture {
   async function save(
     tx: Db,
     texts: readonly string[],
-    options: { readonly noDate?: boolean; readonly hasPhoto?: boolean },
+    { photos = [], noDate }: { readonly photos?: readonly Photo[]; readonly noDate?: boolean },
   ): Promise<string[]> {
     const now = clock.now();
     const [at, local] = [now.toISOString(), clock.toLocal(now)];
     const added = texts.map((text) => {
-      const problem = textProblem(text, options.hasPhoto);
+      const problem = textProblem(text, photos.length > 0);
       if (problem) throw problem;
       const note = newNote(newId(), text, at, local);
-      return options.noDate ? { ...note, dueSource: 'user' as const } : note;
+      return { note: noDate ? { ...note, dueSource: 'user' as const } : note, photos };
     });
-    await insertNotes(tx, added);
-    await attachTags(
-      tx,
-      context,
-      added.flatMap(({ id, text }) => hashtagsOf(text).map((name) => ({ noteId: id, name }))),
-    );
-    return added.map(({ id }) => id);
+    await addNotes(tx, context, added);
+    return added.map(({ note }) => note.id);
   }
 
   return {
@@ -60,11 +52,9 @@ export function createCapture(context: Context): Capture {
       store.write(async (tx) => {
         const attached = given === 'draft' ? await takeDraftPhotos(tx) : given;
         if (attached.length > MAX_PHOTOS) throw new UserError('bad-input', TOO_MANY_PHOTOS);
-        const hasPhoto = attached.length > 0;
-        const [noteId] = (await save(tx, [text], { noDate, hasPhoto })) as [string];
-        if (hasPhoto) await tx.insert(photos).values(attached.map((one) => ({ ...one, noteId })));
+        const [id] = (await save(tx, [text], { photos: attached, noDate })) as [string];
         await clearDraft(tx);
-        return (await notesById(tx, [noteId]))[0] as Note;
+        return requireNote(tx, id);
       }),
     captureMany: (texts) => store.write((tx) => save(tx, texts, {})),
   };
