@@ -1,5 +1,5 @@
-import { derivedId } from '../backup/import/derived-id';
 import type { MediaPort } from '../media';
+import { derivedId } from '../model/derived-id';
 import { textProblem } from '../model/note-text';
 import { MAX_PHOTOS, TOO_MANY_PHOTOS, type Photo } from '../model/photo';
 import { UserError } from '../model/user-error';

@@ -1,4 +1,4 @@
-import { derivedId } from '../backup/import/derived-id';
+import { derivedId } from '../model/derived-id';
 import { tagKey } from '../model/tag';
 import type { Instant } from '../model/time';
 import type { Context } from '../store/context';

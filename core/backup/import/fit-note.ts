@@ -1,9 +1,9 @@
+import { derivedId } from '../../model/derived-id';
 import { isBlank, isTooLong, MAX_TEXT_LENGTH } from '../../model/note-text';
 import { MAX_PHOTOS } from '../../model/photo';
 import { MAX_TAG_LENGTH, tidyTagName } from '../../model/tag';
 import { toInstant } from '../note-record';
 import type { NoteRecord } from '../records';
-import { derivedId } from './derived-id';
 import type { Remarks } from './summary';
 
 /** Each part of a split note repeats its tags, so their number must not grow with the file. */

@@ -1,6 +1,7 @@
 import CRC32 from 'crc-32';
 import { toLinkTitle } from '../../links/link-title';
 import { isBareAddress, linkOf } from '../../model/address';
+import { derivedId } from '../../model/derived-id';
 import { hashtagsOf } from '../../model/hashtags';
 import { isBlank } from '../../model/note-text';
 import { clampedInstant, dateOf, type Instant } from '../../model/time';
@@ -10,7 +11,6 @@ import { prepareImage } from '../../photos/prepare-image';
 import type { Clock } from '../../time/clock';
 import type { ForeignImage, ForeignItem, ForeignNote } from '../foreign-note';
 import { dueRecord, type NoteRecord } from '../records';
-import { derivedId } from './derived-id';
 import { MAX_TAGS } from './fit-note';
 import type { SourceStage, Stage } from './stage';
 import type { PhotoContent } from './staged-photos';
