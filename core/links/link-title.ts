@@ -1,3 +1,5 @@
+import { startOfText } from '../model/shorten';
+
 export const MAX_LINK_TITLE_LENGTH = 1000;
 
 /** Control characters, and the overrides that would turn the words beside a title back to front. */
@@ -9,5 +11,5 @@ export function toLinkTitle(written: string): string | null {
   const line = written.replace(CONTROLS, '').replace(/\s+/g, ' ').trim();
   if (!VISIBLE.test(line)) return null;
   if (line.length <= MAX_LINK_TITLE_LENGTH) return line;
-  return `${line.slice(0, MAX_LINK_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+  return `${startOfText(line, MAX_LINK_TITLE_LENGTH - 1)}…`;
 }

@@ -1,4 +1,5 @@
 import type { NoteFields } from '../model/note';
+import { shorten } from '../model/shorten';
 import { dateOf, timeOf, type Instant, type LocalTime, type TimeOfDay } from '../model/time';
 import { latestOpen, occurrencesFrom, type Schedule } from '../tasks/occurrences';
 import { addDays } from '../time/calendar-days';
@@ -34,16 +35,11 @@ export function ringKey({ id, wallTime, at }: Ring): string {
   return `${id} ${wallTime ?? at}`;
 }
 
-function shorten(text: string, length: number): string {
-  const letters = [...text.trim()];
-  return letters.length > length ? `${letters.slice(0, length - 1).join('')}…` : letters.join('');
-}
-
 function wordsOf({ text }: TimedTask): Pick<Reminder, 'title' | 'body'> {
   const [first = '', ...rest] = text.trim().split('\n');
   return {
-    title: shorten(first, TITLE_LENGTH) || 'Photo',
-    body: shorten(rest.join('\n'), BODY_LENGTH),
+    title: shorten(first.trim(), TITLE_LENGTH) || 'Photo',
+    body: shorten(rest.join('\n').trim(), BODY_LENGTH),
   };
 }
 

@@ -1,6 +1,7 @@
 import { derivedId } from '../../model/derived-id';
 import { isBlank, isTooLong, MAX_TEXT_LENGTH } from '../../model/note-text';
 import { MAX_PHOTOS } from '../../model/photo';
+import { startOfText } from '../../model/shorten';
 import { MAX_TAG_LENGTH, tidyTagName } from '../../model/tag';
 import { toInstant } from '../note-record';
 import type { NoteRecord } from '../records';
@@ -17,7 +18,7 @@ export function splitText(text: string): string[] {
   const parts: string[] = [];
   let rest = text;
   while (isTooLong(rest)) {
-    const most = rest.slice(0, MAX_TEXT_LENGTH).replace(/[\ud800-\udbff]$/, '');
+    const most = startOfText(rest, MAX_TEXT_LENGTH);
     const ends = BREAKS.map((mark) => most.lastIndexOf(mark) + mark.length);
     const end = ends.find((at) => at > MAX_TEXT_LENGTH / 2) ?? most.length;
     parts.push(rest.slice(0, end));

@@ -1,3 +1,4 @@
+import { shorten, startOfText } from '../../model/shorten';
 import type { Remark } from '../foreign-note';
 
 const MAX_EXAMPLES = 3;
@@ -28,14 +29,9 @@ export interface Remarks {
   groups(): RemarkGroup[];
 }
 
-function shorten(what: string): string {
-  const line = what
-    .trim()
-    .slice(0, 400)
-    .replace(/[\s\p{Cc}]+/gu, ' ');
-  const characters = [...line];
-  if (characters.length <= MAX_EXAMPLE_LENGTH) return line;
-  return `${characters.slice(0, MAX_EXAMPLE_LENGTH - 1).join('')}…`;
+function asExample(what: string): string {
+  const line = startOfText(what.trim(), 400).replace(/[\s\p{Cc}]+/gu, ' ');
+  return shorten(line, MAX_EXAMPLE_LENGTH);
 }
 
 export function createRemarks(): Remarks {
@@ -48,7 +44,7 @@ export function createRemarks(): Remarks {
       byReason.set(reason, group);
       group.count++;
       if (group.examples.length === MAX_EXAMPLES) return;
-      const example = shorten(remark.what);
+      const example = asExample(remark.what);
       if (example && !group.examples.includes(example)) group.examples.push(example);
     },
     groups: () => [...byReason.values()],
