@@ -1,4 +1,5 @@
 import type { Note } from '../model/note';
+import { startOfText } from '../model/shorten';
 
 const TITLE_LENGTH = 200;
 
@@ -6,5 +7,5 @@ const TITLE_LENGTH = 200;
 export function taskTitle({ text, url, linkTitle }: Note): string {
   const words = text.trim();
   if (linkTitle && words === url) return linkTitle;
-  return words.slice(0, TITLE_LENGTH).split('\n', 1)[0] || 'Photo';
+  return startOfText(words, TITLE_LENGTH).split('\n', 1)[0] || 'Photo';
 }

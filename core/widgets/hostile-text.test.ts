@@ -14,3 +14,11 @@ test('markup and SQL reach widgets and notifications as the words that were writ
     expect(shown.map(({ title }) => title).sort()).toEqual([...HOSTILE_TEXTS].sort());
   }
 });
+
+test('a long title is never cut inside an emoji, which would void the snapshot in Swift', async () => {
+  const { app } = await intakeApp();
+  const { id } = await app.core.notes.capture(`a${'🎂'.repeat(150)}`);
+  await app.core.tasks.setDue(id, { dueDate: '2027-01-06', dueTime: null, repeat: null });
+  const { days } = await app.core.widgets.snapshot();
+  expect(days[0]?.tasks[0]?.title).toBe(`a${'🎂'.repeat(99)}`);
+});
