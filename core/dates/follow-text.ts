@@ -1,11 +1,9 @@
-import type { Due, DueReading } from '../model/due';
+import { NO_DUE, type Due, type DueReading } from '../model/due';
 import { dueFromText } from './due-from-text';
 import type { NoteFields, NotePatch } from '../model/note';
 import { dateOf, type LocalTime } from '../model/time';
 import { readDue } from './reader/read-due';
 import { holdsWords, sameWords } from './reader/same-words';
-
-const NO_DUE = { dueDate: null, dueTime: null, repeat: null } as const;
 
 interface Rereading {
   readonly reading: DueReading | null;

@@ -24,6 +24,8 @@ export interface Due {
   readonly repeat: RepeatRule | null;
 }
 
+export const NO_DUE = { dueDate: null, dueTime: null, repeat: null } as const;
+
 /** A date found in a note's text. */
 export interface DueReading extends Due {
   /** The words that gave the date. While they stay in the text, the date stays too. */

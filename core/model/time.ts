@@ -35,3 +35,5 @@ export function nowAfter(now: Date, ...earlier: readonly Instant[]): Instant {
   const least = earlier.map((moment) => Date.parse(moment) + 1);
   return new Date(Math.max(now.getTime(), ...least)).toISOString();
 }
+
+export const twoDigits = (value: string | number): string => `${value}`.padStart(2, '0');

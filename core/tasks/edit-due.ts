@@ -9,8 +9,7 @@ import {
 } from '../model/due';
 import type { LocalDate } from '../model/time';
 import { UserError } from '../model/user-error';
-import { weekdayOf } from '../time/calendar-days';
-import { firstOccurrenceFrom, isPastEnd } from './repeat';
+import { firstOccurrenceFrom, isPastEnd, tidyRule } from './repeat';
 
 const BAD_DAY = 'Choose a date between the years 1900 and 2999.';
 const BAD_INTERVAL = `A task can repeat every 1 to ${MAX_INTERVAL} days, weeks, months or years.`;
@@ -48,18 +47,7 @@ export function checkDay(day: LocalDate): LocalDate {
 /** Refuses what is no date, time or repeat, and drops any other field. */
 export function checkDue(given: Due): Due {
   const due = check(dueSchema, given);
-  return { ...due, repeat: due.repeat && tidy(due.repeat) };
-}
-
-function tidy({ freq, weekdays, interval, anchor, until }: RepeatRule): RepeatRule {
-  const chosen = weekdays.length > 0 ? [...new Set(weekdays)].sort() : [weekdayOf(anchor)];
-  return {
-    freq,
-    weekdays: freq === 'weekly' ? chosen : [],
-    interval,
-    anchor,
-    ...(until && { until }),
-  };
+  return { ...due, repeat: due.repeat && tidyRule(due.repeat) };
 }
 
 /** A repeat before it has a day to count from. */
@@ -70,10 +58,10 @@ export function withRepeat(due: Due, pattern: RepeatPattern | null): Due {
   if (pattern === null) return { ...due, repeat: null };
   if (pattern.freq === due.repeat?.freq) {
     // A task anchored on the 31st stays so when its repeat is edited in February.
-    const kept = tidy({ ...pattern, anchor: due.repeat.anchor });
+    const kept = tidyRule({ ...pattern, anchor: due.repeat.anchor });
     if (firstOccurrenceFrom(kept, due.dueDate) === due.dueDate) return { ...due, repeat: kept };
   }
-  const fresh = tidy({ ...pattern, anchor: due.dueDate });
+  const fresh = tidyRule({ ...pattern, anchor: due.dueDate });
   const anchor = firstOccurrenceFrom({ ...fresh, interval: 1 }, due.dueDate);
   // A task that is moved past the end of its repeat happens once more, on that day.
   const end = isPastEnd(fresh, anchor) && { until: anchor };

@@ -1,7 +1,7 @@
 import type { NoteFields } from '../model/note';
 import type { LocalDate } from '../model/time';
 import { addDays } from '../time/calendar-days';
-import { firstOccurrenceFrom, isPastEnd, occurrenceAfter } from './repeat';
+import { firstOccurrenceFrom, isPastEnd, LONGEST_STEP, occurrenceAfter } from './repeat';
 
 // An occurrence is named by the day on which it first fell, so postponing does not rename it.
 // `dueDate` is the day of the earliest one that is still open.
@@ -27,9 +27,6 @@ export function* occurrencesFrom(task: Schedule, from: LocalDate): Generator<Occ
   let day = dueDate >= from ? occurrenceAfter(repeat, dueDate) : firstOccurrenceFrom(repeat, from);
   for (; !isPastEnd(repeat, day); day = occurrenceAfter(repeat, day)) yield { name: day, day };
 }
-
-/** The longest that a step of each frequency can be, in days. */
-const LONGEST_STEP = { daily: 1, weekly: 7, monthly: 31, yearly: 366 } as const;
 
 /** The last open occurrence that falls on or before `day`, or else the earliest. */
 export function latestOpen(task: Schedule, day: LocalDate): LocalDate {

@@ -53,3 +53,18 @@ export function occurrenceAfter(rule: RepeatRule, day: LocalDate): LocalDate {
 export function isPastEnd({ until = LAST_DAY }: RepeatRule, day: LocalDate): boolean {
   return day > until;
 }
+
+/** The longest that a step of each frequency can be, in days. */
+export const LONGEST_STEP = { daily: 1, weekly: 7, monthly: 31, yearly: 366 } as const;
+
+/** A rule in its one spelling: only a weekly one has weekdays, and it has at least one. */
+export function tidyRule({ freq, weekdays, interval, anchor, until }: RepeatRule): RepeatRule {
+  const chosen = weekdays.length > 0 ? [...new Set(weekdays)].sort() : [weekdayOf(anchor)];
+  return {
+    freq,
+    weekdays: freq === 'weekly' ? chosen : [],
+    interval,
+    anchor,
+    ...(until && { until }),
+  };
+}

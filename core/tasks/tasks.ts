@@ -1,4 +1,4 @@
-import type { Due } from '../model/due';
+import { NO_DUE, type Due } from '../model/due';
 import { fileAs } from '../model/filing';
 import type { Note, NotePatch } from '../model/note';
 import { dateOf, type LocalDate } from '../model/time';
@@ -32,8 +32,6 @@ export interface Tasks extends Ticks {
   /** Null for a task that does not repeat or has never been ticked. */
   recordOf(id: string): Promise<HabitRecord | null>;
 }
-
-const NO_DUE = { dueDate: null, dueTime: null, repeat: null } as const;
 
 function withDue(note: Note, due: Due | null): NotePatch {
   const changed = changedFields({ note, patch: due ?? NO_DUE });

@@ -1,7 +1,5 @@
-import type { LocalDate } from '../../model/time';
+import { twoDigits, type LocalDate } from '../../model/time';
 import { addDays, addMonths, startOfMonth, weekdayOf } from '../../time/calendar-days';
-
-const twoDigits = (number: number): string => `${number}`.padStart(2, '0');
 
 /** That day of the month which holds `month`, or its last day if it is shorter. */
 export function dateIn(month: LocalDate, day: number): LocalDate {

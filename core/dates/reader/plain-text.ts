@@ -1,3 +1,4 @@
+import { twoDigits } from '../../model/time';
 import {
   ANY_MINUTE_WORDS,
   HOUR_WORDS,
@@ -54,14 +55,14 @@ function spokenTime(fraction: string, hour: number): string {
   const minutes = /quarter/i.test(count) ? 15 : Number(numberOf(count));
   return /to$/i.test(fraction)
     ? `${hour - 1 || 12}:${60 - minutes}`
-    : `${hour}:${`${minutes}`.padStart(2, '0')}`;
+    : `${hour}:${twoDigits(minutes)}`;
 }
 
 function respell(match: RegExpExecArray): string {
   const [token, ofCentury, fraction, ofHour, hour, ohFive, minute, number] = match;
   if (ofCentury) return `20${numberOf(ofCentury)}`;
   if (fraction && ofHour) return spokenTime(fraction, parseInt(numberOf(ofHour)));
-  if (hour) return `${numberOf(hour)}:${numberOf(ohFive ?? minute ?? '0').padStart(2, '0')}`;
+  if (hour) return `${numberOf(hour)}:${twoDigits(numberOf(ohFive ?? minute ?? '0'))}`;
   if (number) return numberOf(number);
   if (/^\s/.test(token)) return /[\r\n]/.test(token) ? '\n' : ' ';
   // A letter of another alphabet must still join its word, and a symbol such as € its number.

@@ -1,11 +1,9 @@
 import type { ImportMoment } from '../../backup/import-source';
 import { LAST_DAY, type RepeatRule } from '../../model/due';
 import type { LocalDate, TimeOfDay } from '../../model/time';
-import { firstOccurrenceFrom, occurrenceAfter } from '../../tasks/repeat';
+import { firstOccurrenceFrom, LONGEST_STEP, occurrenceAfter } from '../../tasks/repeat';
 import { addDays, addMonths, daysBetween, startOfMonth } from '../../time/calendar-days';
 import { readYearFirst, toDue } from '../reading/moments';
-
-const DAYS_IN = { daily: 1, weekly: 7, monthly: 31, yearly: 366 } as const;
 
 /** The day of the last occurrence under `COUNT`. Whole rounds of the rule are jumped over. */
 export function lastCounted(
@@ -17,13 +15,13 @@ export function lastCounted(
   const { freq, interval, weekdays } = repeat;
   const perRound = weekdays.length || 1;
   const steps = Math.floor((count - 2) / perRound) * interval;
-  if (steps * DAYS_IN[freq] > daysBetween(first, LAST_DAY)) return undefined;
+  if (steps * LONGEST_STEP[freq] > daysBetween(first, LAST_DAY)) return undefined;
 
   // The first day need not be one on which the rule falls.
   const second = occurrenceAfter(repeat, first);
   const reached =
     freq === 'daily' || freq === 'weekly'
-      ? addDays(second, steps * DAYS_IN[freq])
+      ? addDays(second, steps * LONGEST_STEP[freq])
       : addMonths(startOfMonth(second), freq === 'yearly' ? 12 * steps : steps);
   let last = firstOccurrenceFrom(repeat, reached);
   for (let left = (count - 2) % perRound; left > 0; left--) last = occurrenceAfter(repeat, last);

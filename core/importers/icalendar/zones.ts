@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
-import type { Instant } from '../../model/time';
-import { toInstant, twoDigits, type WallClock, type WrittenDate } from '../reading/moments';
+import { twoDigits, type Instant } from '../../model/time';
+import { toInstant, type WallClock, type WrittenDate } from '../reading/moments';
 
 /** The moment at which a named zone's clocks show a time, or undefined for an unknown zone. */
 export type Zones = (name: string, written: WrittenDate) => Instant | undefined;

@@ -1,6 +1,13 @@
 import type { ImportMoment } from '../../backup/import-source';
 import type { Due } from '../../model/due';
-import { dateOf, timeOf, type Instant, type LocalDate, type LocalTime } from '../../model/time';
+import {
+  dateOf,
+  timeOf,
+  twoDigits,
+  type Instant,
+  type LocalDate,
+  type LocalTime,
+} from '../../model/time';
 import { DAY_MS, MINUTE_MS } from '../../time/durations';
 
 const LAST_MOMENT = Date.UTC(9000, 0);
@@ -27,8 +34,6 @@ export function instantFromCount(count: number): Instant | undefined {
 const DAY = /^(\d{4})(?:[-/.](\d\d?)[-/.](\d\d?)|(\d\d)(\d\d))(?:(?:T| +)(.+))?$/i;
 const TIME =
   /^(\d\d?):?(\d\d)(?::?(\d\d)(?:[.,]\d+)?)? ?(?:(Z|UTC|GMT)|([+-])(\d\d)(?::?(\d\d))?)?$/i;
-
-export const twoDigits = (value: string | number): string => `${value}`.padStart(2, '0');
 
 /** Undefined for a day or time that does not exist, which `Date` would roll over. */
 export function ifItExists(written: WrittenDate): WrittenDate | undefined {

@@ -1,6 +1,6 @@
 import { LAST_DAY, MAX_INTERVAL, type RepeatRule } from '../../model/due';
 import type { LocalDate } from '../../model/time';
-import { weekdayOf } from '../../time/calendar-days';
+import { tidyRule } from '../../tasks/repeat';
 
 /** Null for an interval that a repeat here cannot have. */
 export function repeatRule(
@@ -10,8 +10,7 @@ export function repeatRule(
   weekdays: readonly number[] = [],
 ): RepeatRule | null {
   if (!Number.isInteger(interval) || interval < 1 || interval > MAX_INTERVAL) return null;
-  const days = weekdays.length > 0 ? [...new Set(weekdays)].sort() : [weekdayOf(anchor)];
-  return { freq, interval, anchor, weekdays: freq === 'weekly' ? days : [] };
+  return tidyRule({ freq, interval, anchor, weekdays });
 }
 
 /** Some apps write the year 9999 for a repeat that never ends. */

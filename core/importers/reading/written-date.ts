@@ -1,12 +1,11 @@
 import { strict } from 'chrono-node/en';
 import type { ImportMoment } from '../../backup/import-source';
-import type { Instant } from '../../model/time';
+import { twoDigits, type Instant } from '../../model/time';
 import {
   ifItExists,
   instantFromCount,
   readYearFirst,
   toInstant,
-  twoDigits,
   type WrittenDate,
 } from './moments';
 import { REASONS } from './remarks';

@@ -1,4 +1,4 @@
-import { twoDigits } from '../reading/moments';
+import { twoDigits } from '../../model/time';
 
 /**
  * The words of dates and repeats in Todoist's languages, as `english:word,word`. A word that ends
