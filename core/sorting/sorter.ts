@@ -1,10 +1,7 @@
 import * as z from 'zod/mini';
-import { CATEGORIES } from '../model/category';
+import { category, confidence } from '../model/field-schemas';
 
-const answerSchema = z.object({
-  category: z.enum(CATEGORIES),
-  confidence: z.number().check(z.gte(0), z.lte(1)),
-});
+const answerSchema = z.object({ category, confidence });
 
 export type Answer = Readonly<z.infer<typeof answerSchema>>;
 

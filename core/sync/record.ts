@@ -3,8 +3,11 @@ import { MAX_LINK_TITLE_LENGTH } from '../links/link-title';
 import { FREQUENCIES } from '../model/due';
 import {
   category,
+  categorySource,
+  confidence,
   day,
   dueDay,
+  dueSource,
   guesses,
   id,
   interval,
@@ -63,8 +66,8 @@ const note = z.object({
   archivedAt: z.nullable(instant),
   pinned: z.boolean(),
   category: z.nullable(category),
-  categorySource: z.enum(['model', 'user', 'none']),
-  confidence: z.nullable(z.number().check(z.gte(0), z.lte(1))),
+  categorySource,
+  confidence: z.nullable(confidence),
   guesses: z.nullable(guesses),
   priority: z.nullable(z.enum(PRIORITIES)),
   done: z.boolean(),
@@ -72,7 +75,7 @@ const note = z.object({
   dueDate: z.nullable(dueDay),
   dueTime,
   repeat,
-  dueSource: z.enum(['none', 'text', 'user']),
+  dueSource,
   dueReading: z.nullable(
     z.object({
       dueDate: dueDay,
