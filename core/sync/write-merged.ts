@@ -3,6 +3,7 @@ import type { Note, NoteFields, NotePatch } from '../model/note';
 import { isBlank } from '../model/note-text';
 import { tagKey } from '../model/tag';
 import type { Instant } from '../model/time';
+import { addCompletions, type CompletionRow } from '../store/completions';
 import type { Context } from '../store/context';
 import { listOf } from '../store/read-notes';
 import type { Db } from '../store/store';
@@ -107,7 +108,7 @@ export async function writeMerged(
   const erased: string[] = [];
   const tombstones: { id: string; deletedAt: Instant }[] = [];
   const taggings: Tagging[] = [];
-  const ticks: string[][] = [];
+  const ticks: CompletionRow[] = [];
 
   for (const { id, local, merged } of merges) {
     const { note, deletedAt, copy } = merged;
@@ -131,7 +132,7 @@ export async function writeMerged(
   if (added.length > 0) await insertNotes(tx, added);
   if (changed.length > 0) await updateNotes(tx, changed);
   await attachTags(tx, context, taggings);
-  await tx.driver.runEach('INSERT INTO completions VALUES (?, ?, ?) ON CONFLICT DO NOTHING', ticks);
+  await addCompletions(tx, ticks);
   if (erased.length > 0) await eraseDeleted(tx, sql`id IN ${listOf(erased)}`, context.clock.now());
   await eraseRecords(tx, 'note', tombstones);
 }

@@ -2,6 +2,7 @@ import { inArray } from 'drizzle-orm';
 import type { Note, NoteFields } from '../../model/note';
 import type { Photo } from '../../model/photo';
 import { tagKey } from '../../model/tag';
+import { addCompletions, type CompletionRow } from '../../store/completions';
 import type { Context } from '../../store/context';
 import { listOf } from '../../store/read-notes';
 import { noteTags, photos, tombstones } from '../../store/schema';
@@ -26,7 +27,6 @@ const ADD_TAG = `INSERT INTO tags (id, name, key, createdAt, updatedAt) VALUES (
   ?, ?, ?, ?) ON CONFLICT (key) DO NOTHING`;
 const ADD_PHOTO = `INSERT INTO photos (id, noteId, localPath, width, height, createdAt)
   VALUES (iif(EXISTS (SELECT 1 FROM photos WHERE id = ?), ?, ?), ?, ?, ?, ?, ?)`;
-const ADD_TICK = 'INSERT INTO completions VALUES (?, ?, ?) ON CONFLICT DO NOTHING';
 
 /** Creates the tags that are not here yet, with the ids and dates that the file gives them. */
 export function addTags(tx: Db, context: Context, records: readonly TagRecord[]): Promise<void> {
@@ -57,7 +57,7 @@ export async function writeMerges(
   const [restored, retagged, dropped]: [string[], string[], string[]] = [[], [], []];
   const taggings: Tagging[] = [];
   const attached: (readonly [noteId: string, Photo])[] = [];
-  const ticks: string[][] = [];
+  const ticks: CompletionRow[] = [];
 
   for (const { staged, here, merge, tagNames } of plans) {
     const { id } = staged;
@@ -89,7 +89,7 @@ export async function writeMerges(
   if (added.length > 0) await insertNotes(tx, added);
   if (changed.length > 0) await updateNotes(tx, changed);
   await attachTags(tx, context, taggings);
-  await tx.driver.runEach(ADD_TICK, ticks);
+  await addCompletions(tx, ticks);
   await tx.driver.runEach(
     ADD_PHOTO,
     attached.map(([noteId, { id, localPath, width, height, createdAt }]) => {
