@@ -1,9 +1,9 @@
-import { forgetCloud } from './ledger';
 import { downloadPhotos, removePhotos, uploadPhotos } from './move-photos';
 import { pullChanges } from './receive';
 import { pushChanges } from './send';
 import { QUIET, type Session } from './session';
 import { SyncError } from './sync-error';
+import { forgetCloud } from './sync-state';
 
 async function exchangeOnce(session: Session): Promise<void> {
   await session.checkAccount();

@@ -2,9 +2,9 @@ import type { Note } from '../model/note';
 import type { Instant } from '../model/time';
 import { notesById } from '../store/read-notes';
 import type { Db } from '../store/store';
-import { IN_LIST, queryList } from './ledger';
 import type { NoteState } from './merge/stamp';
 import { cloudFilesOf, type CloudFile } from './photo-files';
+import { IN_LIST, queryList } from './query-list';
 import type { SyncedNote, SyncedPhoto } from './record';
 
 export interface LocalNote extends NoteState {

@@ -1,6 +1,6 @@
 import { imageExtension } from '../photos/photo-files';
 import type { Db } from '../store/store';
-import { dequeue } from './ledger';
+import { dequeue } from './outbox';
 import { nextFile, type CloudFile, type FileState } from './photo-files';
 import { QUIET, type Session } from './session';
 import { SyncError } from './sync-error';

@@ -1,5 +1,5 @@
 import type { Db } from '../store/store';
-import { IN_LIST, queryList } from './ledger';
+import { IN_LIST, queryList } from './query-list';
 import type { SyncedPhoto } from './record';
 
 // `sync_files` lists the cloud's photo files and what is left to do with each. A photo that comes

@@ -1,11 +1,12 @@
 import { endEdit } from '../notes/edit-text';
 import type { Db } from '../store/store';
-import { dequeue, enqueue, hold, markBehind, NO_BASE, readBases, writeBases } from './ledger';
-import type { Base, NewBase } from './ledger';
+import { markBehind, NO_BASE, readBases, writeBases, type Base, type NewBase } from './bases';
+import { hold } from './held';
 import { readLocalNotes, type LocalNote } from './local-notes';
 import { descendsFrom, joinSeen } from './merge/compare';
 import { mergeNote } from './merge/merge-note';
 import { sameState } from './merge/stamp';
+import { dequeue, enqueue } from './outbox';
 import { releaseFiles, uploadAgain, writeFiles, type CloudFile } from './photo-files';
 import type { NoteBase, NoteRecord, Pulled, SyncedPhoto } from './record';
 import type { Session } from './session';

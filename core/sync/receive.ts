@@ -1,14 +1,16 @@
 import { tagKey } from '../model/tag';
 import { readDeviceValue, writeDeviceValue } from '../store/device-values';
 import type { Db } from '../store/store';
-import { enqueue, hold, IN_LIST, markBehind, queryList, readHeld } from './ledger';
+import { markBehind } from './bases';
+import { hold, readHeld } from './held';
+import { enqueue } from './outbox';
+import { IN_LIST, queryList } from './query-list';
 import { receiveNotes } from './receive-notes';
 import { parsePulled, type NoteRecord, type Pulled, type TagRecord } from './record';
 import type { PulledPage, RemoteRecord } from './remote';
 import { BATCH, type Session } from './session';
+import { PULL_TOKEN } from './sync-state';
 import { receiveTags, tagKeysAmong, tagRecordId } from './tag-records';
-
-const TOKEN = 'sync-token';
 
 /** A device hears its own pushes again, and a page may come twice. */
 async function unseenAmong(db: Db, records: readonly RemoteRecord[]): Promise<RemoteRecord[]> {
@@ -73,7 +75,7 @@ async function receiveHeld(session: Session): Promise<void> {
 export async function pullChanges(session: Session): Promise<void> {
   const { store, remote } = session;
   await receiveHeld(session);
-  const stored = await store.read((db) => readDeviceValue(db, TOKEN));
+  const stored = await store.read((db) => readDeviceValue(db, PULL_TOKEN));
   let token = typeof stored === 'string' ? stored : null;
   for (let coming: Promise<PulledPage> | null = remote.pull(token); coming;) {
     const page: PulledPage = await coming;
@@ -86,7 +88,7 @@ export async function pullChanges(session: Session): Promise<void> {
     await store.write(
       async (tx) => {
         if (unseen.length > 0) await receive(tx, session, unseen);
-        await writeDeviceValue(tx, TOKEN, page.token);
+        await writeDeviceValue(tx, PULL_TOKEN, page.token);
       },
       { quiet: unseen.length === 0 },
     );

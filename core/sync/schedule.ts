@@ -1,7 +1,7 @@
 import { wokenBy, type Job } from '../jobs/job';
 import type { Context } from '../store/context';
 import { MINUTE_MS } from '../time/durations';
-import { lastWaiting } from './ledger';
+import { lastWaiting } from './outbox';
 import { TYPING_MS } from './receive-notes';
 import type { SyncError } from './sync-error';
 import { readSyncState } from './sync-state';

@@ -1,8 +1,11 @@
 import type { Db } from '../store/store';
-import { dequeue, heldAmong, IN_LIST, lastWaiting, markBehind, queryList } from './ledger';
+import { markBehind } from './bases';
+import { heldAmong } from './held';
 import { uploadPhotos } from './move-photos';
+import { dequeue, lastWaiting } from './outbox';
 import { releaseFiles, uploadAgain } from './photo-files';
 import type { Push } from './push';
+import { IN_LIST, queryList } from './query-list';
 import { receive } from './receive';
 import type { PushOutcome, RecordKind, RemoteRecord } from './remote';
 import { BATCH, QUIET, type Session } from './session';

@@ -1,5 +1,5 @@
 import type { Db } from '../store/store';
-import { NO_BASE, readBases } from './ledger';
+import { NO_BASE, readBases } from './bases';
 import { readLocalNotes } from './local-notes';
 import { sameState, stampState } from './merge/stamp';
 import { writeFiles, type CloudFile } from './photo-files';

@@ -1,12 +1,14 @@
 import * as z from 'zod/mini';
 import { readDeviceValue, writeDeviceValue } from '../store/device-values';
 import type { Db } from '../store/store';
-import { enqueueEverything, forgetCloud } from './ledger';
+import { enqueueEverything } from './outbox';
 import type { SyncTarget } from './sync-api';
 
 const STATE = 'sync';
 /** The outbox's triggers work while this key exists. */
 const ON = 'sync-on';
+/** Where the next pull starts. */
+export const PULL_TOKEN = 'sync-token';
 const DEVICE_NAME_LENGTH = 12;
 
 const stored = z.object({
@@ -30,6 +32,15 @@ export async function readSyncState(db: Db): Promise<SyncState | null> {
 
 export async function updateSyncState(tx: Db, changes: Partial<SyncState>): Promise<void> {
   await writeDeviceValue(tx, STATE, stored.parse({ ...(await readSyncState(tx)), ...changes }));
+}
+
+/** The bases stay, since other devices' versions may still descend from them. */
+export async function forgetCloud(tx: Db): Promise<void> {
+  await tx.driver.exec(`UPDATE sync_bases SET version = NULL, behind = 1;
+    DELETE FROM sync_held;
+    DELETE FROM device_values WHERE key = '${PULL_TOKEN}';
+    UPDATE sync_files SET state = 'upload' WHERE state = 'done'`);
+  await enqueueEverything(tx);
 }
 
 export interface Agreement {

@@ -6,7 +6,7 @@ import { takeTurns } from '../time/turns';
 import { testCouchConnection } from './couchdb/test-connection';
 import { exchange, leftOutProblem } from './exchange';
 import { Interrupted } from './interruptible';
-import { countWaiting } from './ledger';
+import { countWaiting } from './outbox';
 import type { SyncRemote } from './remote';
 import { createRemotes, targetOf } from './remotes';
 import { createSchedule } from './schedule';

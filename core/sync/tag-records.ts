@@ -4,8 +4,10 @@ import type { Instant } from '../model/time';
 import type { Context } from '../store/context';
 import type { Db } from '../store/store';
 import { eraseRecords } from '../store/tombstones';
-import { enqueue, IN_LIST, NO_BASE, queryList, readBases, writeBases } from './ledger';
+import { NO_BASE, readBases, writeBases } from './bases';
+import { enqueue } from './outbox';
 import type { Push } from './push';
+import { IN_LIST, queryList } from './query-list';
 import { FORMAT, type Pulled, type TagRecord } from './record';
 
 // A rename, merge or deletion changes the notes that carry the tag, and travels with them.

@@ -11,9 +11,9 @@ import { eraseRecords } from '../store/tombstones';
 import { insertNotes, updateNotes, type NoteChange } from '../store/write-notes';
 import { attachTags, detachTags, type Tagging } from '../tags/attach-tags';
 import { eraseDeleted } from '../trash/erase-notes';
-import { IN_LIST, queryList } from './ledger';
 import { toSynced, type LocalNote } from './local-notes';
 import type { MergedNote } from './merge/merge-note';
+import { IN_LIST, queryList } from './query-list';
 import type { SyncedNote } from './record';
 
 /** The text of a copy is never altered, so a tag says what it is. */
