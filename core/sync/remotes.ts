@@ -4,6 +4,7 @@ import { interruptible } from './interruptible';
 import type { SyncRemote } from './remote';
 import type { PasswordStore, SyncLogin, SyncPorts, SyncTarget } from './sync-api';
 import { SyncError } from './sync-error';
+import type { SyncState } from './sync-state';
 
 export interface Remotes {
   readonly passwords: PasswordStore;
@@ -49,4 +50,8 @@ export function createRemotes({ icloud, syncPassword, syncFetch }: SyncPorts): R
       throw new SyncError('login-refused', { message: 'Enter your password to go on syncing.' });
     },
   };
+}
+
+export async function checkAccount(remote: SyncRemote, { account }: SyncState): Promise<void> {
+  if ((await remote.account()) !== account) throw new SyncError('account-changed');
 }

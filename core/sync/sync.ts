@@ -3,18 +3,18 @@ import type { MediaPort } from '../media';
 import { UserError } from '../model/user-error';
 import type { Context } from '../store/context';
 import { takeTurns } from '../time/turns';
+import { createChoices } from './choices';
 import { testCouchConnection } from './couchdb/test-connection';
 import { exchange, leftOutProblem } from './exchange';
 import { Interrupted } from './interruptible';
 import { countWaiting } from './outbox';
-import type { SyncRemote } from './remote';
-import { createRemotes, targetOf } from './remotes';
+import { checkAccount, createRemotes } from './remotes';
 import { createSchedule } from './schedule';
 import { QUIET, type Session } from './session';
-import type { Sync, SyncPorts, SyncStatus, SyncTarget } from './sync-api';
+import type { Sync, SyncPorts, SyncStatus } from './sync-api';
 import { SyncError } from './sync-error';
-import { readSyncState, startSyncing, stopSyncing, updateSyncState } from './sync-state';
-import type { Agreement, SyncState } from './sync-state';
+import { readSyncState, updateSyncState } from './sync-state';
+import type { SyncState } from './sync-state';
 
 interface Surroundings extends SyncPorts, MediaPort {
   readonly pause: () => Promise<void>;
@@ -23,30 +23,13 @@ interface Surroundings extends SyncPorts, MediaPort {
   readonly report: (problem: unknown) => void;
 }
 
-const placeOf = (target: SyncTarget): string => (target.kind === 'icloud' ? '' : target.url);
-
-async function checkAccount(remote: SyncRemote, { account }: SyncState): Promise<void> {
-  if ((await remote.account()) !== account) throw new SyncError('account-changed');
-}
-
-/** Whether a request found no place in the cloud. Any other failure is passed on. */
-function isGone(request: Promise<unknown>): Promise<boolean> {
-  return request.then(
-    () => false,
-    (failure: unknown) => {
-      const code = failure instanceof SyncError && failure.code;
-      if (code === 'purged' || code === 'zone-missing') return true;
-      throw failure;
-    },
-  );
-}
-
 export function createSync(
   context: Context,
   ports: Surroundings,
 ): { sync: Sync; job: Job; stop(): Promise<void> } {
-  const { store, clock, newId } = context;
+  const { store, clock } = context;
   const remotes = createRemotes(ports);
+  const choices = createChoices(context, remotes);
   const schedule = createSchedule(context, start);
   let interruption = new AbortController();
   const takeTurn = takeTurns();
@@ -140,19 +123,6 @@ export function createSync(
     });
   }
 
-  /** Makes the place in the cloud ready. Nothing changes on this device yet. */
-  async function prepare(remote: SyncRemote, target: SyncTarget): Promise<Agreement> {
-    const before = await store.read(readSyncState);
-    const isNew = before?.question === null && (await isGone(remote.pull(null)));
-    await remote.create();
-    return { target, account: await remote.account(), isNew, newId };
-  }
-
-  async function turnOff(): Promise<void> {
-    await store.write(stopSyncing);
-    await remotes.passwords.remove();
-  }
-
   async function status(): Promise<SyncStatus> {
     const [state, waiting] = await store.read(
       async (db) => [await readSyncState(db), await countWaiting(db)] as const,
@@ -173,46 +143,11 @@ export function createSync(
     hasICloud: !!ports.icloud,
     status,
     testConnection: (login) => testCouchConnection(login, { fetch: ports.syncFetch }),
-    turnOn: (login) =>
-      command(async (signal) => {
-        const target = targetOf(login);
-        const remote = remotes.open(login, signal);
-        const state = await store.read(readSyncState);
-        if (state?.on && placeOf(state.target) === placeOf(target)) {
-          // A new password is no answer to a purge, which the next sync asks about.
-          await isGone(remote.account());
-          await store.write((tx) => updateSyncState(tx, { target }));
-        } else {
-          const agreement = await prepare(remote, target);
-          // First, so that no crash or failure leaves one server's password to be sent to another.
-          await remotes.passwords.remove();
-          await store.write((tx) => startSyncing(tx, agreement));
-        }
-        if (login.kind === 'couchdb') await remotes.passwords.write(login.password);
-      }),
-    turnOff: () => command(turnOff),
+    turnOn: (login) => command((signal) => choices.turnOn(login, signal)),
+    turnOff: () => command(choices.turnOff),
     syncNow: () => run().then(status),
-    answer: (choice) =>
-      command(async (signal) => {
-        const state = await store.read(readSyncState);
-        if (choice === 'turn-off') return turnOff();
-        if (!state?.on || !state.question) return;
-        const agreement = await prepare(await remotes.reopen(state.target, signal), state.target);
-        await store.write((tx) => startSyncing(tx, agreement));
-      }),
-    removeFromCloud: () =>
-      command(async (signal) => {
-        const state = await store.read(readSyncState);
-        if (!state?.on) throw new SyncError('failed', { message: 'Turn sync on first.' });
-        const remote = await remotes.reopen(state.target, signal);
-        if (state.question !== 'purged') {
-          // Another account's notes are not this device's to remove.
-          await checkAccount(remote, state);
-          await remote.removeAll();
-        }
-        await store.write((tx) => updateSyncState(tx, { question: 'purged', lastSyncAt: null }));
-        await turnOff();
-      }),
+    answer: (choice) => command((signal) => choices.answer(choice, signal)),
+    removeFromCloud: () => command(choices.removeFromCloud),
   };
 
   return {
