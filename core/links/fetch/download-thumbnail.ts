@@ -1,7 +1,8 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 import { THUMBNAIL_FORMATS, type Thumbnail } from '../previewer';
 import { joinBytes } from './join-bytes';
-import { readBody, transfer, type TransferPorts, type Wanted } from './transfer';
+import { readBody } from './read-body';
+import { transfer, type TransferPorts, type Wanted } from './transfer';
 
 export const MAX_THUMBNAIL_BYTES = 2 * 2 ** 20;
 /** A small file can still unpack to a picture that fills the memory. */

@@ -1,8 +1,9 @@
 import { HTTPError } from 'ky';
 import type { Headline, Previewer, PreviewOutcome } from '../previewer';
 import { downloadThumbnail } from './download-thumbnail';
+import { readBody } from './read-body';
 import { createPageReader } from './read-page';
-import { readBody, RefusedError, transfer, type Arrival, type TransferPorts } from './transfer';
+import { RefusedError, transfer, type Arrival, type TransferPorts } from './transfer';
 
 /** Counted after decompression. */
 export const MAX_PAGE_BYTES = 512 * 1024;
