@@ -7,7 +7,7 @@ export {
   type FileSink,
 } from './backup-folder';
 export { backupsAmong, outdatedBackups, type AutomaticBackup } from './backup-names';
-export type { BackupFormat, ExportSummary } from './export-backup';
+export type { BackupFormat } from './export-backup';
 export type { PickedFile } from './import-source';
 export type { ImportSummary, RemarkGroup } from './import/summary';
 export { counted, exportInWords, grouped, OUTCOMES, summaryInWords } from './in-words';

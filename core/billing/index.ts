@@ -1,2 +1,2 @@
-export type { Access, Appearance, AppearanceChoice } from './access';
-export type { Billing, Entitlement, Product } from './billing';
+export type { Access, Appearance } from './access';
+export type { Product } from './billing';

@@ -1,4 +1,3 @@
 export type { CalendarSource, DeviceCalendar, DeviceEvent } from './device-calendar';
 export { isOnDay, type Overlay } from './device-events';
 export { monthGrid } from './month-grid';
-export type { DayMarks } from './note-days';

@@ -5,6 +5,5 @@ export {
   withoutItem,
   withTick,
   type ChecklistItem,
-  type TextBlock,
 } from './checklist-lines';
 export { looksLikeList } from './make-checklist';

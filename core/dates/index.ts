@@ -1,3 +1,1 @@
 export { suggestedDue } from './due-from-text';
-export type { Dates } from './dates';
-export type { RegionPort } from './region';

@@ -1,2 +1,2 @@
 export type { Notifier, NotifierAccess, Reminder, ReminderResponse } from './notifier';
-export { SNOOZE_MINUTES, type ReminderAccess, type ReminderOutcome } from './reminders';
+export { SNOOZE_MINUTES, type ReminderAccess } from './reminders';

@@ -16,7 +16,7 @@ export interface Reconciled {
   readonly access: NotifierAccess;
 }
 
-export function canRing(access: string): boolean {
+function canRing(access: NotifierAccess): boolean {
   return access === 'granted' || access === 'inexact';
 }
 

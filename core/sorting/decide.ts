@@ -6,7 +6,7 @@ import { dateOf, type LocalDate } from '../model/time';
 import type { Answer } from './sorter';
 
 /** An answer with exactly this confidence passes. */
-export const CONFIDENCE_THRESHOLD = 0.6;
+const CONFIDENCE_THRESHOLD = 0.6;
 
 export type Outcome =
   | {

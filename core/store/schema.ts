@@ -4,7 +4,7 @@ import type { Category } from '../model/category';
 import type { DueReading, RepeatRule } from '../model/due';
 import type { NoteFields, Priority, Shelf } from '../model/note';
 
-// The tables as queries see them. `migrations.ts` creates them, with their indexes and triggers.
+// The tables as queries see them. `initial-schema.ts` creates them, with indexes and triggers.
 
 const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
 
@@ -99,14 +99,6 @@ export const tombstones = sqliteTable('tombstones', {
 export const deviceValues = sqliteTable('device_values', {
   key: text().primaryKey(),
   value: text({ mode: 'json' }).notNull(),
-});
-
-/** Kept by triggers, so that counting costs the same at any number of notes. */
-export const noteCounts = sqliteTable('note_counts', {
-  shelf: text().$type<Shelf>().notNull(),
-  /** Empty for notes that have not been sorted yet. */
-  category: text().$type<Category | ''>().notNull(),
-  count: integer().notNull(),
 });
 
 /** Triggers keep one row for each note that the user filed; the sorting job fills it in. */

@@ -17,7 +17,7 @@ import { IN_LIST, queryList } from './query-list';
 import type { SyncedNote } from './record';
 
 /** The text of a copy is never altered, so a tag says what it is. */
-export const CONFLICT_TAG = 'conflict copy';
+const CONFLICT_TAG = 'conflict copy';
 
 export interface NoteMerge {
   readonly id: string;

@@ -4,7 +4,7 @@ import { withLineFeeds } from './compose-text';
 import { withinLimit } from './whole-text';
 
 /** Clipped web pages nest a few hundred deep. The parser slows with every level. */
-export const MAX_HTML_DEPTH = 1000;
+const MAX_HTML_DEPTH = 1000;
 
 type Events = Pick<Handler, 'onopentag' | 'onclosetag' | 'ontext'>;
 

@@ -4,7 +4,7 @@ import { joinBytes } from './join-bytes';
 import { readBody } from './read-body';
 import { transfer, type TransferPorts, type Wanted } from './transfer';
 
-export const MAX_THUMBNAIL_BYTES = 2 * 2 ** 20;
+const MAX_THUMBNAIL_BYTES = 2 * 2 ** 20;
 /** A small file can still unpack to a picture that fills the memory. */
 const MAX_THUMBNAIL_PIXELS = 25_000_000;
 const ACCEPT = 'image/webp,image/jpeg,image/png,image/gif';

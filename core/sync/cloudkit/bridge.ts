@@ -1,26 +1,24 @@
 import * as z from 'zod/mini';
 
 /** The cases of `CKError.Code` that the bridge names. It gives any other as its number. */
-export const ERROR_CODES = [
-  'accountTemporarilyUnavailable',
-  'changeTokenExpired',
-  'invalidArguments',
-  'limitExceeded',
-  'managedAccountRestricted',
-  'networkFailure',
-  'networkUnavailable',
-  'notAuthenticated',
-  'quotaExceeded',
-  'requestRateLimited',
-  'serverRecordChanged',
-  'serverResponseLost',
-  'serviceUnavailable',
-  'unknownItem',
-  'userDeletedZone',
-  'zoneBusy',
-  'zoneNotFound',
-] as const;
-export type ErrorCode = (typeof ERROR_CODES)[number];
+export type ErrorCode =
+  | 'accountTemporarilyUnavailable'
+  | 'changeTokenExpired'
+  | 'invalidArguments'
+  | 'limitExceeded'
+  | 'managedAccountRestricted'
+  | 'networkFailure'
+  | 'networkUnavailable'
+  | 'notAuthenticated'
+  | 'quotaExceeded'
+  | 'requestRateLimited'
+  | 'serverRecordChanged'
+  | 'serverResponseLost'
+  | 'serviceUnavailable'
+  | 'unknownItem'
+  | 'userDeletedZone'
+  | 'zoneBusy'
+  | 'zoneNotFound';
 
 const failure = z.object({
   error: z.string(),
