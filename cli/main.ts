@@ -3,7 +3,6 @@ import envPaths from 'env-paths';
 import { version } from '../package.json';
 import { add, type AddOptions } from './commands/add';
 import { changeNote } from './commands/change-note';
-import { done } from './commands/done';
 import { exportFile } from './commands/export';
 import { importFiles } from './commands/import';
 import { printPages, type ListOptions } from './commands/print-pages';
@@ -72,28 +71,22 @@ command('search <words...>', 'print the notes that hold every word', (words, opt
   ),
 ).addOption(limit());
 
-command('done <id>', 'tick a task; one that repeats moves to its next date', ([id = ''], options) =>
-  withCore(options, (core) => changeNote(core, id, options, (note) => done(core, note)), 'sorting'),
+command(
+  'done <id>',
+  'tick a task; one that repeats moves to its next date',
+  ([typed = ''], options) => changeNote(typed, options, (core, id) => core.tasks.setDone(id, true)),
 );
 
-command('delete <id>', 'delete a note', ([id = ''], options) =>
-  withCore(
-    options,
-    (core) => changeNote(core, id, options, (note) => core.notes.remove([note.id])),
-    'sorting',
-  ),
+command('delete <id>', 'delete a note', ([typed = ''], options) =>
+  changeNote(typed, options, (core, id) => core.notes.remove([id])),
 );
 
 command(
   'file <id> <category>',
   'choose the category of a note',
-  ([id = '', typed = ''], options) => {
-    const category = parseCategory(typed);
-    return withCore(
-      options,
-      (core) => changeNote(core, id, options, (note) => core.notes.file([note.id], category)),
-      'sorting',
-    );
+  ([typed = '', name = ''], options) => {
+    const category = parseCategory(name);
+    return changeNote(typed, options, (core, id) => core.notes.file([id], category));
   },
 );
 

@@ -8,11 +8,11 @@ export interface AddOptions extends SharedOptions {
   readonly jsonl?: boolean;
 }
 
-const jsonLine = z.object({ text: z.string() });
+const lineSchema = z.object({ text: z.string() });
 
 function textOfJsonLine(line: string): string {
   try {
-    return jsonLine.parse(JSON.parse(line)).text;
+    return lineSchema.parse(JSON.parse(line)).text;
   } catch (cause) {
     throw new UserError('bad-input', 'Expected JSON such as {"text": "buy milk"}.', { cause });
   }

@@ -1,6 +1,7 @@
 import { UserError, type Core, type Note } from '@notesort/core';
 import type { SharedOptions } from '../options';
 import { printNotes } from '../output';
+import { withCore } from '../with-core';
 
 const SHORTEST_ID = 4;
 
@@ -14,14 +15,16 @@ async function findNote(core: Core, typed: string): Promise<Note> {
 }
 
 /** Changes the note with that id, or that start of an id, and prints it as it then is. */
-export async function changeNote(
-  core: Core,
+export function changeNote(
   typedId: string,
   options: SharedOptions,
-  change: (note: Note) => Promise<unknown>,
+  change: (core: Core, id: string) => Promise<unknown>,
 ): Promise<void> {
-  const note = await findNote(core, typedId);
-  await change(note);
-  await core.settled();
-  await printNotes(await core.notes.getMany([note.id]), options);
+  async function changeAndPrint(core: Core): Promise<void> {
+    const { id } = await findNote(core, typedId);
+    await change(core, id);
+    await core.settled();
+    await printNotes(await core.notes.getMany([id]), options);
+  }
+  return withCore(options, changeAndPrint, 'sorting');
 }
