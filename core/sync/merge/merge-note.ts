@@ -53,7 +53,9 @@ export function mergeNote(last: NoteBase | null, here: NoteState, remote: NoteRe
   const { note, loser } = mergeFields(base?.note ?? null, local.note, remote.note);
   // An edit from a slow clock still has to show as an edit, to other devices and to an import.
   const hidden = local.editedAt !== base?.editedAt && note.updatedAt === remote.note.updatedAt;
-  if (hidden && !sameNote(note, remote.note)) {
+  // A recovery takes another text of the same age as its backup's for a garbled one.
+  const reworded = note.updatedAt === local.note.updatedAt && note.text !== local.note.text;
+  if (reworded || (hidden && !sameNote(note, remote.note))) {
     note.updatedAt = new Date(Date.parse(note.updatedAt) + 1).toISOString();
   }
 
