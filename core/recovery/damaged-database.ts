@@ -15,12 +15,12 @@ export interface DamagedDatabase {
   scan(table: string, columns: readonly string[]): AsyncGenerator<SqlValue[][]>;
   /** For a row that was read, and makes no sense. */
   noteLoss(): void;
-  /** Nothing that was asked for has been missed. */
-  isWhole(): boolean;
+  /** How often something that was asked for has been missed. */
+  losses(): number;
 }
 
 export async function readDamaged(sql: Sql): Promise<DamagedDatabase> {
-  let whole = true;
+  let losses = 0;
 
   async function attempt(
     statement: string,
@@ -29,7 +29,7 @@ export async function readDamaged(sql: Sql): Promise<DamagedDatabase> {
     return sql.query(statement, params).catch((failure: unknown) => {
       const explained = explainStorageError(failure);
       if (explained instanceof UserError && !isDamage(explained)) throw explained;
-      whole = false;
+      losses++;
       return null;
     });
   }
@@ -54,5 +54,5 @@ export async function readDamaged(sql: Sql): Promise<DamagedDatabase> {
   await attempt('PRAGMA query_only = ON');
   // With this SQLite reads on in a file that was cut short, or whose schema is partly lost.
   await attempt('PRAGMA writable_schema = ON');
-  return { rows: attempt, scan, noteLoss: () => (whole = false), isWhole: () => whole };
+  return { rows: attempt, scan, noteLoss: () => losses++, losses: () => losses };
 }

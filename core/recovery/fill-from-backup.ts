@@ -1,4 +1,3 @@
-import { inArray } from 'drizzle-orm';
 import type { PickedFile } from '../backup/import-source';
 import { asSourceFile, watched } from '../backup/import/open-sources';
 import { readJsonBackup } from '../backup/json/read-json';
@@ -8,20 +7,20 @@ import type { Work } from '../backup/work';
 import { isMediaName } from '../media';
 import type { NoteFields } from '../model/note';
 import { tagKey } from '../model/tag';
-import { listOf, notesById } from '../store/read-notes';
-import { tombstones } from '../store/schema';
+import { notesById } from '../store/read-notes';
 import type { Db } from '../store/store';
 import { insertNotes, updateNotes, type NoteChange } from '../store/write-notes';
 import type { Clock } from '../time/clock';
 import { writeAttachments, type Attachments } from './attachments';
+import type { Rescued } from './rescue';
 
 const BATCH = 200;
 
-interface Filling {
+interface Filling extends Rescued {
   readonly clock: Clock;
   readonly work: Work;
-  /** The damaged database gave all that it held, so the backup has only older tags and photos. */
-  readonly rescuedAll: boolean;
+  /** The names in the media folder. */
+  readonly files: ReadonlySet<string>;
 }
 
 /** A database that has lost its log is older than its backup, and one of the same age is garbled. */
@@ -37,16 +36,21 @@ function isBetter(backedUp: NoteFields, rescued: NoteFields): boolean {
 export async function fillFromBackup(
   tx: Db,
   file: PickedFile,
-  { clock, work, rescuedAll }: Filling,
+  { clock, work, gaps, erased, files }: Filling,
 ): Promise<number> {
   const found: Attachments = { tags: [], taggings: [], photos: [], ticks: [] };
   const noteOfPhoto = new Map<string, string>();
   const batch = new Map<string, NoteRecord>();
   let taken = 0;
 
-  function gather({ id, tagIds, photoIds, completions }: NoteRecord): void {
-    for (const tagId of tagIds ?? []) found.taggings.push([id, tagId]);
-    for (const photoId of photoIds ?? []) noteOfPhoto.set(photoId, id);
+  /** A rescued note takes only the kinds that have gaps: what else it lacks, the user removed. */
+  function gather({ id, tagIds, photoIds, completions }: NoteRecord, isRescued: boolean): void {
+    const lacks = (kind: keyof Attachments): boolean => !isRescued || gaps.has(kind);
+    if (lacks('tags') || lacks('taggings')) {
+      for (const tagId of tagIds ?? []) found.taggings.push([id, tagId]);
+    }
+    if (lacks('photos')) for (const photoId of photoIds ?? []) noteOfPhoto.set(photoId, id);
+    if (!lacks('ticks')) return;
     for (const { occurrence, doneAt } of completions ?? []) {
       found.ticks.push([id, occurrence, toInstant(doneAt)]);
     }
@@ -55,18 +59,13 @@ export async function fillFromBackup(
   async function save(): Promise<void> {
     const ids = [...batch.keys()];
     const rescued = new Map((await notesById(tx, ids)).map((note) => [note.id, note]));
-    const erased = await tx
-      .select()
-      .from(tombstones)
-      .where(inArray(tombstones.id, listOf(ids)));
-    for (const { id } of erased) batch.delete(id);
     const [added, newer]: [NoteFields[], NoteChange[]] = [[], []];
     for (const record of batch.values()) {
       const [note, fields] = [rescued.get(record.id), fromRecord(record, clock)];
+      const isRescued = !!note && !isBetter(fields, note);
       if (!note) added.push(fields);
-      else if (isBetter(fields, note)) newer.push({ note, patch: fields });
-      else if (rescuedAll) continue;
-      gather(record);
+      else if (!isRescued) newer.push({ note, patch: fields });
+      gather(record, isRescued);
     }
     await insertNotes(tx, added);
     await updateNotes(tx, newer);
@@ -76,6 +75,7 @@ export async function fillFromBackup(
 
   await readJsonBackup(asSourceFile(watched(file, work)), {
     async note(record) {
+      if (erased.has(record.id)) return;
       if (batch.set(record.id, record).size >= BATCH) await save();
     },
     tag({ id, name, createdAt, updatedAt }) {
@@ -86,7 +86,7 @@ export async function fillFromBackup(
       // The notes come first in the file, and the last of them may still be waiting.
       if (batch.size > 0) await save();
       const noteId = noteOfPhoto.get(id);
-      if (!noteId || !storedAs || !isMediaName(storedAs)) return;
+      if (!noteId || !storedAs || !isMediaName(storedAs) || !files.has(storedAs)) return;
       found.photos.push([noteId, id, storedAs, width, height, toInstant(createdAt)]);
     },
   });

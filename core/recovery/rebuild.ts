@@ -11,7 +11,7 @@ import type { DamagedDatabase } from './damaged-database';
 import { fillFromBackup } from './fill-from-backup';
 import { keepLoosePhotos } from './loose-photos';
 import { RECOVERED_KEY } from './open-database';
-import { rescue, rescueValues } from './rescue';
+import { rescue, rescueValues, type Rescued } from './rescue';
 
 export interface RecoveryReport {
   /** All that the new database has, without those in Recently Deleted. */
@@ -39,10 +39,11 @@ export interface Sources extends MediaPort, Pick<Context, 'clock' | 'newId'> {
 /** A backup that is damaged too gives way to the one before it. */
 async function fillFromNewest(
   tx: Db,
-  { backups, openBackup, damaged, clock }: Sources,
+  { backups, openBackup, clock, media }: Sources,
+  rescued: Rescued,
   work: Work,
 ): Promise<Pick<RecoveryReport, 'backup' | 'fromBackup'>> {
-  const filling = { clock, work, rescuedAll: damaged.isWhole() };
+  const filling = { clock, work, ...rescued, files: new Set(await media.list()) };
   for (const backup of backups) {
     await tx.driver.exec('SAVEPOINT backup');
     try {
@@ -61,9 +62,9 @@ async function fillFromNewest(
 export async function rebuild(tx: Db, sources: Sources, work: Work): Promise<RecoveryReport> {
   const { damaged, backups, clock } = sources;
   work.begin('checking', backups[0]?.notes ?? 0);
-  await rescue(tx, damaged, clock, work);
-  const filled = await fillFromNewest(tx, sources, work);
-  const complete = damaged.isWhole() && filled.fromBackup === 0;
+  const rescued = await rescue(tx, damaged, clock, work);
+  const filled = await fillFromNewest(tx, sources, rescued, work);
+  const complete = damaged.losses() === 0 && filled.fromBackup === 0;
   const values = await rescueValues(tx, damaged);
   const loosePhotos = complete ? 0 : await keepLoosePhotos(tx, sources, work);
   await writeDeviceValue(tx, RECOVERED_KEY, true);

@@ -1,48 +1,16 @@
-import { copyFileSync, mkdtempSync, rmSync, statSync, truncateSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync, rmSync, statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import fc from 'fast-check';
-import { expect, onTestFinished, test } from 'vitest';
-import { databaseFolder } from '../../cli/adapters/database-folder';
+import { expect, test } from 'vitest';
 import { createRecovery, openNotes, type Core } from '../index';
 import { firstDatabase, leavesOf, PAGE_BYTES, spoilPages } from '../testing/damage';
+import { all, device, numbered, texts } from '../testing/damaged-device';
 import { fakeImage, pngHeader } from '../testing/fake-image';
-import { createMemoryCloud } from '../testing/memory-cloud';
-import { createTestCore } from '../testing/test-core';
 
 const DAY = 86_400_000;
 const DAMAGED = { code: 'database-unreadable' };
-const numbered = (word: string, length: number) =>
-  Array.from({ length }, (_, at) => `${word} ${at} #tag${at % 3}`);
-const all = async (core: Core) => (await core.notes.list({}, { limit: 9999 })).notes;
-const texts = async (core: Core) => (await all(core)).map(({ text }) => text).sort();
 const photo = () => fakeImage();
-
-/** A device with 200 notes in its backup, and 30 that were written a minute later. */
-async function device(more: (core: Core) => Promise<unknown> = async () => {}) {
-  const folder = mkdtempSync(join(tmpdir(), 'notesort-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const { remote } = createMemoryCloud();
-  const seed = await createTestCore({ icloud: () => remote });
-  await seed.core.close();
-  const ports = { ...seed.ports, databases: databaseFolder(folder) };
-  const damages: unknown[] = [];
-  async function use<Result>(work: (core: Core) => Promise<Result>) {
-    const core = await openNotes(ports, (damage) => damages.push(damage));
-    return work(core).finally(core.close);
-  }
-  const ids = await use(async (core) => {
-    const old = await core.notes.captureMany(numbered('old', 200));
-    await more(core);
-    await core.backup.backUpIfDue();
-    await ports.clock.advance(60_000);
-    await core.notes.captureMany(numbered('new', 30));
-    return old;
-  });
-  const file = join(folder, 'notes.db');
-  return { folder, file, ports, ids, use, damages, recovery: createRecovery(ports) };
-}
 
 test('with only an index damaged, everything is as it was', async () => {
   const { file, use, ids, recovery, damages } = await device();

@@ -11,7 +11,7 @@ import type { SqlValue } from '../store/sql';
 import type { Db } from '../store/store';
 import { insertNotes } from '../store/write-notes';
 import type { Clock } from '../time/clock';
-import { writeAttachments } from './attachments';
+import { writeAttachments, type Attachments } from './attachments';
 import type { DamagedDatabase } from './damaged-database';
 
 /**
@@ -96,25 +96,56 @@ async function rescueNotes(
   }
 }
 
+async function checkedTicks(damaged: DamagedDatabase): Promise<SqlValue[][]> {
+  const rows = (await damaged.rows('SELECT noteId, occurrence, doneAt FROM completions')) ?? [];
+  const good = rows.filter((row) => tick.safeParse(row).success);
+  if (good.length < rows.length) damaged.noteLoss();
+  return good;
+}
+
+export interface Rescued {
+  /** The kinds of row that could not all be read. */
+  readonly gaps: ReadonlySet<keyof Attachments>;
+  /** The ids of what was erased. */
+  readonly erased: ReadonlySet<SqlValue | undefined>;
+}
+
 /** Copies into the new database whatever can still be read of the damaged one. */
 export async function rescue(
   tx: Db,
   damaged: DamagedDatabase,
   clock: Clock,
   work: Work,
-): Promise<void> {
+): Promise<Rescued> {
+  const gaps = new Set<keyof Attachments>();
+  async function read(
+    kind: keyof Attachments,
+    rows: () => Promise<SqlValue[][]>,
+  ): Promise<SqlValue[][]> {
+    const before = damaged.losses();
+    const found = await rows();
+    if (damaged.losses() > before) gaps.add(kind);
+    return found;
+  }
+
   await rescueNotes(tx, damaged, clock, work);
+  const tombstones = await checkedRows(damaged, 'tombstones', 'id kind deletedAt');
   await tx.driver.runEach(
     'INSERT INTO tombstones (id, kind, deletedAt) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
-    await checkedRows(damaged, 'tombstones', 'id kind deletedAt'),
+    tombstones,
   );
-  const ticks = await damaged.rows('SELECT noteId, occurrence, doneAt FROM completions');
   await writeAttachments(tx, {
-    tags: await checkedRows(damaged, 'tags', 'id name key createdAt updatedAt'),
-    taggings: await checkedRows(damaged, 'note_tags', 'noteId tagId'),
-    photos: await checkedRows(damaged, 'photos', 'noteId id localPath width height createdAt'),
-    ticks: (ticks ?? []).filter((row) => tick.safeParse(row).success),
+    tags: await read('tags', () => checkedRows(damaged, 'tags', 'id name key createdAt updatedAt')),
+    taggings: await read('taggings', () => checkedRows(damaged, 'note_tags', 'noteId tagId')),
+    photos: await read('photos', () =>
+      checkedRows(damaged, 'photos', 'noteId id localPath width height createdAt'),
+    ),
+    ticks: await read('ticks', () => checkedTicks(damaged)),
   });
+  // This reads the table's index, which lies on other pages.
+  const indexed =
+    damaged.losses() > 0 ? await damaged.rows('SELECT id FROM tombstones ORDER BY id') : null;
+  return { gaps, erased: new Set([...tombstones, ...(indexed ?? [])].map(([id]) => id)) };
 }
 
 async function storedValue(damaged: DamagedDatabase, key: string): Promise<unknown> {
