@@ -5,6 +5,7 @@ import type { Context } from '../store/context';
 import { readDeviceValue, writeDeviceValue } from '../store/device-values';
 import type { Db } from '../store/store';
 import { localNow } from '../time/clock';
+import { takeTurns } from '../time/turns';
 import type { BackupCopies, BackupFolder } from './backup-folder';
 import { backupName, backupsAmong, leftovers, outdatedBackups } from './backup-names';
 import { exportBackup } from './export-backup';
@@ -105,13 +106,8 @@ export function createAutomaticBackups(
     }
   }
 
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  /** Two at once would write into the same file. */
-  function inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  // Two at once would write into the same file.
+  const inTurn = takeTurns();
 
   let waiting = false;
   const job: Job = async (run) => {
