@@ -1,7 +1,8 @@
 import type { MediaFiles } from '../media';
 import type { Context } from '../store/context';
 import type { FileSink } from './backup-folder';
-import { bufferedOutput, type ExportJob } from './export-job';
+import { bufferedOutput } from './buffered-output';
+import type { ExportJob } from './export-job';
 import { writeJson } from './json/write-json';
 import { writeMarkdown } from './markdown/write-markdown';
 import { countNotes, countPhotos, readContents, type ContentsPage } from './read-contents';

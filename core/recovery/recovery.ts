@@ -1,7 +1,7 @@
 import type { AutomaticPorts } from '../backup/automatic-backups';
 import type { FileSink } from '../backup/backup-folder';
 import { backupsAmong, type AutomaticBackup } from '../backup/backup-names';
-import { bufferedOutput } from '../backup/export-job';
+import { bufferedOutput } from '../backup/buffered-output';
 import { runWork, type Work, type WorkOptions } from '../backup/work';
 import { zipWriter } from '../backup/zip/write-zip';
 import type { MediaPort } from '../media';

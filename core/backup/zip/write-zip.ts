@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
 import type { LocalTime } from '../../model/time';
-import type { Output } from '../export-job';
+import type { Output } from '../buffered-output';
 import type { PickedFile } from '../import-source';
 import * as zip from './zip-format';
 

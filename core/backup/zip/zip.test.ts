@@ -2,7 +2,7 @@ import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { createFakeClock } from '../../testing/fake-clock';
 import { memoryFile, memorySink } from '../../testing/memory-backups';
-import { bufferedOutput } from '../export-job';
+import { bufferedOutput } from '../buffered-output';
 import { readText } from '../read-file';
 import { readZip } from './read-zip';
 import { zipWriter } from './write-zip';
