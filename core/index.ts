@@ -8,6 +8,7 @@ export * from './model/due';
 export * from './model/note';
 export * from './model/note-text';
 export * from './model/photo';
+export * from './model/split-text';
 export * from './model/tag';
 export * from './model/time';
 export * from './model/user-error';
@@ -30,7 +31,6 @@ export * from './tasks';
 export * from './trash';
 export * from './widgets';
 
-export { splitText } from './backup/import/fit-note';
 export type { CaptureOptions } from './notes/capture';
 export type { NoteCounts } from './notes/list-notes';
 export { highlight, type Highlight } from './search/highlight';

@@ -1,7 +1,7 @@
 import { derivedId } from '../../model/derived-id';
-import { isBlank, isTooLong, MAX_TEXT_LENGTH } from '../../model/note-text';
+import { isBlank, isTooLong } from '../../model/note-text';
 import { MAX_PHOTOS } from '../../model/photo';
-import { startOfText } from '../../model/shorten';
+import { splitText } from '../../model/split-text';
 import { MAX_TAG_LENGTH, tidyTagName } from '../../model/tag';
 import { toInstant } from '../note-record';
 import type { NoteRecord } from '../records';
@@ -9,23 +9,6 @@ import type { Remarks } from './summary';
 
 /** Each part of a split note repeats its tags, so their number must not grow with the file. */
 export const MAX_TAGS = 200;
-
-/** Where a long text is best broken. */
-const BREAKS = ['\n\n', '\n', '. ', ' '];
-
-/** Parts within the limit that join into the text again. */
-export function splitText(text: string): string[] {
-  const parts: string[] = [];
-  let rest = text;
-  while (isTooLong(rest)) {
-    const most = startOfText(rest, MAX_TEXT_LENGTH);
-    const ends = BREAKS.map((mark) => most.lastIndexOf(mark) + mark.length);
-    const end = ends.find((at) => at > MAX_TEXT_LENGTH / 2) ?? most.length;
-    parts.push(rest.slice(0, end));
-    rest = rest.slice(end);
-  }
-  return [...parts, rest];
-}
 
 /** A label as a tag's name. Empty if there is nothing to it. */
 export function fitTagName(label: string, notKept: Remarks): string {

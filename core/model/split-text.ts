@@ -1,0 +1,19 @@
+import { isTooLong, MAX_TEXT_LENGTH } from './note-text';
+import { startOfText } from './shorten';
+
+/** Where a long text is best broken. */
+const BREAKS = ['\n\n', '\n', '. ', ' '];
+
+/** Parts within the limit that join into the text again. */
+export function splitText(text: string): string[] {
+  const parts: string[] = [];
+  let rest = text;
+  while (isTooLong(rest)) {
+    const most = startOfText(rest, MAX_TEXT_LENGTH);
+    const ends = BREAKS.map((mark) => most.lastIndexOf(mark) + mark.length);
+    const end = ends.find((at) => at > MAX_TEXT_LENGTH / 2) ?? most.length;
+    parts.push(rest.slice(0, end));
+    rest = rest.slice(end);
+  }
+  return [...parts, rest];
+}
