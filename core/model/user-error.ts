@@ -3,7 +3,6 @@ export type UserErrorCode =
   | 'text-too-long'
   | 'bad-input'
   | 'no-such-note'
-  | 'not-a-task'
   | 'no-model'
   | 'disk-full'
   | 'database-in-use'

@@ -5,7 +5,7 @@ import type { Db } from '../store/store';
 
 export const THEMES = ['coral', 'green', 'blue', 'purple'] as const;
 export const LAYOUTS = ['list', 'grid', 'board'] as const;
-export const SORTING_CHOICES = ['automatic', 'built-in', 'off'] as const;
+const SORTING_CHOICES = ['automatic', 'built-in', 'off'] as const;
 
 // A value that is missing or unknown takes its default, so settings never keep the app from opening.
 const settingsSchema = z.object({

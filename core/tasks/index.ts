@@ -1,5 +1,3 @@
-export { FIRST_DAY, LAST_DAY, MAX_INTERVAL } from '../model/due';
-export * from '../time/calendar-days';
 export { withDay, withRepeat, type RepeatPattern } from './edit-due';
 export { isOverdue, occurrenceToTick } from './occurrences';
 export type { HabitRecord } from './streaks';
