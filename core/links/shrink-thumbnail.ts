@@ -1,13 +1,10 @@
 import type { ImageSource } from '../photos';
+import type { ImagePort } from '../photos/image-source';
 import { fitWithin, formatToStore } from '../photos/prepare-image';
 import type { Thumbnail } from './previewer';
 
 /** Sharp across a phone's screen, and light enough to draw many times in a list. */
 const LONGEST_SIDE = 800;
-
-export interface ShrinkPort {
-  readonly imageFromBytes: (name: string, bytes: Uint8Array) => ImageSource;
-}
 
 async function redraw(source: ImageSource, original: Thumbnail): Promise<Thumbnail> {
   const image = await source.decode();
@@ -21,7 +18,7 @@ async function redraw(source: ImageSource, original: Thumbnail): Promise<Thumbna
 }
 
 /** A page's picture as it is stored. Null if it is damaged, or this device cannot draw it. */
-export function shrinkThumbnail(ports: ShrinkPort, original: Thumbnail): Promise<Thumbnail | null> {
+export function shrinkThumbnail(ports: ImagePort, original: Thumbnail): Promise<Thumbnail | null> {
   const source = ports.imageFromBytes(`thumbnail.${original.format}`, original.bytes);
   return redraw(source, original)
     .catch(() => null)

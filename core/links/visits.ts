@@ -1,14 +1,15 @@
 import { wokenBy, type Job } from '../jobs/job';
 import type { MediaPort } from '../media';
 import type { Note } from '../model/note';
+import type { ImagePort } from '../photos/image-source';
 import { readSettings } from '../settings/settings';
 import { LINK_PICTURE_PREFIX } from '../model/photo';
 import type { Context } from '../store/context';
 import { afterFailure, afterSuccess, applyVisit, nextToVisit, visitKey } from './preview-queue';
 import type { LinkPorts, Preview, PreviewOutcome, Thumbnail } from './previewer';
-import { shrinkThumbnail, type ShrinkPort } from './shrink-thumbnail';
+import { shrinkThumbnail } from './shrink-thumbnail';
 
-export interface VisitPorts extends LinkPorts, MediaPort, ShrinkPort {
+export interface VisitPorts extends LinkPorts, MediaPort, ImagePort {
   /** Runs the jobs and live queries again. */
   readonly refresh: () => void;
   readonly report: (problem: unknown) => void;

@@ -22,3 +22,8 @@ export interface ImageSource {
   /** Called last, whatever became of the image: removes any copy that was made for the app. */
   discard(): void;
 }
+
+export interface ImagePort {
+  /** Makes a picture from a page or another app ready to be drawn anew, as every stored one is. */
+  readonly imageFromBytes: (name: string, bytes: Uint8Array) => ImageSource;
+}

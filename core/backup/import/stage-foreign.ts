@@ -6,7 +6,7 @@ import { hashtagsOf } from '../../model/hashtags';
 import { isBlank } from '../../model/note-text';
 import { clampedInstant, dateOf, type Instant } from '../../model/time';
 import { UserError } from '../../model/user-error';
-import type { ImageSource } from '../../photos';
+import type { ImagePort } from '../../photos/image-source';
 import { prepareImage } from '../../photos/prepare-image';
 import type { Clock } from '../../time/clock';
 import type { ForeignImage, ForeignItem, ForeignNote } from '../foreign-note';
@@ -15,10 +15,8 @@ import { MAX_TAGS } from './fit-note';
 import type { SourceStage, Stage } from './stage';
 import type { PhotoContent } from './staged-photos';
 
-export interface ForeignPorts {
+export interface ForeignPorts extends ImagePort {
   readonly clock: Clock;
-  /** Makes an image from another app ready to be drawn anew, as every stored photo is. */
-  readonly imageFromBytes: (name: string, bytes: Uint8Array) => ImageSource;
 }
 
 export interface ForeignTarget {
