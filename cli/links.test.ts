@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-import { png } from '@notesort/core/links/testing/png';
+import { png } from '@notesort/core/testing/png';
 import { article, file, html, startSite } from '@notesort/core/links/testing/site';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { newDevice } from './testing/notesort';

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-import { png } from '../core/links/testing/png';
+import { png } from '../core/testing/png';
 import { article, file, html, startSite, type Site } from '../core/links/testing/site';
 import { test, type NotesortPage } from './notesort-page';
 

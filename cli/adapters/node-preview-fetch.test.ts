@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { png } from '@notesort/core/links/testing/png';
+import { png } from '@notesort/core/testing/png';
 import {
   article,
   endless,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { png } from '../links/testing/png';
 import { memoryFile } from '../testing/memory-backups';
+import { png } from '../testing/png';
 import { importFiles, importText, zipFile } from './testing/import-into-app';
 
 const keepNote = (fields: object) => JSON.stringify({ isTrashed: false, ...fields }, null, 2);

@@ -1,10 +1,10 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 import { describe, expect, test, vi } from 'vitest';
 import { createMemoryMedia } from '../testing/memory-media';
+import { png } from '../testing/png';
 import { createTestCore } from '../testing/test-core';
 import { previewStage, type PreviewOutcome } from './index';
 import { createFakePreviewer, found } from './testing/fake-previewer';
-import { png } from './testing/png';
 
 const POST = 'https://example.org/post';
 

@@ -1,5 +1,5 @@
-import { crc32, deflateSync } from 'node:zlib';
 import { strToU8, zipSync } from 'fflate';
+import { png as blackPng } from '../../testing/png';
 import type { BackupFormat, PickedFile, WorkOptions } from '..';
 import type { ImageSource } from '../../photos';
 import { memoryFile, memorySink } from '../../testing/memory-backups';
@@ -15,22 +15,8 @@ export function zipOf(entries: Record<string, string | Uint8Array>) {
   return zipSync(Object.fromEntries(bytes));
 }
 
-/** A black PNG image. */
-export function png(width = 4, height = 3) {
-  const uint32 = (value: number) => Buffer.from(value.toString(16).padStart(8, '0'), 'hex');
-  const chunk = (type: string, ...parts: Buffer[]) => {
-    const body = Buffer.concat([Buffer.from(type), ...parts]);
-    return Buffer.concat([uint32(body.length - 4), body, uint32(crc32(body))]);
-  };
-  return new Uint8Array(
-    Buffer.concat([
-      Buffer.from('89504e470d0a1a0a', 'hex'),
-      chunk('IHDR', uint32(width), uint32(height), Buffer.from([8, 0, 0, 0, 0])),
-      chunk('IDAT', deflateSync(Buffer.alloc((width + 1) * height))),
-      chunk('IEND'),
-    ]),
-  );
-}
+/** As plain bytes, which is how a stored photo is read back. */
+export const png = (width = 4, height = 3) => new Uint8Array(blackPng(width, height));
 
 /** An image that is stored as exactly these bytes. */
 export function storedAs(bytes: Uint8Array): ImageSource {

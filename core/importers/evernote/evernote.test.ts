@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { png } from '../../links/testing/png';
+import { png } from '../../testing/png';
 import { importText } from '../testing/import-into-app';
 
 const noteOf = (body: string, rest = '', title = 'T') =>

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { png } from '../../links/testing/png';
 import { memoryFile } from '../../testing/memory-backups';
+import { png } from '../../testing/png';
 import { emptyApp, importFiles, importText, zipFile } from '../testing/import-into-app';
 
 const bring = (yaml: string, body = 'Body') => importText('Name.md', `---\n${yaml}\n---\n${body}`);

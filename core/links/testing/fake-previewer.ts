@@ -1,5 +1,5 @@
+import { png } from '../../testing/png';
 import type { PreviewOutcome } from '../previewer';
-import { png } from './png';
 
 export function found(title: string, bytes: Uint8Array = png()): PreviewOutcome {
   return {
