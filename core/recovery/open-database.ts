@@ -1,6 +1,6 @@
 import type { BackupFolder } from '../backup/backup-folder';
 import { backupsAmong } from '../backup/backup-names';
-import type { UserError } from '../model/user-error';
+import { UserError } from '../model/user-error';
 import { formatVersion } from '../store/migrations';
 import type { Sql } from '../store/sql';
 import { damageError } from '../store/storage-error';
@@ -30,6 +30,16 @@ async function holdsTheNotes(sql: Sql, number: number, ports: DatabasePorts): Pr
   return backups.length === 0 || (await formatVersion(sql)) > 0;
 }
 
+/** A recovery makes its database before it reads, so it misses only what is written after that. */
+async function closeIfCurrent(sql: Sql, number: number, ports: DatabasePorts): Promise<void> {
+  await sql.close();
+  if (latestNumber(await ports.databases.list()) === number) return;
+  throw new UserError(
+    'database-in-use',
+    'Another program has recovered your notes meanwhile, and may have missed this. Check, and do it again.',
+  );
+}
+
 /** The database in use. Damage that shows at once is thrown; `onDamage` hears of any later. */
 export async function openDatabase(
   ports: DatabasePorts,
@@ -38,7 +48,9 @@ export async function openDatabase(
   const number = latestNumber(await ports.databases.list());
   const sql = watchForDamage(await ports.databases.open(databaseName(number)), onDamage);
   try {
-    if (await holdsTheNotes(sql, number, ports)) return sql;
+    if (await holdsTheNotes(sql, number, ports)) {
+      return { ...sql, close: () => closeIfCurrent(sql, number, ports) };
+    }
     throw damageError();
   } catch (failure) {
     await sql.close();

@@ -177,6 +177,13 @@ test('a recovery that was cut short is offered again, and a second damage keeps 
   expect([await recovery.keptFiles(), (await use(all)).length]).toEqual([[], 200]);
 });
 
+test('a command that outlasts a recovery does not end as if its note were saved', async () => {
+  const { file, use, recovery } = await device();
+  spoilPages(file, leavesOf(file, 'notes_by_age').slice(0, 1));
+  const outlasting = use((core) => recovery.recover().then(() => core.notes.capture('too late')));
+  await expect(outlasting).rejects.toMatchObject({ code: 'database-in-use' });
+});
+
 test.each([
   ['emptied', (file: string) => truncateSync(file)],
   ['lost', (file: string) => rmSync(file)],
