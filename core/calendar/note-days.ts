@@ -36,7 +36,7 @@ async function visitHabits(
 ): Promise<void> {
   for (let offset = 0, limit = FIRST_HABITS_READ; ; offset += limit, limit *= 4) {
     const rows = await db.values<[string, LocalDate, string]>(
-      sql`SELECT id, dueDate, repeat FROM notes INDEXED BY notes_habits
+      sql`SELECT id, dueDate, json(repeat) FROM notes INDEXED BY notes_habits
         WHERE repeat IS NOT NULL AND dueOrder < ${day}
         ORDER BY dueOrder, seq LIMIT ${limit} OFFSET ${offset}`,
     );

@@ -24,8 +24,8 @@ interface Filling extends Rescued {
 }
 
 /** A database that has lost its log is older than its backup, and one of the same age is garbled. */
-function isBetter(backedUp: NoteFields, rescued: NoteFields): boolean {
-  if (backedUp.updatedAt === rescued.updatedAt) return backedUp.text !== rescued.text;
+function isBetter(backedUp: NoteFields, rescued: NoteFields, lostField: boolean): boolean {
+  if (backedUp.updatedAt === rescued.updatedAt) return lostField || backedUp.text !== rescued.text;
   return backedUp.updatedAt > rescued.updatedAt;
 }
 
@@ -36,7 +36,7 @@ function isBetter(backedUp: NoteFields, rescued: NoteFields): boolean {
 export async function fillFromBackup(
   tx: Db,
   file: PickedFile,
-  { clock, work, gaps, erased, files }: Filling,
+  { clock, work, gaps, garbled, erased, files }: Filling,
 ): Promise<number> {
   const found: Attachments = { tags: [], taggings: [], photos: [], ticks: [] };
   const noteOfPhoto = new Map<string, string>();
@@ -62,7 +62,7 @@ export async function fillFromBackup(
     const [added, newer]: [NoteFields[], NoteChange[]] = [[], []];
     for (const record of batch.values()) {
       const [note, fields] = [rescued.get(record.id), fromRecord(record, clock)];
-      const isRescued = !!note && !isBetter(fields, note);
+      const isRescued = !!note && !isBetter(fields, note, garbled.has(note.id));
       if (!note) added.push(fields);
       else if (!isRescued) newer.push({ note, patch: fields });
       gather(record, isRescued);

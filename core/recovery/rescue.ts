@@ -1,17 +1,13 @@
-import { getTableColumns } from 'drizzle-orm';
 import * as z from 'zod/mini';
-import { fromRecord, toRecord } from '../backup/note-record';
-import { noteRecord } from '../backup/records';
 import type { Work } from '../backup/work';
-import { isMediaName } from '../media';
-import type { Note, NoteFields } from '../model/note';
+import type { NoteFields } from '../model/note';
 import { writeDeviceValue } from '../store/device-values';
-import { notes } from '../store/schema';
 import type { SqlValue } from '../store/sql';
 import type { Db } from '../store/store';
 import { insertNotes } from '../store/write-notes';
 import type { Clock } from '../time/clock';
 import { writeAttachments, type Attachments } from './attachments';
+import { checkedNote, mediaName, NOTE_COLUMNS } from './checked-note';
 import type { DamagedDatabase } from './damaged-database';
 
 /**
@@ -28,38 +24,16 @@ const KEPT_VALUES = [
   'reminders-asked',
   'last-queued-tick',
   'last-export',
-];
-
-const COLUMNS = Object.entries(getTableColumns(notes)).filter(([name]) => name !== 'shelf');
+] as const;
 
 const [text, instant, size] = [z.string(), z.iso.datetime(), z.int().check(z.positive())];
-const file = text.check(z.refine(isMediaName));
 const ROWS = {
   tombstones: z.tuple([text, z.enum(['note', 'tag']), instant], z.unknown()),
   tags: z.tuple([text, text, text, instant, instant], z.unknown()),
   note_tags: z.tuple([text, text], z.unknown()),
-  photos: z.tuple([text, text, file, size, size, instant], z.unknown()),
+  photos: z.tuple([text, text, mediaName, size, size, instant], z.unknown()),
 };
 const tick = z.tuple([text, z.iso.date(), instant]);
-const onThisDevice = z.object({
-  deletedAt: z.nullable(instant),
-  editedFrom: z.nullable(text),
-  linkThumbPath: z.nullable(file),
-});
-
-/** SQLite does not notice garbled values, so a note is checked like one from a file. */
-function checkedNote(row: readonly SqlValue[], clock: Clock): NoteFields | null {
-  try {
-    const fields = COLUMNS.map(([name, column], at) => {
-      return [name, row[at] === null ? null : column.mapFromDriverValue(row[at])];
-    });
-    const note = { ...Object.fromEntries(fields), tags: [], photos: [] } as Note;
-    const record = noteRecord.parse(toRecord(note, undefined));
-    return { ...fromRecord(record, clock), ...onThisDevice.parse(note) };
-  } catch {
-    return null;
-  }
-}
 
 async function checkedRows(
   damaged: DamagedDatabase,
@@ -77,23 +51,27 @@ async function checkedRows(
   return good;
 }
 
+/** Gives the ids of the notes that have lost a field. */
 async function rescueNotes(
   tx: Db,
   damaged: DamagedDatabase,
   clock: Clock,
   work: Work,
-): Promise<void> {
-  const seen = new Set<string>();
-  const names = COLUMNS.map(([name]) => name);
-  for await (const rows of damaged.scan('notes', names)) {
-    const checked = rows.flatMap((row) => checkedNote(row, clock) ?? []);
-    if (checked.length < rows.length) damaged.noteLoss();
-    await insertNotes(
-      tx,
-      checked.filter(({ id }) => !seen.has(id) && seen.add(id)),
-    );
+): Promise<Set<string>> {
+  const [seen, garbled] = [new Set<string>(), new Set<string>()];
+  for await (const rows of damaged.scan('notes', NOTE_COLUMNS)) {
+    const found: NoteFields[] = [];
+    for (const note of rows.map((row) => checkedNote(row, clock))) {
+      if (!note?.isWhole) damaged.noteLoss();
+      if (!note || seen.has(note.fields.id)) continue;
+      seen.add(note.fields.id);
+      if (!note.isWhole) garbled.add(note.fields.id);
+      found.push(note.fields);
+    }
+    await insertNotes(tx, found);
     await work.advance(rows.length);
   }
+  return garbled;
 }
 
 async function checkedTicks(damaged: DamagedDatabase): Promise<SqlValue[][]> {
@@ -106,6 +84,8 @@ async function checkedTicks(damaged: DamagedDatabase): Promise<SqlValue[][]> {
 export interface Rescued {
   /** The kinds of row that could not all be read. */
   readonly gaps: ReadonlySet<keyof Attachments>;
+  /** The ids of the notes that have lost a field. */
+  readonly garbled: ReadonlySet<string>;
   /** The ids of what was erased. */
   readonly erased: ReadonlySet<SqlValue | undefined>;
 }
@@ -128,7 +108,7 @@ export async function rescue(
     return found;
   }
 
-  await rescueNotes(tx, damaged, clock, work);
+  const garbled = await rescueNotes(tx, damaged, clock, work);
   const tombstones = await checkedRows(damaged, 'tombstones', 'id kind deletedAt');
   await tx.driver.runEach(
     'INSERT INTO tombstones (id, kind, deletedAt) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
@@ -145,7 +125,7 @@ export async function rescue(
   // This reads the table's index, which lies on other pages.
   const indexed =
     damaged.losses() > 0 ? await damaged.rows('SELECT id FROM tombstones ORDER BY id') : null;
-  return { gaps, erased: new Set([...tombstones, ...(indexed ?? [])].map(([id]) => id)) };
+  return { gaps, garbled, erased: new Set([...tombstones, ...(indexed ?? [])].map(([id]) => id)) };
 }
 
 async function storedValue(damaged: DamagedDatabase, key: string): Promise<unknown> {

@@ -1,11 +1,11 @@
-import { eq } from 'drizzle-orm';
 import { deviceValues } from './schema';
 import type { Db } from './store';
 
 /** The stored value, or undefined. The caller parses it with its own schema. */
 export async function readDeviceValue(db: Db, key: string): Promise<unknown> {
-  const [row] = await db.select().from(deviceValues).where(eq(deviceValues.key, key));
-  return row?.value;
+  // Through `json`, a garbled value fails as any other damage does.
+  const [row] = await db.driver.query('SELECT json(value) FROM device_values WHERE key = ?', [key]);
+  return row && JSON.parse(row[0] as string);
 }
 
 export async function writeDeviceValue(tx: Db, key: string, value: unknown): Promise<void> {

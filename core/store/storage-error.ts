@@ -3,7 +3,10 @@ import { UserError, type UserErrorCode } from '../model/user-error';
 
 const DAMAGED = 'The notes database is damaged. It has been left as it is.';
 
-/** Every driver passes on SQLite's own wording, which is all that they have in common. */
+/**
+ * Every driver passes on SQLite's own wording, which is all that they have in common.
+ * SQLite is only ever given JSON that was written here, so any that it refuses was garbled.
+ */
 const KNOWN_FAILURES: readonly (readonly [RegExp, UserErrorCode, string])[] = [
   [
     /disk is full/i,
@@ -11,7 +14,7 @@ const KNOWN_FAILURES: readonly (readonly [RegExp, UserErrorCode, string])[] = [
     'Storage is full, so this was not saved. Free some space and try again.',
   ],
   [
-    /not a database|disk image is malformed|malformed database schema|unsupported file format|fts5: (?:corrupt|missing row)|invalid fts5 file format|vtable constructor failed/i,
+    /not a database|disk image is malformed|malformed database schema|unsupported file format|fts5: (?:corrupt|missing row)|invalid fts5 file format|vtable constructor failed|malformed JSON|JSON cannot hold BLOB/i,
     'database-unreadable',
     DAMAGED,
   ],
