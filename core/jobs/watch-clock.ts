@@ -1,8 +1,7 @@
 import { dateOf } from '../model/time';
 import type { Clock } from '../time/clock';
+import { MINUTE_MS } from '../time/durations';
 import type { Job, WakeReason } from './job';
-
-const MINUTE_MS = 60_000;
 
 /**
  * Reports a new day and a new time zone. No platform announces both, and a long timer sleeps with

@@ -1,4 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { takeTurns, type InTurn } from '../time/turns';
 import { migrate } from './migrations';
 import type { Sql } from './sql';
 import { explainStorageError } from './storage-error';
@@ -38,15 +39,11 @@ export async function openStore(sql: Sql, beforeCommit: (tx: Db) => Promise<void
   });
   const db: Db = Object.assign(orm, { driver: sql });
   const listeners = new Set<() => void>();
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
-  function takeTurn<T>(work: () => Promise<T>): Promise<T> {
-    const turn = lastTurn.then(work).catch((error: unknown) => {
+  const inTurn = takeTurns();
+  const takeTurn: InTurn = (work) =>
+    inTurn(work).catch((error: unknown) => {
       throw explainStorageError(error);
     });
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
 
   try {
     await sql.exec(PRAGMAS);
