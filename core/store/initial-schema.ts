@@ -201,7 +201,7 @@ const toSend = (kind: string, id: string): string => `
   DELETE FROM sync_outbox WHERE kind = '${kind}' AND id = ${id};
   INSERT INTO sync_outbox (kind, id) VALUES ('${kind}', ${id});`;
 
-// `sync/ledger.ts` and `sync/photo-files.ts` explain the tables. A tag is queued by its key.
+// In `sync/`, a file for each table explains it. A tag is queued by its key.
 const SYNC = `
 CREATE TABLE sync_bases (
   id TEXT PRIMARY KEY NOT NULL,

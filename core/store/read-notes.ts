@@ -26,10 +26,15 @@ const PHOTOS = ownList(
   'createdAt, rowid',
 );
 
+/** SQLite parses a JSON column, so that a garbled one is its error, and known as damage. */
+function asElement([name, { dataType }]: readonly [string, Column]): string {
+  return dataType === 'json' ? `json(notes.${name})` : `notes.${name}`;
+}
+
 // Spelled out once, with a row as one JSON array: the query builder, and a driver's call for each
 // of 35 columns, cost several times the query itself. JSON would round `confidence`.
 const SELECT_NOTES = sql.raw(
-  `SELECT json_array(${TAGS}, ${PHOTOS}, ${FIELDS.map(([name]) => `notes.${name}`).join(', ')}),
+  `SELECT json_array(${TAGS}, ${PHOTOS}, ${FIELDS.map(asElement).join(', ')}),
     notes.confidence FROM notes`,
 );
 
@@ -47,7 +52,8 @@ function toNote([json, confidence]: readonly unknown[]): Note {
   let at = 2;
   for (const [name, column] of FIELDS) {
     const value = values[at++];
-    if (value !== null) note[name] = column.mapFromDriverValue(value);
+    if (value === null) continue;
+    note[name] = column.dataType === 'json' ? value : column.mapFromDriverValue(value);
   }
   return note as unknown as Note;
 }
