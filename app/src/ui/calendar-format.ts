@@ -11,11 +11,9 @@ export const WEEKDAYS = [
   'Saturday',
 ] as const;
 
-const timeZone = 'UTC';
-const asMonth = formatter({ timeZone, month: 'long', year: 'numeric' });
-const asLongDay = formatter({ timeZone, weekday: 'long', day: 'numeric', month: 'long' });
-const asShortDay = formatter({ timeZone, weekday: 'short', day: 'numeric', month: 'short' });
-const asFullDate = formatter({ timeZone, day: 'numeric', month: 'short', year: 'numeric' });
+const asMonth = formatter({ month: 'long', year: 'numeric' });
+const asLongDay = formatter({ weekday: 'long', day: 'numeric', month: 'long' });
+const asShortDay = formatter({ weekday: 'short', day: 'numeric', month: 'short' });
 
 /** "January 2027" */
 export const formatMonth = (day: string): string => asMonth(new Date(day));
@@ -25,9 +23,6 @@ export const formatLongDay = (day: string): string => asLongDay(new Date(day));
 
 /** "Wed 6 Jan" */
 export const formatShortDay = (day: string): string => asShortDay(new Date(day));
-
-/** "6 Jan 2027" */
-export const formatFullDate = (day: string): string => asFullDate(new Date(day));
 
 /** The numbers of the weekdays, in the order of a week that begins on `first`. */
 export function weekFrom(first: number): number[] {

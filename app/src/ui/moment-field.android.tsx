@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { uses24HourClock } from 'react-native-localize';
 
 import { Button } from './button';
-import { formatFullDate } from './calendar-format';
-import { formatTime } from './date-format';
+import { formatFullDate, formatTime } from './date-format';
 import {
   fromPickerDate,
   PICKER_ZONE,

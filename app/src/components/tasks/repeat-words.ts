@@ -1,6 +1,7 @@
 import type { LocalDate, RepeatPattern } from '@notesort/core';
 
-import { formatFullDate, formatShortDay, WEEKDAYS, weekFrom } from '../../ui/calendar-format';
+import { formatShortDay, WEEKDAYS, weekFrom } from '../../ui/calendar-format';
+import { formatFullDate } from '../../ui/date-format';
 
 const UNITS = { daily: 'day', weekly: 'week', monthly: 'month', yearly: 'year' } as const;
 const NAMED_SETS: Record<string, string> = {

@@ -3,7 +3,7 @@ import { dateOf, type HabitRecord, type Note } from '@notesort/core';
 import { useCore } from '../../data/core-provider';
 import { useLive } from '../../data/use-live';
 import { useToday } from '../../data/use-today';
-import { formatDay } from '../../ui/date-format';
+import { formatDayInSentence } from '../../ui/date-format';
 
 /** A habit's streak and last tick, with that tick's day in words. Null if it has none. */
 export function useHabitRecord(note: Note): (HabitRecord & { lastDone: string }) | null {
@@ -11,6 +11,6 @@ export function useHabitRecord(note: Note): (HabitRecord & { lastDone: string })
   const today = useToday();
   const record = useLive(['habit-record', note.id], (core) => core.tasks.recordOf(note.id));
   if (!record) return null;
-  const day = formatDay(dateOf(clock.toLocal(new Date(record.lastDoneAt))), today);
-  return { ...record, lastDone: /\d/.test(day) ? day : day.toLowerCase() };
+  const day = dateOf(clock.toLocal(new Date(record.lastDoneAt)));
+  return { ...record, lastDone: formatDayInSentence(day, today) };
 }

@@ -2,7 +2,7 @@ import { dateOf, type Access } from '@notesort/core';
 
 import { useCore } from '../../data/core-provider';
 import { useToday } from '../../data/use-today';
-import { formatDay } from '../../ui/date-format';
+import { formatDayInSentence } from '../../ui/date-format';
 
 /** "Active until 6 Jan 2028", "Ended yesterday" or "Not subscribed". */
 export function useStatusWords(access: Access | undefined): string | undefined {
@@ -12,7 +12,6 @@ export function useStatusWords(access: Access | undefined): string | undefined {
   if (access.status === 'never') return 'Not subscribed';
   const end = access.entitlement?.expiresAt;
   if (!end) return access.status === 'active' ? 'Active' : 'Ended';
-  const day = formatDay(dateOf(clock.toLocal(new Date(end))), today);
-  const inSentence = /\d/.test(day) ? day : day.toLowerCase();
-  return `${access.status === 'active' ? 'Active until' : 'Ended'} ${inSentence}`;
+  const day = formatDayInSentence(dateOf(clock.toLocal(new Date(end))), today);
+  return `${access.status === 'active' ? 'Active until' : 'Ended'} ${day}`;
 }
