@@ -3,13 +3,13 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { useLive } from '../../../data/use-live';
 import { Chip } from '../../../ui/chip';
 import { scrollGently } from '../../../ui/scroll-gently';
 import { space } from '../../../ui/tokens';
 import { usePane } from '../../../ui/use-pane';
 import { InboxFilters } from '../inbox-filters';
 import type { Inbox } from '../use-inbox';
+import { useSavedNote } from '../use-saved-note';
 import { BoardColumn } from './board-column';
 import { boardGeometry, COLUMN_GAP } from './board-geometry';
 import { ColumnTabs } from './column-tabs';
@@ -105,7 +105,7 @@ export function Board({ inbox }: { inbox: Inbox }): ReactNode {
 
 /** The column that the model chose for a note, or -1 while it waits or once the user has moved it. */
 function useSortedInto(id: string | undefined): number {
-  const note = useLive(['saved', id], async ({ notes }) => (id ? notes.get(id) : null));
+  const note = useSavedNote(id);
   return note?.category && note.categorySource !== 'user' ? CATEGORIES.indexOf(note.category) : -1;
 }
 
