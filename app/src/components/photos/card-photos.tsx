@@ -1,4 +1,4 @@
-import { isBlank, type Note } from '@notesort/core';
+import { counted, isBlank, type Note } from '@notesort/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -25,7 +25,7 @@ export function CardPhotos({ note, compact, onOpen }: Props): ReactNode {
   if (photos.length === 0) return null;
   const shown = photos.slice(0, compact ? 1 : MOST_SHOWN);
   const hidden = photos.length - shown.length;
-  const label = photos.length === 1 ? '1 photo' : `${photos.length} photos`;
+  const label = counted(photos.length, 'photo');
   const row = (
     <View style={styles.row}>
       {shown.map((photo, index) => (
