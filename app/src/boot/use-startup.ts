@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { startCore } from './start-core';
 
-export type Startup =
+type Startup =
   | { state: 'opening' }
   | { state: 'open'; core: Core }
   | { state: 'failed'; error: unknown; retry: () => void };

@@ -1,6 +1,5 @@
 import {
   createContext,
-  Fragment,
   use,
   useCallback,
   useMemo,
@@ -33,11 +32,11 @@ export function useOverlays(): Overlays {
 
 interface Props {
   /** Wraps a sheet's content, to catch what it throws. */
-  SheetGuard?: ComponentType<{ children: ReactNode }>;
+  SheetGuard: ComponentType<{ children: ReactNode }>;
   children: ReactNode;
 }
 
-export function OverlayProvider({ SheetGuard = Fragment, children }: Props): ReactNode {
+export function OverlayProvider({ SheetGuard, children }: Props): ReactNode {
   const [toast, setToast] = useState<{ serial: number; content?: ToastContent }>({ serial: 0 });
   const [sheet, setSheet] = useState<{ title: string; content: ReactNode }>();
   const closeToast = useCallback(() => setToast(({ serial }) => ({ serial })), []);

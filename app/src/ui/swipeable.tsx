@@ -8,7 +8,7 @@ import type { Ink } from './themes';
 import { cover, radius, space } from './tokens';
 import { useDrag, type Drag } from './use-drag';
 
-export interface SwipeAction {
+interface SwipeAction {
   label: string;
   glyph: Glyph;
   color: Ink;

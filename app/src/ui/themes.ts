@@ -63,7 +63,7 @@ const INKS = {
 
 /** A colour for text and icons, legible on paper, on a slip and on its own wash. */
 export type Ink = keyof (typeof INKS)[Scheme] | 'accent';
-export type Surface = keyof (typeof SURFACES)[Scheme];
+type Surface = keyof (typeof SURFACES)[Scheme];
 export type ColorName = Ink | Surface;
 
 export interface Theme {

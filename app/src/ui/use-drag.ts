@@ -8,7 +8,7 @@ import {
 
 export type Drag = PanResponderGestureState;
 
-export interface DragHandlers {
+interface DragHandlers {
   /** Whether this movement is the drag, which then takes the touch from any control within. */
   begins: (drag: Drag, event: GestureResponderEvent) => boolean;
   onStart: () => void;

@@ -12,7 +12,7 @@ function failToWrite(cause: unknown): never {
   throw fileWriteError(cause);
 }
 
-export interface PrivateFolder {
+interface PrivateFolder {
   /** Without backups that were never finished. */
   list(): Promise<string[]>;
   file(name: string): Promise<File>;

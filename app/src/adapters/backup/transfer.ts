@@ -11,13 +11,13 @@ export interface Picked {
   discard(): void;
 }
 
-export interface Outgoing {
+interface Outgoing {
   readonly sink: FileSink;
   /** Gives the finished file to the user: by the share sheet, or as a download. */
   deliver(): Promise<void>;
 }
 
-export interface FileDropListener {
+interface FileDropListener {
   onFiles(picked: Picked): void;
   onHover(hovering: boolean): void;
 }

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-export type Feel = 'tick' | 'lift' | 'success';
+type Feel = 'tick' | 'lift' | 'success';
 
 const PLAYERS: Record<Feel, () => Promise<void>> = {
   tick: () => Haptics.selectionAsync(),

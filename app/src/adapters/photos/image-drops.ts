@@ -1,6 +1,6 @@
 import type { ImageSource } from '@notesort/core';
 
-export interface DropListener {
+interface DropListener {
   onImages(images: ImageSource[]): void;
   /** Files are being held over the window, or no longer are. */
   onHover(hovering: boolean): void;

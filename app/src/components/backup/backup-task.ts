@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 
 export type TaskKind = 'Export' | 'Import' | 'Restore';
 
-export interface RunningTask {
+interface RunningTask {
   readonly kind: TaskKind;
   readonly progress: Progress;
   readonly cancel: () => void;

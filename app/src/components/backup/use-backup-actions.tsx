@@ -19,7 +19,7 @@ import { runningTask, runTask, type TaskEnd, type TaskKind } from './backup-task
 import { TaskProgress } from './task-progress';
 import { MergeSummary, TaskFailure } from './task-result';
 
-export interface BackupActions {
+interface BackupActions {
   exportAs(format: BackupFormat): void;
   chooseAndImport(): void;
   importPicked(picked: Picked): void;

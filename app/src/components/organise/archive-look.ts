@@ -4,7 +4,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 
 import type { Glyph } from '../../ui/icon';
 
-export interface ArchiveLook {
+interface ArchiveLook {
   /** False where all the notes are archived, so that the action brings them back. */
   archives: boolean;
   glyph: Glyph;

@@ -5,7 +5,7 @@ import { useCommands } from '../../data/use-commands';
 import { useLive } from '../../data/use-live';
 import { useOverlays } from '../../ui/overlays';
 
-export interface ReminderTrouble {
+interface ReminderTrouble {
   label: string;
   detail: string;
   /** The label of the button that calls `fix`. Absent where no button can help. */
