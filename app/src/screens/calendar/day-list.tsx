@@ -1,5 +1,6 @@
 import { dateOf, SCREENFUL, timeOf, type DeviceEvent, type LocalDate } from '@notesort/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -28,6 +29,7 @@ export function DayList({ day, events }: Props): ReactNode {
     queryKey: ['due-on', day, limit],
     queryFn: () => core.calendar.dueOn(day, limit),
     placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
   });
   const due = {
     notes: data?.notes,
