@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useRef, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button, IconButton } from './button';
+import { goBack } from './navigation';
 import { Text } from './text';
 import { size, space } from './tokens';
 import { useArrival } from './use-arrival';
@@ -48,12 +48,6 @@ export function TabScreen({ title, actions, children }: ScreenProps): ReactNode 
       {children}
     </Main>
   );
-}
-
-/** Leaves a pushed screen, also one that was opened by its address and has nothing behind it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 /** The frame of a pushed screen, with a way back. */

@@ -1,6 +1,8 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
+
+import { openTab } from '../../ui/navigation';
 
 let waiting: string | undefined;
 let deliver: (() => void) | undefined;
@@ -9,8 +11,7 @@ let deliver: (() => void) | undefined;
 export function openCapture(text = ''): void {
   waiting = text;
   if (deliver) deliver();
-  else if (router.canDismiss()) router.dismissTo('/');
-  else router.navigate('/');
+  else openTab('/');
 }
 
 /** Answers `openCapture` once the field is on screen. */

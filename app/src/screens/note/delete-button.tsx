@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useCommands } from '../../data/use-commands';
 import { IconButton } from '../../ui/button';
-import { goBack } from '../../ui/screen';
+import { goBack } from '../../ui/navigation';
 
 export function DeleteButton({ note }: { note: Note }): ReactNode {
   const { runUndoable } = useCommands();

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { archiveLook } from '../../components/organise/archive-look';
 import { useNoteActions } from '../../components/organise/use-note-actions';
 import { IconButton } from '../../ui/button';
-import { goBack } from '../../ui/screen';
+import { goBack } from '../../ui/navigation';
 
 /** Pin and Archive, in the header. Putting a note away also closes it. */
 export function ShelveButtons({ note }: { note: Note }): ReactNode {

@@ -6,8 +6,8 @@ import { feel } from '../../adapters/haptics/haptics';
 import { useCore } from '../../data/core-provider';
 import { problemMessage } from '../../data/problem-message';
 import { useLive } from '../../data/use-live';
+import { goBack } from '../../ui/navigation';
 import { useOverlays } from '../../ui/overlays';
-import { goBack } from '../../ui/screen';
 import { useRestore } from './use-restore';
 
 export interface Paywall {

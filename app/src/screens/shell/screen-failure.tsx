@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { problemMessage } from '../../data/problem-message';
 import { Button } from '../../ui/button';
-import { goBack } from '../../ui/screen';
+import { goBack } from '../../ui/navigation';
 import { space } from '../../ui/tokens';
 import { MessageScreen } from './message-screen';
 

@@ -1,9 +1,10 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '../../ui/icon';
+import { openTab } from '../../ui/navigation';
 import { Text } from '../../ui/text';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
@@ -19,11 +20,6 @@ function useCurrentTab(): Tab | undefined {
   const [last, setLast] = useState(onScreen ?? TABS[0]);
   if (onScreen && onScreen !== last) setLast(onScreen);
   return onScreen ?? last;
-}
-
-export function openTab(tab: Pick<Tab, 'path'>): void {
-  if (router.canDismiss()) router.dismissTo(tab.path);
-  else router.navigate(tab.path);
 }
 
 export function TabList({ vertical = false }: { vertical?: boolean }): ReactNode {
@@ -43,7 +39,7 @@ export function TabList({ vertical = false }: { vertical?: boolean }): ReactNode
             accessibilityLargeContentTitle={tab.label}
             aria-selected={selected}
             feedback={vertical && !selected ? 'fill' : 'fade'}
-            onPress={() => openTab(tab)}
+            onPress={() => openTab(tab.path)}
             style={vertical ? [styles.line, selected && styles.selectedLine] : styles.cell}
           >
             {selected && <View style={vertical ? styles.sideMark : styles.topMark} />}

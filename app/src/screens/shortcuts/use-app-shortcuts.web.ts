@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { useSettings } from '../../data/use-settings';
+import { openTab } from '../../ui/navigation';
 import { allowCharacterShortcuts, useShortcuts } from '../../ui/use-shortcuts.web';
-import { openTab } from '../shell/tab-list';
 import { TABS } from '../shell/tabs';
 import { useShortcutsSheet } from './shortcuts-sheet';
 
@@ -18,7 +18,7 @@ function focusField(label: string, framesLeft = FRAMES_TO_WAIT): void {
 }
 
 function goToField(path: string, label: string): void {
-  openTab({ path });
+  openTab(path);
   focusField(label);
 }
 
@@ -39,7 +39,7 @@ export function useAppShortcuts(): void {
     return () => document.removeEventListener('keydown', leaveField, true);
   }, []);
   useShortcuts({
-    ...Object.fromEntries(TABS.map((tab, index) => [index + 1, () => openTab(tab)])),
+    ...Object.fromEntries(TABS.map((tab, index) => [index + 1, () => openTab(tab.path)])),
     n: () => goToField('/', 'New note'),
     '/': () => goToField('/search', 'Search notes'),
     '?': useShortcutsSheet(),

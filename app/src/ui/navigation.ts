@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+/** Shows a tab, also from under a pushed screen. */
+export function openTab(path: string): void {
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
+
+/** Leaves a pushed screen, also one that was opened by its address and has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
