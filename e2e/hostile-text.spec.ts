@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { HOSTILE_TEXTS } from '../core/testing/hostile-texts';
 import { importFile } from './backing-up';
 import { expect, test } from './notesort-page';
-import { button, openFromSettings, toast } from './organising';
+import { button, openFromSettings, subscribeToBoard, toast } from './organising';
 import { launch, watchNotifications } from './passing-time';
 
 const [MARKUP, SCRIPT, , SQL] = HOSTILE_TEXTS;
@@ -50,6 +50,13 @@ test.describe('with no content security policy', () => {
       await app.goTo(tab);
       await expectAsText(page, tab === 'Inbox' ? HOSTILE_TEXTS[7] : MARKUP);
     }
+    await app.goTo('Inbox');
+    await subscribeToBoard(app);
+    await expectAsText(page, HOSTILE_TEXTS[7]);
+    await page.getByRole('radio', { name: 'Grid' }).click();
+    await expect(page.getByTestId('grid-paper')).toBeVisible();
+    await expectAsText(page, HOSTILE_TEXTS[7]);
+
     for (const text of [SQL, HOSTILE_TEXTS[4], HOSTILE_TEXTS[5], MARKUP]) {
       await app.search(text);
       await expect(app.cards.filter({ visible: true })).toHaveCount(1);
