@@ -4,8 +4,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import type { Page } from '@playwright/test';
 
+import { expectAccessible } from './access/expect-accessible';
 import { expectSummary, exportAs, importFile } from './backing-up';
 import { expect, NotesortPage, test } from './notesort-page';
+import { buttonWith } from './organising';
 
 const NOTESORT = process.env.E2E_NOTESORT ?? 'dist/notesort.js';
 
@@ -21,7 +23,6 @@ function notesort(...args: string[]) {
     .map((line) => JSON.parse(line));
 }
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const sheet = (page: Page) => page.getByRole('dialog');
 
 function manyNotes(count: number) {
@@ -81,7 +82,7 @@ test('a damaged file says "Not a valid backup" with the cause, and changes nothi
   await expect(sheet(page).getByRole('alert')).toContainText(
     'Not a valid backup: the file is cut short.',
   );
-  await button(page, 'OK').click();
+  await buttonWith(page, 'OK').click();
   await app.goTo('Inbox');
   await expect(app.cards).toHaveCount(1);
 });
@@ -120,7 +121,7 @@ test('a long import shows its progress, and cancelling it changes nothing', asyn
 }) => {
   await importFile(app, manyNotes(100_000));
   await expect(page.getByRole('progressbar', { name: 'Saving' })).toBeVisible({ timeout: 30_000 });
-  await button(page, 'Cancel').click();
+  await buttonWith(page, 'Cancel').click();
   await expect(page.getByText('Import cancelled')).toBeVisible();
   await app.launch();
   await app.capture('buy milk');
@@ -154,18 +155,19 @@ test('an automatic backup restores from Settings, and after the storage is clear
     const stored = () => readdirSync(data, { recursive: true }).join();
     await expect(() => expect(stored()).toMatch(/2-notes-\w+\.json$/)).toPass({ timeout: 40_000 });
     await before.goTo('Settings');
-    await button(before.page, 'Automatic backups').click();
-    await button(before.page, /^Today.*2 notes/).click();
+    await buttonWith(before.page, 'Automatic backups').click();
+    await buttonWith(before.page, /^Today.*2 notes/).click();
     await sheet(before.page).getByRole('button', { name: 'Restore' }).click();
     await expectSummary(before.page, '2 unchanged');
     await before.page.close();
 
     const cleared = await launch();
     await expect(cleared.page.getByText('This computer has a backup of your notes')).toBeVisible();
-    await button(cleared.page, 'Restore').click();
+    await expectAccessible(cleared.page, 'the offer to restore');
+    await buttonWith(cleared.page, 'Restore').click();
     await expectSummary(cleared.page, '2 new');
     await expect(cleared.cards).toHaveCount(2);
-    await expect(button(cleared.page, 'Restore')).toHaveCount(0);
+    await expect(buttonWith(cleared.page, 'Restore')).toHaveCount(0);
     await cleared.page.close();
   } finally {
     server.kill();

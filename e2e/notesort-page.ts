@@ -64,7 +64,7 @@ export class NotesortPage {
   }
 
   async back() {
-    await this.page.getByRole('button', { name: 'Back' }).click();
+    await this.page.getByRole('button', { name: 'Back', exact: true }).click();
   }
 
   async goTo(tab: string) {

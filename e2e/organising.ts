@@ -1,7 +1,12 @@
+import type { Page } from '@playwright/test';
+
 import { expect, type NotesortPage } from './notesort-page';
 
 export const button = ({ page }: NotesortPage, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
+
+/** By a part of its name. */
+export const buttonWith = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 export const toast = ({ page }: NotesortPage) => page.getByRole('status').last();
 

@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { pngHeader } from '../core/testing/fake-image';
 import { expect, test, type NotesortPage } from './notesort-page';
+import { buttonWith } from './organising';
 import {
   dragData,
   fromCamera,
@@ -13,14 +14,13 @@ import {
 
 const [RED, GREEN, BLUE, YELLOW] = ['f00', '0f0', '00f', 'ff0'];
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const tiles = (page: Page) => button(page, /^Open photo/);
+const tiles = (page: Page) => buttonWith(page, /^Open photo/);
 const naturalWidth = (within: Locator) => () =>
   within.locator('img').evaluate((image: HTMLImageElement) => image.naturalWidth);
 
 async function choose(page: Page, files: SampleFile[], control = 'Add photo') {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, control).click();
+  await buttonWith(page, control).click();
   await (await chooser).setFiles(files);
 }
 
@@ -81,7 +81,7 @@ test('photos wait in the capture field across a restart, and are a note without 
   await expect(tiles(page)).toHaveCount(0);
   await expect(app.cards).toHaveCount(1);
   await expect(page.getByRole('alert')).toBeHidden();
-  await button(page, '2 photos').press('Enter');
+  await buttonWith(page, '2 photos').press('Enter');
   await expect(tiles(page)).toHaveCount(2);
 });
 
@@ -193,13 +193,13 @@ test('a removed photo comes back with Undo, and otherwise its files are cleaned 
   await page.clock.install();
   await app.launch();
   await openNoteWith(app, 2);
-  await button(page, 'Remove photo 1 of 2').click();
+  await buttonWith(page, 'Remove photo 1 of 2').click();
   await expect(tiles(page)).toHaveCount(1);
-  await button(page, 'Undo').click();
+  await buttonWith(page, 'Undo').click();
   await expect.poll(naturalWidth(tiles(page).nth(1))).toBe(800);
 
   await tiles(page).first().click();
-  await button(page, 'Remove this photo').click();
+  await buttonWith(page, 'Remove this photo').click();
   await expect(tiles(page)).toHaveCount(1);
   await expect(async () => {
     await page.clock.fastForward('11:00');
@@ -268,11 +268,11 @@ test.describe('on a touch screen', () => {
   }) => {
     const photo = await quarters(page);
     for (const origin of ['Take a photo', 'Choose from library']) {
-      await button(page, 'Add photo').tap();
+      await buttonWith(page, 'Add photo').tap();
       await choose(page, [photo], origin);
       await expect(page.getByRole('dialog')).toBeHidden();
     }
-    await button(page, 'Open photo 1 of 2').tap();
+    await buttonWith(page, 'Open photo 1 of 2').tap();
     await expect(page.getByAltText('Photo 1')).toBeInViewport();
 
     const browser = await context.newCDPSession(page);
@@ -285,7 +285,7 @@ test.describe('on a touch screen', () => {
     for (let x = 320; x > 40; x -= 30) await touch('touchMove', x);
     await touch('touchEnd');
     await expect(page.getByRole('dialog')).toContainText('2 of 2');
-    await button(page, 'Close').tap();
+    await buttonWith(page, 'Close').tap();
     await expect(app.field).toBeVisible();
   });
 });

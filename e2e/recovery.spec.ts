@@ -7,14 +7,13 @@ import { unzipSync } from 'fflate';
 import { leavesOf, spoilPages } from '../core/testing/damage';
 import { expectAccessible } from './access/expect-accessible';
 import { expect, test, type NotesortPage } from './notesort-page';
+import { buttonWith } from './organising';
 
 /** The browser's file pool keeps a header of its own before each file's content. */
 const POOL_HEADER = 4096;
 
 const JUNK = [...Buffer.from('this is no longer a database')];
 const NOTESORT = process.env.E2E_NOTESORT ?? 'dist/notesort.js';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
 /** Leaves the app and reads the pool's files by name, after writing over the start of some. */
 async function poolFiles(page: Page, starts: Record<string, number[]> = {}) {
@@ -46,13 +45,13 @@ async function poolFiles(page: Page, starts: Record<string, number[]> = {}) {
 async function backUp(app: NotesortPage, notes: string) {
   await expect(async () => {
     await app.page.goto('/backups');
-    await expect(button(app.page, new RegExp(notes))).toBeVisible({ timeout: 8000 });
+    await expect(buttonWith(app.page, new RegExp(notes))).toBeVisible({ timeout: 8000 });
   }).toPass();
 }
 
 async function saveDamaged(page: Page) {
   const download = page.waitForEvent('download');
-  await button(page, 'Save the damaged files').click();
+  await buttonWith(page, 'Save the damaged files').click();
   const zip = unzipSync(readFileSync(await (await download).path()));
   const texts = Object.entries(zip).map(([name, bytes]) => [name, new TextDecoder().decode(bytes)]);
   return Object.fromEntries(texts);
@@ -71,12 +70,12 @@ test('a damaged database is kept with its log, and the backup brings the notes b
   await page.goto('/');
   await expect(page.getByText(/^Today, .* · 1 note$/)).toBeVisible();
   await expectAccessible(page, 'recovery');
-  await button(page, 'Try opening again').click();
+  await buttonWith(page, 'Try opening again').click();
   expect(await saveDamaged(page)).toEqual(damaged);
-  await button(page, 'Recover my notes').click();
+  await buttonWith(page, 'Recover my notes').click();
   await expect(page.getByText(/^1 note came from the backup/)).toBeVisible();
   await expectAccessible(page, 'recovered');
-  await button(page, 'Open my notes').click();
+  await buttonWith(page, 'Open my notes').click();
   await expect(app.card('buy milk')).toBeVisible();
   await app.capture('call the plumber');
   await backUp(app, '2 notes');
@@ -84,16 +83,16 @@ test('a damaged database is kept with its log, and the backup brings the notes b
   const second = await poolFiles(page, { 'notes-2.db': JUNK, 'notes-2.db-wal': JUNK });
   expect(second).toMatchObject(damaged);
   await page.goto('/');
-  await button(page, 'Recover my notes').click();
-  await button(page, 'Open my notes').click();
+  await buttonWith(page, 'Recover my notes').click();
+  await buttonWith(page, 'Open my notes').click();
   await expect(app.cards).toHaveCount(2);
 
   await page.goto('/backups');
   expect(await saveDamaged(page)).toEqual(second);
   await expectAccessible(page, 'backups after a recovery');
-  await button(page, 'Delete the damaged files').click();
-  await button(page, 'Delete them').click();
-  await expect(button(page, 'Save the damaged files')).toBeHidden();
+  await buttonWith(page, 'Delete the damaged files').click();
+  await buttonWith(page, 'Delete them').click();
+  await expect(buttonWith(page, 'Save the damaged files')).toBeHidden();
   expect(Object.keys(await poolFiles(page)).sort()).toEqual(['notes-3.db', 'notes-3.db-wal']);
 });
 
@@ -107,9 +106,9 @@ test('damage met in a save rescues the notes and the draft', async ({ app, page 
   await app.launch();
   await app.field.fill('half a thought #home');
   await app.field.press('Enter');
-  await button(page, 'Recover my notes').click();
+  await buttonWith(page, 'Recover my notes').click();
   await expect(page.getByText('Every note could still be read.')).toBeVisible();
-  await button(page, 'Open my notes').click();
+  await buttonWith(page, 'Open my notes').click();
   await expect(app.card('buy milk')).toBeVisible();
   await expect(app.field).toHaveValue('half a thought #home');
 });
@@ -124,12 +123,12 @@ test('a screen that throws leads back to the draft', async ({ app, page }) => {
       Object.assign(FileSystemDirectoryHandle.prototype, { getDirectoryHandle });
     });
   });
-  await button(page, 'Automatic backups').click();
+  await buttonWith(page, 'Automatic backups').click();
   await expect(page.getByRole('heading', { name: 'This screen could not be shown' })).toBeVisible();
   await page.evaluate(() => dispatchEvent(new Event('mended')));
   await expectAccessible(page, 'screen failure');
-  await button(page, 'Go back').click();
-  await button(page, 'Automatic backups').click();
+  await buttonWith(page, 'Go back').click();
+  await buttonWith(page, 'Automatic backups').click();
   await expect(page.getByText('No backups yet')).toBeVisible();
   await app.back();
   await app.goTo('Inbox');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './notesort-page';
+import { buttonWith } from './organising';
 import { launch, tick } from './passing-time';
 
 async function jumpTo(page: Page, time: string) {
@@ -8,7 +9,6 @@ async function jumpTo(page: Page, time: string) {
   await page.clock.fastForward(60_000);
 }
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 test('Today turns over at midnight, and keeps a habit’s streak', async ({
   unlaunched: app,
   page,
@@ -26,7 +26,7 @@ test('Today turns over at midnight, and keeps a habit’s streak', async ({
   const overdue = app.cards.first().getByText('Overdue · 6 Jan');
   await expect(overdue).toHaveCSS('color', 'rgb(179, 38, 30)');
 
-  await button(page, 'Postpone to tomorrow: post the parcel').click();
+  await buttonWith(page, 'Postpone to tomorrow: post the parcel').click();
   await expect(app.card('post the parcel')).toBeHidden();
   await page.getByRole('link', { name: 'Upcoming' }).click();
   await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
@@ -40,24 +40,24 @@ test('a date, a time and a repeat are set by hand, and a missed week is skipped'
   await launch(app);
   await app.capture('put the bins out');
   await app.open('put the bins out');
-  await button(page, 'Add a date').click();
-  await button(page, /^Today/).click();
+  await buttonWith(page, 'Add a date').click();
+  await buttonWith(page, /^Today/).click();
   await page.getByLabel('Date', { exact: true }).fill('2026-12-01');
-  await button(page, 'Add a time').click();
+  await buttonWith(page, 'Add a time').click();
   await page.getByLabel('Time', { exact: true }).fill('19:30');
   await expect(page.getByText('Reminders off').last()).toBeVisible();
-  await button(page, 'Repeat: Never').click();
+  await buttonWith(page, 'Repeat: Never').click();
   await page.getByRole('radio', { name: 'Weekly' }).click();
   await page.getByRole('checkbox', { name: 'Friday' }).click();
-  await button(page, 'Less often').click();
-  await button(page, 'OK').click();
-  await expect(button(page, 'Repeat: Every 2 weeks on Tue, Fri')).toBeVisible();
+  await buttonWith(page, 'Less often').click();
+  await buttonWith(page, 'OK').click();
+  await expect(buttonWith(page, 'Repeat: Every 2 weeks on Tue, Fri')).toBeVisible();
 
   await app.back();
   await app.goTo('Today');
   await tick(page, 'put the bins out');
   await expect(app.card('bins')).toContainText('Overdue · 4 Dec 2026 19:30');
-  await button(page, 'Skip to next').click();
+  await buttonWith(page, 'Skip to next').click();
   await expect(page.getByText('Skipped. Next: 12 Jan')).toBeVisible();
 });
 
@@ -68,13 +68,13 @@ test('a repeat ends where its text says, and the end can be removed', async ({
   await launch(app);
   await app.capture('take the antibiotics every day until friday');
   await app.open('take the antibiotics');
-  await button(page, 'Repeat: Daily. Until Fri 8 Jan').click();
+  await buttonWith(page, 'Repeat: Daily. Until Fri 8 Jan').click();
   await page.getByLabel('Until', { exact: true }).fill('2027-01-11');
-  await button(page, 'OK').click();
-  await button(page, 'Repeat: Daily. Until Mon 11 Jan').click();
-  await button(page, 'Remove end').click();
-  await button(page, 'OK').click();
-  await expect(button(page, /^Repeat: Daily$/)).toBeVisible();
+  await buttonWith(page, 'OK').click();
+  await buttonWith(page, 'Repeat: Daily. Until Mon 11 Jan').click();
+  await buttonWith(page, 'Remove end').click();
+  await buttonWith(page, 'OK').click();
+  await expect(buttonWith(page, /^Repeat: Daily$/)).toBeVisible();
 });
 
 test('a waiting note is followed up, and a task is ticked on its card', async ({
@@ -85,8 +85,8 @@ test('a waiting note is followed up, and a task is ticked on its card', async ({
   await app.capture('lent the drill to next door');
   await app.file('lent the drill', 'Waiting');
   await app.open('lent the drill');
-  await button(page, 'Follow up on…').click();
-  await button(page, /^In a week/).click();
+  await buttonWith(page, 'Follow up on…').click();
+  await buttonWith(page, /^In a week/).click();
   await app.back();
   await expect(app.badge('lent the drill')).toHaveText('task');
   await expect(app.card('lent the drill')).toContainText('13 Jan');
@@ -110,7 +110,7 @@ test('the Calendar marks written and due days, and explains that it has no event
   await expect(page.getByRole('radio', { name: '6 January, today, notes written' })).toBeChecked();
   await expect(app.card('pay the rent')).toBeVisible();
 
-  await button(page, 'Next month').click();
+  await buttonWith(page, 'Next month').click();
   await expect(app.cards).toHaveCount(0);
   await page.getByRole('radio', { name: 'Monday 15 February, a task repeats' }).click();
   await expect(app.card('pay the rent')).toContainText('Monthly');

@@ -7,7 +7,7 @@ import { importText } from './sample-notes';
 /** Leads to a screen from the one before it in its tour, with any sheet of that one closed. */
 type Visit = (app: NotesortPage) => Promise<unknown>;
 
-export interface Tour {
+interface Tour {
   withNotes: boolean;
   screens: Record<string, Visit>;
 }
@@ -51,9 +51,13 @@ const drag =
     await field.dispatchEvent(event, { dataTransfer: await dragData(page, [file]) });
   };
 
+/** No file that the page reads from now on ever arrives. */
+const stallFiles: Visit = ({ page }) =>
+  page.evaluate(() => void (Blob.prototype.arrayBuffer = () => new Promise(() => {})));
+
 /**
- * Every screen, sheet and notable state of the app. Those that need a sync server are checked
- * where `couchdb/sync.spec.ts` comes to them.
+ * Every screen, sheet and notable state of the app. Those that need a server or a damaged file are
+ * checked where the tests of sync, backup and recovery come to them.
  */
 export const TOURS: Record<string, Tour> = {
   'a first launch': {
@@ -152,6 +156,9 @@ export const TOURS: Record<string, Tour> = {
       ),
       'a question before erasing': until('This cannot be undone', tap('Empty')),
       'automatic backups': until(/One is made each day/, back, setting('Automatic backups')),
+      'an import under way': until('Nothing has changed yet', back, stallFiles, (app) =>
+        importText(app, 'a.json', '{}'),
+      ),
     },
   },
 };
