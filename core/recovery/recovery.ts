@@ -13,6 +13,7 @@ import { openStore } from '../store/store';
 import { localNow } from '../time/clock';
 import { readDamaged } from './damaged-database';
 import { databaseName, filesBefore, latestNumber } from './database-folder';
+import { isSound } from './is-sound';
 import { isRecovered, openDatabase, type DatabasePorts } from './open-database';
 import { rebuild, type RecoveryReport } from './rebuild';
 import { watchForDamage } from './watch-for-damage';
@@ -103,8 +104,7 @@ export function createRecovery(ports: RecoveryPorts): Recovery {
   async function passesCheck(): Promise<boolean> {
     await (await openDatabase(ports, ignore)).close();
     const sql = await openUnchanged(latestNumber(await databases.list()));
-    const [[verdict] = []] = await closing(sql, () => sql.query('PRAGMA integrity_check(1)', []));
-    return verdict === 'ok';
+    return closing(sql, (open) => isSound(open, clock));
   }
 
   const explained = (failure: unknown): never => {

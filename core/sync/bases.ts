@@ -19,7 +19,8 @@ export const NO_BASE = { version: null, behind: true, record: null, sent: null, 
 export async function readBases<Body>(db: Db, ids: string[]): Promise<Map<string, Base<Body>>> {
   const rows = await queryList(
     db,
-    `SELECT id, version, behind, sentStamp, record, sent FROM sync_bases WHERE id ${IN_LIST}`,
+    `SELECT id, version, behind, sentStamp, json(record), json(sent)
+      FROM sync_bases WHERE id ${IN_LIST}`,
     ids,
   );
   const parse = (json: unknown): Body | null => JSON.parse(json as string) as Body | null;

@@ -21,7 +21,8 @@ function toFile([noteId, state, photo]: readonly unknown[]): CloudFile {
 export async function cloudFilesOf(db: Db, noteIds: string[]): Promise<Map<string, CloudFile[]>> {
   const rows = await queryList(
     db,
-    `SELECT noteId, state, photo FROM sync_files WHERE noteId ${IN_LIST} AND state <> 'remove'`,
+    `SELECT noteId, state, json(photo) FROM sync_files
+      WHERE noteId ${IN_LIST} AND state <> 'remove'`,
     noteIds,
   );
   const byNote = new Map<string, CloudFile[]>();
@@ -33,7 +34,8 @@ export async function cloudFilesOf(db: Db, noteIds: string[]): Promise<Map<strin
 
 export async function nextFile(db: Db, state: FileState, after: string): Promise<CloudFile | null> {
   const [row] = await db.driver.query(
-    'SELECT noteId, state, photo FROM sync_files WHERE state = ? AND name > ? ORDER BY name LIMIT 1',
+    `SELECT noteId, state, json(photo) FROM sync_files
+      WHERE state = ? AND name > ? ORDER BY name LIMIT 1`,
     [state, after],
   );
   return row ? toFile(row) : null;
