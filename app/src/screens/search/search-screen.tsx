@@ -1,7 +1,7 @@
 import type { Core, NotePage, PageRequest } from '@notesort/core';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { CategoryChips, ContentChips, TagFilterChip } from '../../components/filters/filter-parts';
 import { filterKey, toNoteFilter } from '../../components/filters/list-filter';
@@ -13,7 +13,6 @@ import { Button } from '../../ui/button';
 import { ChipRow } from '../../ui/chip-row';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/screen';
-import { useDebounced } from '../../ui/use-debounced';
 import { SearchField } from './search-field';
 import { SearchSummary } from './search-summary';
 
@@ -22,12 +21,20 @@ const EVERY_RESULT = { limit: 1e9 };
 
 export function SearchScreen(): ReactNode {
   const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
+  const debounce = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [includeDone, setIncludeDone] = useState(true);
   const filtering = useListFilter({});
   const { filter } = filtering;
-  const query = useDebounced(typed.trim(), DEBOUNCE_MS);
   const narrowed = filterKey(filter) !== filterKey({});
   const topic = [query, includeDone, filterKey(filter)].join();
+
+  /** The wait starts with the key, and not once a slow device has drawn it. */
+  function type(text: string): void {
+    setTyped(text);
+    clearTimeout(debounce.current);
+    debounce.current = setTimeout(() => setQuery(text.trim()), DEBOUNCE_MS);
+  }
 
   /** Without words, a filter lists all that it lets through. */
   function find(core: Core, page: PageRequest): Promise<NotePage> {
@@ -46,7 +53,7 @@ export function SearchScreen(): ReactNode {
       onTag={filtering.onTag}
     >
       <Column>
-        <SearchField value={typed} onChange={setTyped} />
+        <SearchField value={typed} onChange={type} />
       </Column>
       <ChipRow rewindOn={filter.tag?.id}>
         <TagFilterChip {...filtering} />
