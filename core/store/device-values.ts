@@ -1,14 +1,32 @@
 import { deviceValues } from './schema';
 import type { Db } from './store';
 
+/** Every value that stays on the device. `recovery/rescue.ts` names those that outlive damage. */
+export type DeviceKey =
+  | 'automatic-backup'
+  | 'draft'
+  | 'draft-photos'
+  | 'entitlement'
+  | 'erased-traces-remain'
+  | 'last-export'
+  | 'last-queued-tick'
+  | 'media-swept-at'
+  | 'recovered'
+  | 'reminders'
+  | 'reminders-asked'
+  | 'settings'
+  | 'sync'
+  | 'sync-on'
+  | 'sync-token';
+
 /** The stored value, or undefined. The caller parses it with its own schema. */
-export async function readDeviceValue(db: Db, key: string): Promise<unknown> {
+export async function readDeviceValue(db: Db, key: DeviceKey): Promise<unknown> {
   // Through `json`, a garbled value fails as any other damage does.
   const [row] = await db.driver.query('SELECT json(value) FROM device_values WHERE key = ?', [key]);
   return row && JSON.parse(row[0] as string);
 }
 
-export async function writeDeviceValue(tx: Db, key: string, value: unknown): Promise<void> {
+export async function writeDeviceValue(tx: Db, key: DeviceKey, value: unknown): Promise<void> {
   await tx
     .insert(deviceValues)
     .values({ key, value })

@@ -27,11 +27,11 @@ test('a read never sees rows of a transaction that is rolled back', async () => 
   let commits = 0;
   store.onCommit(() => commits++);
   const failing = store.write(async (tx) => {
-    await writeDeviceValue(tx, 'key', 'ghost');
+    await writeDeviceValue(tx, 'draft', 'ghost');
     await new Promise(setImmediate);
     throw new Error('stop');
   });
-  const seen = store.read((db) => readDeviceValue(db, 'key'));
+  const seen = store.read((db) => readDeviceValue(db, 'draft'));
   await expect(failing).rejects.toThrow('stop');
   expect([await seen, commits]).toEqual([undefined, 0]);
 });
