@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { keywordSorter } from '../index';
 import { fakeImage } from '../testing/fake-image';
+import { keywordSorter } from '../testing/keyword-sorter';
 import { intakeApp } from './testing/intake-app';
 
 const PAGE = 'https://example.org/post';

@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { createFakeClock } from '../testing/fake-clock';
+import { keywordSorter } from '../testing/keyword-sorter';
 import { createTestCore, realWeights } from '../testing/test-core';
-import { keywordSorter } from './keyword-sorter';
 import { SorterBusyError } from './sorter';
 
 const IDEA = { category: 'idea', confidence: 0.9 };

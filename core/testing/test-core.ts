@@ -3,8 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { imageFromBytes } from '../../cli/adapters/image-from-bytes';
 import { openNodeSql } from '../../cli/adapters/node-sql';
-import { createCore, keywordSorter, type Ports } from '../index';
+import { createCore, type Ports } from '../index';
 import { createFakeClock } from './fake-clock';
+import { keywordSorter } from './keyword-sorter';
 import { createMemoryBackups } from './memory-backups';
 import { createMemoryMedia } from './memory-media';
 

@@ -28,7 +28,7 @@ jest.mock('../../adapters/extensions/extensions', () => ({}));
 jest.mock('../../adapters/links/previewer', () => ({ onReconnect() {} }));
 jest.mock('../../adapters/sync/sync-ports', () => ({}));
 jest.mock('../../adapters/system-sorter/system-sorter', () => ({
-  systemSorter: jest.requireActual('@notesort/core').keywordSorter,
+  systemSorter: jest.requireActual('@notesort/core/testing/keyword-sorter').keywordSorter,
 }));
 jest.mock('../../adapters/weights/load-weights', () => ({ loadWeights: () => Promise.reject() }));
 jest.mock('../../widgets/widget-host', () => ({}));

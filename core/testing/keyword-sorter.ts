@@ -1,5 +1,5 @@
 import type { Category } from '../model/category';
-import type { Answer, Sorter } from './sorter';
+import type { Answer, Sorter } from '../sorting/sorter';
 
 /** The first rule that matches decides. */
 const RULES: readonly (readonly [Category, RegExp])[] = [
