@@ -19,6 +19,8 @@ const UNTRANSPILED = [
 function project(preset) {
   // Watch plugins belong to the whole run, not to a project.
   delete preset.watchPlugins;
+  // As Metro does, which leaves the choice to babel.config.js.
+  preset.transform['\\.[jt]sx?$'][1].caller.supportsReactCompiler = true;
   return {
     ...preset,
     roots: ['<rootDir>/src'],
