@@ -36,6 +36,11 @@ export default defineConfig(
           selector: ':matches(ArrayExpression, Property) > CallExpression[callee.name="useRef"]',
           message: 'React Compiler would call this hook only once. Give it a line of its own.',
         },
+        {
+          selector:
+            'MemberExpression[object.callee.name="useCore"][property.name="clock"], VariableDeclarator[init.callee.name="useCore"] Property[key.name="clock"]',
+          message: 'React Compiler would keep what this clock once said. Call useClock().',
+        },
       ],
     },
   },

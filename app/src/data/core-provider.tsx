@@ -2,7 +2,7 @@ import type { Core } from '@notesort/core';
 import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
-import { TodayContext } from './use-today';
+import { currentDay, DayContext } from './use-today';
 
 const CoreContext = createContext<Core | null>(null);
 
@@ -32,11 +32,11 @@ async function readAgain(client: QueryClient): Promise<void> {
 /** Gives the screens the core, and keeps every live query current. */
 export function CoreProvider({ core, children }: { core: Core; children: ReactNode }): ReactNode {
   const [client] = useState(createQueryClient);
-  const [today, setToday] = useState(core.tasks.today);
+  const [day, setDay] = useState(() => currentDay(core));
   useEffect(
     () =>
       core.watch(() => {
-        setToday(core.tasks.today());
+        setDay((before) => currentDay(core, before));
         return readAgain(client);
       }),
     [core, client],
@@ -44,9 +44,9 @@ export function CoreProvider({ core, children }: { core: Core; children: ReactNo
   useEffect(() => () => client.clear(), [client]);
   return (
     <CoreContext value={core}>
-      <TodayContext value={today}>
+      <DayContext value={day}>
         <QueryClientProvider client={client}>{children}</QueryClientProvider>
-      </TodayContext>
+      </DayContext>
     </CoreContext>
   );
 }

@@ -2,6 +2,7 @@ import type { Due } from '@notesort/core';
 import { useState } from 'react';
 
 import { useCore } from '../../data/core-provider';
+import { useToday } from '../../data/use-today';
 import { useDebounced } from '../../ui/use-debounced';
 
 /** On the way to "fridge" the text ends in "fri", so the chip waits for a pause in the typing. */
@@ -20,6 +21,9 @@ export interface TypedDate {
 
 /** The date in the capture field. A dismissal holds until the words of the date change. */
 export function useTypedDate(text: string): TypedDate {
+  // The same words mean another day after midnight, which React Compiler cannot know.
+  'use no memo';
+  useToday();
   const { dates } = useCore();
   const [dismissedPhrase, setDismissedPhrase] = useState<string>();
   const paused = useDebounced(text, PAUSE_MS);

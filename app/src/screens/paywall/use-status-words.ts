@@ -1,12 +1,11 @@
 import { dateOf, type Access } from '@notesort/core';
 
-import { useCore } from '../../data/core-provider';
-import { useToday } from '../../data/use-today';
+import { useClock, useToday } from '../../data/use-today';
 import { formatDayInSentence } from '../../ui/date-format';
 
 /** "Active until 6 Jan 2028", "Ended yesterday" or "Not subscribed". */
 export function useStatusWords(access: Access | undefined): string | undefined {
-  const { clock } = useCore();
+  const clock = useClock();
   const today = useToday();
   if (!access) return undefined;
   if (access.status === 'never') return 'Not subscribed';

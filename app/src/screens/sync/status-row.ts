@@ -5,8 +5,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ComponentProps } from 'react';
 
 import { whenMade } from '../../components/backup/when-made';
-import { useCore } from '../../data/core-provider';
-import { useToday } from '../../data/use-today';
+import { useClock, useToday } from '../../data/use-today';
 import type { Row } from '../../ui/row';
 
 type Words = Pick<ComponentProps<typeof Row>, 'label' | 'detail' | 'glyph' | 'glyphColor'>;
@@ -22,7 +21,7 @@ function stateOf({ syncing, question, problem, waiting, lastSyncAt }: SyncStatus
 
 /** A row's words for how sync stands: "Up to date", over "Last sync: Today, 18:40 · 0 waiting". */
 export function useStatusRow(status: SyncStatus): Words {
-  const { clock } = useCore();
+  const clock = useClock();
   const today = useToday();
   const last = status.lastSyncAt
     ? `Last sync: ${whenMade(clock.toLocal(new Date(status.lastSyncAt)), today)}`

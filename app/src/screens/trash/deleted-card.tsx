@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { excerpt } from '../../components/excerpt';
-import { useCore } from '../../data/core-provider';
 import { useCommands } from '../../data/use-commands';
-import { useToday } from '../../data/use-today';
+import { useClock } from '../../data/use-today';
 import { Confirmation } from '../../ui/confirmation';
 import { useOverlays } from '../../ui/overlays';
 import { Text } from '../../ui/text';
@@ -53,9 +52,7 @@ export function DeletedCard({ note }: { note: Note }): ReactNode {
 }
 
 function TimeLeft({ deletedAt }: { deletedAt: string }): ReactNode {
-  // Counts down at midnight.
-  useToday();
-  const days = daysLeft(deletedAt, useCore().clock.now());
+  const days = daysLeft(deletedAt, useClock().now());
   return (
     <Text variant="annotation" color={days <= SOON_DAYS ? 'danger' : 'pencil'} style={styles.left}>
       {days === 1 ? '1 day left' : `${days} days left`}

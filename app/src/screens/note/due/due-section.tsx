@@ -22,9 +22,8 @@ import { REMINDER_CAVEAT } from '../../../adapters/notifier/reminder-settings';
 import { DayPicker } from '../../../components/tasks/day-picker';
 import { ReminderNotice } from '../../../components/tasks/reminder-notice';
 import { endWords, repeatWords } from '../../../components/tasks/repeat-words';
-import { useCore } from '../../../data/core-provider';
 import { useCommands } from '../../../data/use-commands';
-import { useToday } from '../../../data/use-today';
+import { useClock, useToday } from '../../../data/use-today';
 import { IconButton } from '../../../ui/button';
 import { formatShortDay } from '../../../ui/calendar-format';
 import { Group } from '../../../ui/group';
@@ -79,7 +78,7 @@ function firstTime(isToday: boolean, now: TimeOfDay): TimeOfDay {
 
 function DueRows({ note, due }: { note: Note; due: Due }): ReactNode {
   const today = useToday();
-  const { clock } = useCore();
+  const clock = useClock();
   const { run, runUndoable } = useCommands();
   const { openSheet } = useOverlays();
   const edit = (change: (stored: Due) => Due): void =>
