@@ -1,9 +1,9 @@
 import { isBlank, type Note } from '@notesort/core';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { openNote } from '../ui/navigation';
 import { radius, space } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 import { CardMarks } from './card-marks';
@@ -30,10 +30,6 @@ interface Props {
   compact?: boolean;
   /** In place of the time. */
   corner?: ReactNode;
-}
-
-export function openNote(id: string): void {
-  router.navigate({ pathname: '/note/[id]', params: { id } });
 }
 
 /** Each part takes the note, and renders nothing where it has nothing to say. */

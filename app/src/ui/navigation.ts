@@ -6,6 +6,10 @@ export function openTab(path: string): void {
   else router.navigate(path);
 }
 
+export function openNote(id: string): void {
+  router.navigate({ pathname: '/note/[id]', params: { id } });
+}
+
 /** Leaves a pushed screen, also one that was opened by its address and has nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();

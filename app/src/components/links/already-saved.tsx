@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useLive } from '../../data/use-live';
 import { Icon } from '../../ui/icon';
+import { openNote } from '../../ui/navigation';
 import { Text } from '../../ui/text';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useAnnouncement } from '../../ui/use-announcement';
-import { openNote } from '../note-card';
 import { WrittenAt } from '../written-at';
 
 const MESSAGE = 'Already saved';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useCore } from '../../data/core-provider';
 import { useCommands } from '../../data/use-commands';
-import { openNote } from '../note-card';
+import { openNote } from '../../ui/navigation';
 
 const CONFIRMATIONS = { done: 'Done', snooze: `Snoozed for ${SNOOZE_MINUTES} minutes` } as const;
 

@@ -3,9 +3,9 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 
 import { takeShare } from '../../adapters/shares/take-share';
-import { openNote } from '../../components/note-card';
 import { useCore } from '../../data/core-provider';
 import { problemMessage } from '../../data/problem-message';
+import { openNote } from '../../ui/navigation';
 import { useOverlays } from '../../ui/overlays';
 import type { ToastContent } from '../../ui/toast';
 

@@ -2,8 +2,8 @@ import { linkOf, type Note } from '@notesort/core';
 import type { ReactNode } from 'react';
 
 import { AlreadySaved } from '../../components/links/already-saved';
-import { openNote } from '../../components/note-card';
 import { useCommands } from '../../data/use-commands';
+import { openNote } from '../../ui/navigation';
 import { useOverlays } from '../../ui/overlays';
 
 /** Says, while it is being written, that a link was saved before. Saving it again is allowed. */
