@@ -24,7 +24,7 @@ const SCANS = [200, 2000];
 const COMMON = 25;
 
 /** With more hits than this, walking the notes by age finds a page sooner than sorting the hits. */
-const MOST_HITS_SORTED = 1000;
+const MOST_HITS_SORTED = 700;
 
 export type SearchOptions = NoteFilter & PageRequest;
 
