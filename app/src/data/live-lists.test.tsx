@@ -1,11 +1,10 @@
 import type { Note } from '@notesort/core';
 import { createTestCore } from '@notesort/core/testing/test-core';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
-import { capture, renderApp, settle } from '../testing/render-app';
+import { capture, openTab, renderApp, settle } from '../testing/render-app';
 import { keepUnchanged, withNewest } from './loaded-pages';
 
-const openTab = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 const cardsOf = (...texts: string[]) =>
   screen.getAllByText(new RegExp(texts.join('|'))).map(({ children }) => children.join(''));
 

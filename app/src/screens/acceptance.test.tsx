@@ -11,7 +11,7 @@ import { screen, waitFor } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 
 import { takeIntent } from '../adapters/shares/share-intent';
-import { capture, renderApp } from '../testing/render-app';
+import { capture, openTab, renderApp } from '../testing/render-app';
 
 // The checks in which a phone differs from a browser. e2e/acceptance.spec.ts has the others.
 
@@ -44,14 +44,14 @@ test('acceptance 4: a page shared offline shows its host, and after a relaunch i
 });
 
 test('acceptance 5: a task due in two minutes rings, is on Today, and opens from its banner', async () => {
-  const { clock, phone, open, after, press } = await phoneApp();
+  const { clock, phone, open, after } = await phoneApp();
   await open('/');
   capture('call the dentist today at 10:02am');
   await after(() => {});
   await after(() => clock.advanceTo('2027-01-06T10:02'));
   expect(phone.rung).toEqual(['call the dentist today at 10:02am']);
 
-  await press(Platform.OS === 'ios' ? 'button' : 'tab', 'Today');
+  await after(() => openTab('Today'));
   expect(screen.getByRole('heading', { name: 'Due today' })).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /call the dentist/ })).not.toBeChecked();
   await after(() => phone.press(null));

@@ -1,5 +1,6 @@
 import { createTestCore } from '@notesort/core/testing/test-core';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { startCore } from '../boot/start-core';
 
@@ -27,4 +28,8 @@ export async function settle({ core }: TestCore) {
 export function capture(text: string) {
   fireEvent.changeText(screen.getByLabelText('New note'), text);
   fireEvent(screen.getByLabelText('New note'), 'submitEditing');
+}
+
+export function openTab(name: string) {
+  fireEvent.press(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
 }
