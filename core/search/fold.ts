@@ -45,7 +45,7 @@ function foldCharacter(char: string): string {
   return folded;
 }
 
-/** Whether SQLite's `lower()` alone folds this text. */
+/** Whether ignoring the case of ASCII is all the folding that this text needs. */
 export function isPlainAscii(text: string): boolean {
   return text.search(NOT_PLAIN_ASCII) < 0;
 }

@@ -29,7 +29,7 @@ async function indexBatch(
     const words = [text, ...others.filter((field) => field !== null)].join('\n');
     const folded = fold(words);
     indexed.push([seq, cut(folded)]);
-    // Most notes need no folded copy: a scan applies `lower()` to their text.
+    // Most notes need no folded copy: `LIKE` ignores the case of plain ASCII.
     if (words !== text || !isPlainAscii(text)) folds.push([seq, folded]);
   }
   await driver.runEach('INSERT INTO search_folds VALUES (?, ?)', folds);
